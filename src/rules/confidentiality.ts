@@ -1,0 +1,11 @@
+import { confidentialitySchema, type Confidentiality } from '../types/fields';
+
+/** "Confidential" in a filter or an export means every level above None. */
+export function isConfidential(item: { confidentiality: Confidentiality }): boolean {
+  return item.confidentiality !== 'none';
+}
+
+export function getHigherConfidentiality(first: Confidentiality, second: Confidentiality): Confidentiality {
+  const levels = confidentialitySchema.options;
+  return levels.indexOf(first) >= levels.indexOf(second) ? first : second;
+}

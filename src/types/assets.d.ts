@@ -1,0 +1,9 @@
+declare module '*.ttf' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.png' {
+  const assetModule: number;
+  export default assetModule;
+}

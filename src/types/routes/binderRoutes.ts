@@ -1,0 +1,5 @@
+export type BinderRouteParams = {
+  Binder: undefined;
+  JurySet: undefined;
+  Backup: undefined;
+};

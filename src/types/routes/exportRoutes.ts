@@ -1,0 +1,3 @@
+export type ExportRouteParams = {
+  ExportPaper: { paperKey: string };
+};

@@ -1,0 +1,5 @@
+export type ImportRouteParams = {
+  ImportExhibits: undefined;
+  AttachFiles: undefined;
+  Numbering: undefined;
+};

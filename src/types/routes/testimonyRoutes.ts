@@ -1,0 +1,6 @@
+export type TestimonyRouteParams = {
+  ClipForm: { clipId?: string } | undefined;
+  /** `cite` is the position or range to scroll to and mark: "45:12", "45:12–46:3". */
+  TranscriptReader: { transcriptId: string; cite?: string };
+  EventForm: { eventId?: string } | undefined;
+};

@@ -1,0 +1,4 @@
+export type TranscriptRouteParams = {
+  ImportTranscripts: undefined;
+  Find: undefined;
+};

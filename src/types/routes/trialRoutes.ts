@@ -1,0 +1,3 @@
+export type TrialRouteParams = {
+  StepForm: { stepId?: string } | undefined;
+};

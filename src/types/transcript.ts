@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { citePositionSchema } from './cite';
+import { calendarDateSchema, confidentialitySchema, idSchema } from './fields';
+import { storedFileSchema } from './storedFile';
+
+export const transcriptSchema = z.object({
+  id: idSchema,
+  /** The name used in cites: "Lee Dep.". */
+  name: z.string(),
+  date: calendarDateSchema.nullable(),
+  witnessId: idSchema.nullable(),
+  confidentiality: confidentialitySchema,
+  /** Holds the pages and lines, so that opening a case reads no testimony. */
+  textFile: storedFileSchema,
+  firstPage: z.number(),
+  lastPage: z.number(),
+  pageCount: z.number(),
+  readingPosition: citePositionSchema.nullable(),
+});
+export type Transcript = z.infer<typeof transcriptSchema>;
+
+export interface TranscriptLine {
+  line: number;
+  text: string;
+}
+
+/** `page` and `line` are the printed numbers, in ascending order. Excerpts leave gaps. */
+export interface TranscriptPage {
+  page: number;
+  lines: TranscriptLine[];
+}

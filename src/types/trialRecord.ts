@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { calendarDateSchema, idSchema, timestampSchema } from './fields';
+
+/** One thing that happened to an exhibit in court. Entries are in logging order. */
+export const recordEntrySchema = z.object({
+  id: idSchema,
+  exhibitId: idSchema,
+  /** `reopened` logs a status change from Admitted, Excluded or Withdrawn to a preparation status. */
+  kind: z.enum([
+    'shown',
+    'offered',
+    'admitted',
+    'admittedLimited',
+    'reserved',
+    'excluded',
+    'withdrawn',
+    'reopened',
+  ]),
+  loggedAt: timestampSchema,
+  /** The local date at `loggedAt`, stored so that papers print the same date in every time zone. */
+  date: calendarDateSchema,
+  trialDay: z.number().nullable(),
+  witnessId: idSchema.nullable(),
+  note: z.string(),
+});
+export type RecordEntry = z.infer<typeof recordEntrySchema>;
+
+export const courtDaySchema = z.object({
+  id: idSchema,
+  trialDay: z.number(),
+  date: calendarDateSchema,
+  startedAt: timestampSchema,
+  endedAt: timestampSchema.nullable(),
+});
+export type CourtDay = z.infer<typeof courtDaySchema>;

@@ -1,0 +1,9 @@
+/** `Object.keys` with the key type preserved. */
+export function listKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
+  return Object.keys(record) as Key[];
+}
+
+/** Returns `items` without `item` if it is present, and with it appended otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
