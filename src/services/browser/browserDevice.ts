@@ -1,0 +1,44 @@
+import { Asset } from 'expo-asset';
+import { enableScreens } from 'react-native-screens';
+import type { Device } from '../../types/device';
+import { commonDevice } from '../commonDevice';
+import { BrowserDateInput } from './BrowserDateInput';
+import { acquireCaseLock } from './caseLock';
+import { createDownload } from './download';
+import { browserMedia } from './exhibitMedia';
+import { enableSpaceKeyActivation, subscribeToKeyPresses } from './keyboard';
+import { listenForFileDrops, pickFiles, subscribeToFileDrops } from './pickedFiles';
+import { browserPresentation } from './presentation';
+import { browserFiles, browserStorage } from './storage';
+
+async function readAsset(assetModule: number): Promise<Uint8Array> {
+  const { uri } = Asset.fromModule(assetModule);
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`Asset ${uri} returned HTTP status ${response.status}.`);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+export function createDevice(): Device {
+  // Off by default in a browser, where inactive tabs would then stay in the keyboard focus order.
+  enableScreens();
+  enableSpaceKeyActivation();
+  listenForFileDrops();
+  return {
+    ...commonDevice,
+    storage: browserStorage,
+    files: browserFiles,
+    media: browserMedia,
+    presentation: browserPresentation,
+    pickFiles,
+    createExportFile: createDownload,
+    // Downloads and picked files are never copied into the app's storage, so there is no cache.
+    clearCache: () => Promise.resolve(),
+    readAsset,
+    playHapticFeedback: () => undefined,
+    acquireCaseLock,
+    requestPersistentStorage: () => navigator.storage.persist(),
+    subscribeToKeyPresses,
+    subscribeToFileDrops,
+    DateInput: BrowserDateInput,
+  };
+}

@@ -1,0 +1,37 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { Device } from '../../types/device';
+import type { PickedFile } from '../../types/files';
+
+export function toPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    byteSize: file.size,
+    readBytes: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+  };
+}
+
+export const pickFiles: Device['pickFiles'] = async ({ multiple }) => {
+  const { assets } = await getDocumentAsync({ multiple, base64: false });
+  return assets?.flatMap(({ file }) => (file ? toPickedFile(file) : [])) ?? [];
+};
+
+const dropListeners: ((files: PickedFile[]) => void)[] = [];
+
+/** Only the most recent subscriber receives a drop, so that a form beside a list takes precedence. */
+export const subscribeToFileDrops: Device['subscribeToFileDrops'] = (listener) => {
+  dropListeners.push(listener);
+  return () => void dropListeners.splice(dropListeners.indexOf(listener), 1);
+};
+
+/** Also stops the browser from navigating to a file that is dropped on a screen with no subscriber. */
+export function listenForFileDrops(): void {
+  window.addEventListener('dragover', (event) => {
+    if (event.dataTransfer?.types.includes('Files')) event.preventDefault();
+  });
+  window.addEventListener('drop', (event) => {
+    const files = [...(event.dataTransfer?.files ?? [])];
+    if (files.length === 0) return;
+    event.preventDefault();
+    dropListeners.at(-1)?.(files.map(toPickedFile));
+  });
+}

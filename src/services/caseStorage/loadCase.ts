@@ -1,0 +1,98 @@
+import { createEmptyCase } from '../../rules/emptyCase';
+import { removeDanglingLinks } from '../../rules/links';
+import {
+  caseCollectionsSchema,
+  COLLECTION_NAMES,
+  type CaseData,
+  type CaseRecord,
+  type CollectionName,
+} from '../../types/caseData';
+import type { Device } from '../../types/device';
+import { getHeadKey, getPageKey, listPageIds } from './keys';
+import { headSchema, newerHeadSchema, pageSchema, type Head, type Page, type StoredCase } from './storedCase';
+import { parseJson, readText } from './values';
+
+export type LoadResult =
+  | { status: 'ready'; storedCase: StoredCase }
+  /** `caseData` holds the records that could be read. */
+  | { status: 'damaged'; caseData: CaseData }
+  | { status: 'missing' | 'newerFormat' };
+
+export const UNREADABLE_CASE_NAME = 'Unreadable case';
+
+interface LoadedPage extends Page {
+  collection: CollectionName;
+  revision: number;
+  offset: number;
+  hasInvalidRecords: boolean;
+}
+
+async function loadPage({ storage }: Device, caseId: string, id: string): Promise<LoadedPage | null> {
+  const pageText = await readText(storage, getPageKey(caseId, id));
+  const page = pageSchema.safeParse(parseJson(pageText)).data;
+  if (!pageText || !page) return null;
+
+  const recordSchema = caseCollectionsSchema.shape[page.collection].element;
+  const records = page.records.flatMap(
+    (record): CaseRecord | [] => recordSchema.safeParse(record).data ?? [],
+  );
+  const hasInvalidRecords = records.length < page.records.length;
+  return { ...page, id, records, characterCount: pageText.length, hasInvalidRecords };
+}
+
+async function loadCaseFromHead(device: Device, head: Head): Promise<LoadResult> {
+  const { details, revision, setAside } = head;
+  const caseData = { ...createEmptyCase(details.id, details.createdAt), details };
+  const pages: StoredCase['pages'] = {};
+
+  const soundCollections = await Promise.all(
+    COLLECTION_NAMES.map(async (name) => {
+      const loadedPages = await Promise.all(head.pageIds[name].map((id) => loadPage(device, details.id, id)));
+      const readablePages = loadedPages.filter((page): page is LoadedPage => page?.collection === name);
+      pages[name] = readablePages;
+      Object.assign(caseData, { [name]: readablePages.flatMap((page) => page.records) });
+      return (
+        readablePages.length === loadedPages.length && !readablePages.some((page) => page.hasInvalidRecords)
+      );
+    }),
+  );
+
+  if (soundCollections.includes(false)) return { status: 'damaged', caseData: removeDanglingLinks(caseData) };
+  return { status: 'ready', storedCase: { caseData, revision, pages, setAside } };
+}
+
+/** With no head to list the current pages, reads all of them and keeps the newest version of each record. */
+async function salvageCase(device: Device, caseId: string, pageIds: string[]): Promise<CaseData> {
+  const loadedPages = await Promise.all(pageIds.map((id) => loadPage(device, caseId, id)));
+  const pages = loadedPages
+    .filter((page) => page !== null)
+    .sort((first, second) => first.revision - second.revision);
+  const caseData = createEmptyCase(caseId, device.getCurrentTime().toISOString());
+  caseData.details.name = UNREADABLE_CASE_NAME;
+
+  for (const name of COLLECTION_NAMES) {
+    const newestEntries = new Map<string, { record: CaseRecord; index: number }>();
+    for (const page of pages.filter(({ collection }) => collection === name)) {
+      page.records.forEach((record, index) =>
+        newestEntries.set(record.id, { record, index: page.offset + index }),
+      );
+    }
+    const entries = [...newestEntries.values()].sort((first, second) => first.index - second.index);
+    Object.assign(caseData, { [name]: entries.map(({ record }) => record) });
+  }
+  return removeDanglingLinks(caseData);
+}
+
+/** Reads a case and writes nothing. */
+export async function loadCase(device: Device, caseId: string): Promise<LoadResult> {
+  const headJson = parseJson(await readText(device.storage, getHeadKey(caseId)));
+  if (newerHeadSchema.safeParse(headJson).success) return { status: 'newerFormat' };
+
+  const head = headSchema.safeParse(headJson).data;
+  if (head?.details.id === caseId) return loadCaseFromHead(device, head);
+
+  const allKeys = await device.storage.getAllKeys();
+  const pageIds = listPageIds(allKeys, caseId);
+  if (pageIds.length === 0 && !allKeys.includes(getHeadKey(caseId))) return { status: 'missing' };
+  return { status: 'damaged', caseData: await salvageCase(device, caseId, pageIds) };
+}

@@ -1,0 +1,45 @@
+import { listCaseFiles } from '../rules/caseFiles';
+import { copyCase } from '../rules/copyCase';
+import type { Device } from '../types/device';
+import type { ReportProgress } from '../types/progress';
+import { UserError } from '../utils/errors';
+import { addCase, runWithCaseLock } from './caseStorage/caseLifecycle';
+import { loadCase } from './caseStorage/loadCase';
+import { saveCase } from './caseStorage/saveCase';
+import type { StoredCase } from './caseStorage/storedCase';
+import { createEditContext } from './editContext';
+
+function runWithSoundCase(
+  device: Device,
+  caseId: string,
+  operation: (storedCase: StoredCase) => Promise<unknown>,
+): Promise<void> {
+  return runWithCaseLock(device, caseId, async () => {
+    const result = await loadCase(device, caseId);
+    if (result.status !== 'ready')
+      throw new UserError('This case can’t be read in full. Open it to see why.');
+    await operation(result.storedCase);
+  });
+}
+
+export function renameCase(device: Device, caseId: string, name: string): Promise<void> {
+  return runWithSoundCase(device, caseId, (storedCase) => {
+    const details = { ...storedCase.caseData.details, name, updatedAt: createEditContext(device).now };
+    return saveCase(device, storedCase, { ...storedCase.caseData, details });
+  });
+}
+
+export function duplicateCase(device: Device, caseId: string, reportProgress: ReportProgress): Promise<void> {
+  return runWithSoundCase(device, caseId, ({ caseData }) => {
+    const copy = copyCase(caseData, `${caseData.details.name} (copy)`, createEditContext(device));
+    return addCase(device, copy, async () => {
+      const files = listCaseFiles(caseData);
+      for (const [index, { storedName }] of files.entries()) {
+        await reportProgress(index, files.length);
+        // A file that is missing from the original is missing from the copy, and shows the same placeholder.
+        const bytes = await device.files.readFile(caseId, storedName);
+        if (bytes) await device.files.writeFile(copy.details.id, storedName, bytes);
+      }
+    });
+  });
+}

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import type { KeyValueStorage } from '../types/device';
+import { getDraftKey } from './caseStorage/keys';
+import { parseJson, readText, writeJsonText } from './caseStorage/values';
+
+const draftSchema = z.record(z.string(), z.unknown());
+
+/** The fields of a form that differ from the saved record. */
+type Draft = z.infer<typeof draftSchema>;
+
+interface DraftStorage {
+  readDraft: () => Promise<Draft>;
+  /** An empty draft removes the key. */
+  writeDraft: (draft: Draft) => Promise<void>;
+}
+
+/** Both AsyncStorage and IndexedDB apply writes in call order, so the last keystroke always wins. */
+export function createDraftStorage(
+  storage: KeyValueStorage,
+  caseId: string | null,
+  formKey: string,
+): DraftStorage {
+  const key = getDraftKey(caseId, formKey);
+  return {
+    readDraft: async () => draftSchema.safeParse(parseJson(await readText(storage, key))).data ?? {},
+    writeDraft: (draft) =>
+      Object.keys(draft).length === 0
+        ? storage.removeItem(key)
+        : writeJsonText(storage, key, JSON.stringify(draft)),
+  };
+}

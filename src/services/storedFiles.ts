@@ -1,0 +1,15 @@
+import type { Device } from '../types/device';
+import type { StoredFile } from '../types/storedFile';
+
+/** Writes a new file of a case. Call it before the edit that names the file. `extension` has no dot. */
+export async function storeFile(
+  device: Device,
+  caseId: string,
+  bytes: Uint8Array,
+  extension: string,
+): Promise<StoredFile> {
+  const storedName = `${device.createId()}.${/^\w{1,10}$/.test(extension) ? extension : 'bin'}`;
+  const sha256 = await device.computeSha256(bytes);
+  await device.files.writeFile(caseId, storedName, bytes);
+  return { storedName, byteSize: bytes.byteLength, sha256 };
+}
