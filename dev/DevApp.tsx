@@ -1,0 +1,58 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { App } from '../App';
+import { Button } from '../src/components/Button';
+import { parseCaseId } from '../src/services/caseStorage/keys';
+import type { Device } from '../src/types/device';
+import { addSampleCase } from './sample/sampleCase';
+
+/** The app exposes no hook for this wrapper, so the wrapper watches storage. */
+const POLL_INTERVAL_MS = 500;
+
+interface DevAppProps {
+  device: Device;
+}
+
+/** The real app, with a "Load sample case" button over it while the device holds no case. */
+export function DevApp({ device }: DevAppProps) {
+  const [isEmpty, setIsEmpty] = useState(false);
+  const [isLoading, setIsLoading] = useState(false);
+  const [launchCount, setLaunchCount] = useState(0);
+
+  useEffect(() => {
+    const interval = setInterval(
+      async () => setIsEmpty(!(await device.storage.getAllKeys()).some(parseCaseId)),
+      POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(interval);
+  }, [device]);
+
+  async function loadSampleCase() {
+    setIsLoading(true);
+    await addSampleCase(device).finally(() => setIsLoading(false));
+    setIsEmpty(false);
+    setLaunchCount(launchCount + 1);
+  }
+
+  return (
+    <>
+      <App key={launchCount} device={device} />
+      {(isEmpty || isLoading) && (
+        <View style={styles.overlay}>
+          <Button label="Load sample case" variant="amber" disabled={isLoading} onPress={loadSampleCase} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 120,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

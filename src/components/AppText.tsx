@@ -1,0 +1,23 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { resolveColor, type ColorRole, type Tone } from '../constants/palette';
+import { TEXT_STYLES } from '../constants/scales';
+import { usePalette } from './theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  color?: ColorRole | Tone;
+  /** Tabular digits, for counts, clocks and columns. Off for prose, because Inter also widens hyphens. */
+  isFigure?: boolean;
+}
+
+export function AppText({ variant = 'body', color = 'text', isFigure, style, ...textProps }: AppTextProps) {
+  const palette = usePalette();
+  return (
+    <Text
+      {...textProps}
+      style={[styles[variant], isFigure && styles.figure, { color: resolveColor(palette, color) }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...TEXT_STYLES, figure: { fontVariant: ['tabular-nums'] } });

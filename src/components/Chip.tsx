@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../constants/scales';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { defineStyles } from './theme';
+import { Touchable } from './Touchable';
+
+const CONTENT_COLOR_BY_STATE = {
+  plainOff: 'secondary',
+  plainOn: 'onBand',
+  onBandOff: 'onBand',
+  onBandOn: 'band',
+} as const;
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  /** `radio` needs a `radiogroup` parent. */
+  role?: 'checkbox' | 'radio' | 'switch';
+  variant?: 'plain' | 'onBand';
+  icon?: IconName;
+}
+
+export function Chip({ label, isSelected, onPress, role = 'checkbox', variant = 'plain', icon }: ChipProps) {
+  const styles = useStyles();
+  const state = `${variant}${isSelected ? 'On' : 'Off'}` as const;
+  const color = CONTENT_COLOR_BY_STATE[state];
+  return (
+    <Touchable role={role} label={label} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+      <View style={[styles.pill, styles[state]]}>
+        {icon && <Icon name={icon} size={14} color={color} />}
+        <AppText variant="label" color={color} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: RADIUS.pill },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.pill,
+  },
+  label: { flexShrink: 1 },
+  plainOff: { borderColor: palette.inputEdge },
+  plainOn: { backgroundColor: palette.tealFill },
+  onBandOff: { backgroundColor: palette.bandWell },
+  onBandOn: { backgroundColor: palette.onBand },
+}));

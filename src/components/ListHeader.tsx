@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../constants/scales';
+import { AppText } from './AppText';
+import { FocusedStatusBar } from './FocusedStatusBar';
+import { IconButton } from './IconButton';
+import { defineStyles } from './theme';
+
+interface ListHeaderProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Buttons with `variant="onBand"`. */
+  actions?: ReactNode;
+  onBack?: () => void;
+}
+
+/** The teal band. `children` are its search box, tab strip and filter chips. */
+export function ListHeader({ title, subtitle, actions, onBack, children }: ListHeaderProps) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.band, { paddingTop: top + SPACE.md }]}>
+      <FocusedStatusBar style="light" />
+      <View style={styles.titleRow}>
+        {onBack && <IconButton icon="arrow-back" label="Back" variant="onBand" onPress={onBack} />}
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title" color="onBand">
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="detail" color="onBandSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  band: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.gutter,
+    paddingBottom: SPACE.md,
+    backgroundColor: palette.band,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: 48 },
+  titles: { flex: 1 },
+}));

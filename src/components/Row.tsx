@@ -1,0 +1,103 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ELEVATION, RADIUS, SPACE } from '../constants/scales';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { defineStyles } from './theme';
+import { Touchable } from './Touchable';
+
+interface RowProps extends PropsWithChildren {
+  title: string;
+  /** One line of facts under the title. `children` go under it. */
+  facts?: string;
+  /** Usually a `Tile`. */
+  leading?: ReactNode;
+  /** A badge or icon inside the pressable area. */
+  trailing?: ReactNode;
+  /** Buttons beside the pressable area, because controls must not nest. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** When defined, the row is a checkbox. */
+  isChecked?: boolean;
+  /** Marks the row whose detail is open beside the list. */
+  isActive?: boolean;
+  /** `card` stands on the page, `flat` inside a card or sheet. */
+  variant?: 'card' | 'flat';
+}
+
+export function Row({
+  title,
+  facts,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  onLongPress,
+  isChecked,
+  isActive,
+  variant = 'card',
+  children,
+}: RowProps) {
+  const styles = useStyles();
+  const contentStyle = [styles.content, variant === 'card' && styles.cardContent];
+  const content = (
+    <>
+      {isChecked !== undefined && (
+        <Icon
+          name={isChecked ? 'checkbox' : 'square-outline'}
+          size={24}
+          color={isChecked ? 'tealText' : 'inputEdge'}
+        />
+      )}
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="label" numberOfLines={2}>
+          {title}
+        </AppText>
+        {!!facts && (
+          <AppText variant="caption" color="muted" numberOfLines={2}>
+            {facts}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {trailing}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, variant === 'card' && styles.card, isActive && styles.active]}>
+      {onPress ? (
+        <Touchable
+          role={isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={isChecked}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={contentStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
+      {actions}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
+  card: { backgroundColor: palette.card, boxShadow: ELEVATION.card },
+  active: { boxShadow: `inset 0 0 0 2px ${palette.tealText}` },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+  cardContent: { paddingHorizontal: SPACE.md, paddingVertical: 10 },
+  text: { flex: 1, gap: 2 },
+}));

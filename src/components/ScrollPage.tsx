@@ -1,0 +1,39 @@
+import type { PropsWithChildren, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_FORM_WIDTH, SPACE } from '../constants/scales';
+
+/** Keeps a focused field clear of the `ActionBar` that sits on the keyboard. */
+const KEYBOARD_CLEARANCE = 104;
+
+interface ScrollPageProps extends PropsWithChildren {
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  contentRef?: Ref<View>;
+}
+
+/** A scrolling column of cards, at most 720 wide, that keeps the focused field above the keyboard. */
+export function ScrollPage({ scrollRef, contentRef, children }: ScrollPageProps) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View ref={contentRef} collapsable={false} style={[styles.content, { marginBottom: bottom }]}>
+        {children}
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_FORM_WIDTH,
+    gap: SPACE.md,
+    padding: SPACE.gutter,
+  },
+});

@@ -1,0 +1,42 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../constants/scales';
+import { ADD_BUTTON_CLEARANCE } from './AddButton';
+
+/** FlashList keeps the first visible row in view by default, which hides rows that a filter adds above it. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const RowSeparator = () => <View style={styles.rowGap} />;
+const CardSeparator = () => <View style={styles.cardGap} />;
+const SEPARATORS = { rows: RowSeparator, cards: CardSeparator, none: undefined };
+
+const getItemId = (item: { id: string }) => item.id;
+
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  spacing?: keyof typeof SEPARATORS;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A FlashList with the page's gutters. Rows are recycled, so they must hold no state of their own. */
+export function VirtualList<Item extends { id: string }>({
+  spacing = 'rows',
+  ...listProps
+}: VirtualListProps<Item>) {
+  return (
+    <FlashList
+      keyExtractor={getItemId}
+      ItemSeparatorComponent={SEPARATORS[spacing]}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md, paddingBottom: ADD_BUTTON_CLEARANCE },
+  rowGap: { height: SPACE.sm },
+  cardGap: { height: SPACE.md },
+});

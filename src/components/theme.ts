@@ -1,0 +1,20 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { LIGHT_PALETTE, type Palette } from '../constants/palette';
+import { memoizeByReference } from '../utils/memoize';
+
+export const PaletteContext = createContext(LIGHT_PALETTE);
+
+export function usePalette(): Palette {
+  return use(PaletteContext);
+}
+
+/** Returns a hook for a style sheet that is created once for each palette. */
+export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (palette: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const getStyleSheet = memoizeByReference((palette: Palette) => StyleSheet.create(buildStyles(palette)));
+  return function useStyles() {
+    return getStyleSheet(usePalette());
+  };
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useKeyPress } from '../components/useKeyPress';
+import { useCaseEdits } from '../stores/useCaseEdits';
+import type { AppNavigation } from '../types/routes/navigation';
+
+/** Ctrl/Cmd-K opens Find. Ctrl/Cmd-Z undoes the last edit, except in a text field, which has its own undo. */
+export function CaseShortcuts() {
+  const navigation = useNavigation<AppNavigation>();
+  const { undoEdit } = useCaseEdits();
+
+  useKeyPress(({ key, hasCommandModifier, hasShiftModifier, isInTextField, preventDefault }) => {
+    if (!hasCommandModifier || hasShiftModifier) return;
+    if (key.toLowerCase() === 'k') {
+      preventDefault();
+      navigation.navigate('Find', undefined, { pop: true });
+    } else if (key.toLowerCase() === 'z' && !isInTextField) {
+      preventDefault();
+      void undoEdit();
+    }
+  });
+  return null;
+}

@@ -1,0 +1,65 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { defineStyles } from '../components/theme';
+import { Touchable } from '../components/Touchable';
+import { INPUT_HEIGHT, RADIUS, SPACE } from '../constants/scales';
+import { TABS } from './tabs';
+
+const MIN_WIDTH_FOR_LABELS = 360;
+
+interface TabButtonsProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
+  variant: 'pill' | 'rail' | 'sidebar';
+}
+
+export function TabButtons({ state, navigation, variant }: TabButtonsProps) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isSidebar = variant === 'sidebar';
+  const hasRoomForLabels = isSidebar || (width >= MIN_WIDTH_FOR_LABELS && fontScale <= 1);
+
+  return TABS.map((tab) => {
+    const isSelected = state.routes[state.index]?.name === tab.name;
+    const label = isSidebar ? tab.fullLabel : tab.label;
+    const color = isSelected ? 'teal' : 'secondary';
+    return (
+      <Touchable
+        key={tab.name}
+        role="tab"
+        label={label}
+        aria-selected={isSelected}
+        onPress={() => navigation.navigate(tab.name)}
+        style={[styles[variant], isSelected && styles.selected]}
+      >
+        <Icon name={isSelected ? tab.activeIcon : tab.icon} size={22} color={color} />
+        {hasRoomForLabels && (
+          <AppText variant={isSidebar ? 'label' : 'tabLabel'} color={color} style={styles.label}>
+            {label}
+          </AppText>
+        )}
+      </Touchable>
+    );
+  });
+}
+
+const useStyles = defineStyles((palette) => ({
+  pill: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: RADIUS.card },
+  rail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: 56,
+    borderRadius: RADIUS.control,
+  },
+  sidebar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: INPUT_HEIGHT,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+  },
+  selected: { backgroundColor: palette.tones.teal.fill },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,37 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { defineStyles } from '../components/theme';
+import { ELEVATION, RADIUS, SPACE } from '../constants/scales';
+import { TabButtons } from './TabButtons';
+
+/** The phone's tab bar. It is in normal flow, so it never covers content. */
+export function TabPill({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isKeyboardVisible) return null;
+  return (
+    <View
+      role="tablist"
+      aria-label="Case sections"
+      style={[styles.pill, { marginBottom: Math.max(insets.bottom, SPACE.sm) }]}
+    >
+      <TabButtons state={state} navigation={navigation} variant="pill" />
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  pill: {
+    flexDirection: 'row',
+    height: 64,
+    marginHorizontal: 6,
+    marginTop: SPACE.xs,
+    padding: 5,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.card,
+    boxShadow: ELEVATION.floating,
+  },
+}));

@@ -1,0 +1,4 @@
+import type { BinderRouteParams } from '../../types/routes/binderRoutes';
+import type { RouteTable } from '../../types/routes/navigation';
+
+export const BINDER_ROUTES: RouteTable<BinderRouteParams> = {};

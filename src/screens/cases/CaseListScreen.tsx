@@ -1,0 +1,102 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ListHeader } from '../../components/ListHeader';
+import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/SearchBox';
+import { VirtualList } from '../../components/VirtualList';
+import type { CaseSummary } from '../../services/caseStorage/caseIndex';
+import { useCaseList } from '../../stores/StoreProvider';
+import type { ScreenProps } from '../../types/routes/navigation';
+import { formatCount } from '../../utils/text';
+import { createTextSearch } from '../../utils/textSearch';
+import { CaseMenu } from './CaseMenu';
+import { CaseSummaryItem } from './CaseSummaryItem';
+import { EvictionNotice } from './EvictionNotice';
+
+const searchCases = createTextSearch<CaseSummary>(({ name, court, matterNo }) => [name, court, matterNo]);
+
+export function CaseListScreen({ navigation }: ScreenProps<'CaseList'>) {
+  const { status, summaries, refreshSummaries } = useCaseList((state) => state);
+  const [query, setQuery] = useState('');
+  const [menuSummary, setMenuSummary] = useState<CaseSummary | null>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasCases = summaries.length > 0;
+  const newCaseButton = <Button label="New case" icon="add" onPress={() => navigation.navigate('NewCase')} />;
+
+  useFocusEffect(useCallback(() => void refreshSummaries(), [refreshSummaries]));
+
+  function openMenu(summary: CaseSummary) {
+    setMenuSummary(summary);
+    setIsMenuOpen(true);
+  }
+
+  function renderEmptyState() {
+    if (status === 'loading') return null;
+    if (hasCases) return <EmptyState icon="search-outline" message="No cases match." />;
+    if (status === 'unavailable') {
+      return (
+        <EmptyState icon="warning-outline" message="This device’s storage couldn’t be read.">
+          <Button label="Try again" onPress={refreshSummaries} />
+        </EmptyState>
+      );
+    }
+    return (
+      <EmptyState
+        icon="briefcase-outline"
+        message="No cases yet. Create your first case."
+        detail="Everything stays on this device."
+      >
+        {newCaseButton}
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen>
+      <ListHeader
+        title="Casebound"
+        subtitle={hasCases ? formatCount(summaries.length, 'case') : 'Offline trial binder'}
+        actions={
+          <>
+            <Button
+              label="Restore"
+              icon="archive-outline"
+              variant="onBand"
+              size="small"
+              onPress={() => navigation.navigate('Restore')}
+            />
+            <IconButton
+              icon="information-circle-outline"
+              label="About"
+              variant="onBand"
+              onPress={() => navigation.navigate('About')}
+            />
+          </>
+        }
+      >
+        <SearchBox label="Search cases" value={query} onChange={setQuery} />
+      </ListHeader>
+      <VirtualList
+        spacing="cards"
+        data={searchCases(summaries, query)}
+        renderItem={({ item }) => (
+          <CaseSummaryItem
+            summary={item}
+            onOpen={() => navigation.navigate('Case', { caseId: item.id })}
+            onOpenMenu={() => openMenu(item)}
+          />
+        )}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={hasCases ? <EvictionNotice /> : null}
+      />
+      {hasCases && <ActionBar>{newCaseButton}</ActionBar>}
+      {menuSummary && (
+        <CaseMenu summary={menuSummary} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { PickerSource } from '../../components/inputs/PickerSheet';
+import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS, WITNESS_SIDE_LABELS } from '../../constants/labels';
+import { formatBatesRange } from '../../rules/bates';
+import { formatCite } from '../../rules/cites';
+import { isConfidential } from '../../rules/confidentiality';
+import { searchExhibits } from '../../rules/exhibitSearch';
+import type { Clip } from '../../types/clip';
+import type { Exhibit } from '../../types/exhibit';
+import type { Witness } from '../../types/witness';
+import { createTextSearch } from '../../utils/textSearch';
+import { joinFacts } from '../../utils/text';
+
+export const EXHIBIT_SOURCE: Omit<PickerSource<Exhibit>, 'items'> = {
+  pluralNoun: 'exhibits',
+  describeItem: (exhibit) => ({
+    title: exhibit.title,
+    facts: joinFacts([
+      EXHIBIT_STATUS_LABELS[exhibit.status],
+      isConfidential(exhibit) && CONFIDENTIALITY_LABELS[exhibit.confidentiality],
+      formatBatesRange(exhibit),
+    ]),
+    tile: { text: exhibit.label, tone: isConfidential(exhibit) ? 'confidential' : 'teal' },
+  }),
+  searchItems: searchExhibits,
+};
+
+export const CLIP_SOURCE: Omit<PickerSource<Clip>, 'items'> = {
+  pluralNoun: 'clips',
+  describeItem: (clip) => ({
+    title: formatCite(clip.source, clip),
+    facts: clip.text,
+    tile: isConfidential(clip)
+      ? { icon: 'lock-closed', tone: 'confidential' }
+      : { icon: 'chatbox-ellipses-outline' },
+  }),
+  searchItems: createTextSearch((clip) => [formatCite(clip.source, clip), clip.text, clip.note]),
+};
+
+export const WITNESS_SOURCE: Omit<PickerSource<Witness>, 'items'> = {
+  pluralNoun: 'witnesses',
+  describeItem: (witness) => ({
+    title: witness.name,
+    facts: joinFacts([witness.role, WITNESS_SIDE_LABELS[witness.side]]),
+    tile: { icon: 'person-outline' },
+  }),
+  searchItems: createTextSearch((witness) => [witness.name, witness.role]),
+};

@@ -1,0 +1,35 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { hideToast } from '../../src/components/toast';
+import { addCase } from '../../src/services/caseStorage/caseLifecycle';
+import { loadCase } from '../../src/services/caseStorage/loadCase';
+import { createTestDevice } from '../standIns/testDevice';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+export function renderApp(device = createTestDevice()) {
+  hideToast();
+  render(<App device={device} />);
+  return device;
+}
+
+export async function pressControl(name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(control));
+}
+
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(field, text));
+}
+
+/** Stores `caseData`, launches the whole app and opens the case on the tab named `tab`. */
+export async function renderCase(caseData, { tab = 'Center', device = createTestDevice() } = {}) {
+  await addCase(device, caseData);
+  renderApp(device);
+  const caseName = await screen.findByText(caseData.details.name);
+  await act(async () => void fireEvent.press(caseName));
+  await pressControl(tab, 'tab');
+  const readStoredCase = async () => (await loadCase(device, caseData.details.id)).storedCase.caseData;
+  return { device, readStoredCase };
+}
