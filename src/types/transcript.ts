@@ -29,3 +29,18 @@ export interface TranscriptPage {
   page: number;
   lines: TranscriptLine[];
 }
+
+export const TRANSCRIPT_FILE_VERSION = 1;
+
+/** `texts[index]` is printed line `firstLine + index`, or null when no line has that number. */
+export interface StoredPage {
+  page: number;
+  firstLine: number;
+  texts: (string | null)[];
+}
+
+/** The content of `Transcript.textFile`, as UTF-8 JSON. */
+export interface TranscriptFile {
+  version: typeof TRANSCRIPT_FILE_VERSION;
+  pages: StoredPage[];
+}
