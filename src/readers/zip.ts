@@ -1,0 +1,89 @@
+import '../utils/polyfills';
+import { Reader, Uint8ArrayWriter, ZipReader, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { ensureString } from 'ensure-string';
+import type { PickedFile } from '../types/files';
+import { CancelledError, UserError } from '../utils/errors';
+
+const MAX_ENTRY_COUNT = 50_000;
+const MAX_ENTRY_MEGABYTES = 500;
+
+/** Metadata that macOS and Windows add when they compress a directory. */
+const SYSTEM_ENTRY_PATTERN = /^__MACOSX\/|(^|\/)(\.DS_Store|Thumbs\.db|desktop\.ini)$/;
+
+/** `name` is the last segment of `path`. */
+export interface ZipEntry extends PickedFile {
+  path: string;
+}
+
+interface ZipReadOptions {
+  /** For a caller that verifies each entry with its own hash. CRC-32 runs in JavaScript and is slow on Hermes. */
+  skipsCrcCheck?: boolean;
+}
+
+/** Replaces zip.js's `BlobReader`, because React Native's `Blob` cannot be created from bytes. */
+class PickedFileReader extends Reader<PickedFile> {
+  private readonly file: PickedFile;
+
+  constructor(file: PickedFile) {
+    super(file);
+    this.file = file;
+    this.size = file.byteSize;
+  }
+
+  readUint8Array(offset: number, length: number): Promise<Uint8Array> {
+    return this.file.readBytes(offset, offset + length);
+  }
+}
+
+function replaceError(message: string) {
+  return (error: unknown): never => {
+    throw error instanceof CancelledError ? error : new UserError(message, { cause: error });
+  };
+}
+
+function toZipEntry(entry: FileEntry, zipName: string): ZipEntry {
+  const path = entry.filename.replaceAll('\\', '/');
+  return {
+    path,
+    name: path.slice(path.lastIndexOf('/') + 1),
+    byteSize: entry.uncompressedSize,
+    readBytes: async (start, end) => {
+      if (entry.uncompressedSize > MAX_ENTRY_MEGABYTES * 1024 * 1024) {
+        throw new UserError(`“${path}” in “${zipName}” is larger than ${MAX_ENTRY_MEGABYTES} MB.`);
+      }
+      // zip.js rejects as soon as the output exceeds the declared size.
+      const bytes = await entry
+        .getData(new Uint8ArrayWriter())
+        .catch(replaceError(`“${path}” in “${zipName}” is damaged.`));
+      return bytes.subarray(start, end);
+    },
+  };
+}
+
+/** Reads only the zip's directory. Each `readBytes` call decompresses its whole entry. */
+export async function readZipEntries(
+  zipFile: PickedFile,
+  { skipsCrcCheck = false }: ZipReadOptions = {},
+): Promise<ZipEntry[]> {
+  const zipReader = new ZipReader(new PickedFileReader(zipFile), {
+    useWebWorkers: false,
+    checkSignature: !skipsCrcCheck,
+    // macOS writes UTF-8 names without the zip format's UTF-8 flag.
+    decodeText: (bytes) => ensureString(bytes),
+  });
+  const entries = await zipReader
+    .getEntries()
+    .catch(replaceError(`“${zipFile.name}” isn’t a zip file, or only part of it was copied.`));
+
+  if (entries.length > MAX_ENTRY_COUNT) {
+    throw new UserError(
+      `“${zipFile.name}” holds more than ${MAX_ENTRY_COUNT.toLocaleString('en-US')} files.`,
+    );
+  }
+  if (entries.some((entry) => entry.encrypted)) {
+    throw new UserError(`“${zipFile.name}” is protected by a password. Use a zip that has none.`);
+  }
+  return entries
+    .flatMap((entry) => (entry.directory ? [] : toZipEntry(entry, zipFile.name)))
+    .filter(({ path }) => !SYSTEM_ENTRY_PATTERN.test(path));
+}
