@@ -22,6 +22,8 @@ export const recordEntrySchema = z.object({
   trialDay: z.number().nullable(),
   witnessId: idSchema.nullable(),
   note: z.string(),
+  /** The status that the exhibit returns to when its last ruling is deleted. */
+  preparationStatus: z.enum(['draft', 'needsFoundation', 'ready']).optional(),
 });
 export type RecordEntry = z.infer<typeof recordEntrySchema>;
 

@@ -1,5 +1,15 @@
 import { z } from 'zod';
 import { idListSchema, idSchema, timestampSchema } from './fields';
+import { chargedSideSchema } from './trialClock';
+
+/** Lines are named by keys derived from their text, so that an edit of the outline cannot shift them. */
+const outlineProgressSchema = z.object({
+  /** In the order of ticking. */
+  tickKeys: z.array(z.string()),
+  /** The keys of the first visible line. */
+  positionKeys: z.array(z.string()),
+});
+export type OutlineProgress = z.infer<typeof outlineProgressSchema>;
 
 /** A step's order is its index in `CaseData.steps`. */
 export const trialStepSchema = z.object({
@@ -16,6 +26,11 @@ export const trialStepSchema = z.object({
   trialDay: z.number().nullable(),
   /** Stored so that the stopwatch survives a locked screen or a killed process. */
   stopwatchStartedAt: timestampSchema.nullable(),
+  /** The time counted before `stopwatchStartedAt`. `actualMin` is this value, rounded. */
+  stopwatchElapsedMs: z.number(),
+  /** Ignored for a break, which is never charged. */
+  chargedSide: chargedSideSchema,
+  outlineProgress: outlineProgressSchema.nullable(),
 });
 export type TrialStep = z.infer<typeof trialStepSchema>;
 
@@ -31,4 +46,7 @@ export const TRIAL_STEP_DEFAULTS: Omit<TrialStep, 'id'> = {
   clipIds: [],
   trialDay: null,
   stopwatchStartedAt: null,
+  stopwatchElapsedMs: 0,
+  chargedSide: 'us',
+  outlineProgress: null,
 };
