@@ -11,3 +11,13 @@ export type CiteRange = z.infer<typeof citeRangeSchema>;
 
 export const citePositionSchema = z.object({ page: z.number(), line: z.number() });
 export type CitePosition = z.infer<typeof citePositionSchema>;
+
+/** `other` is colloquy, a parenthetical or front matter. */
+export type LineRole = 'question' | 'answer' | 'other';
+
+export interface CitedLine extends CitePosition {
+  text: string;
+  role: LineRole;
+  /** True on the first line of a question, an answer or another speaker's words. */
+  startsTurn: boolean;
+}
