@@ -1,0 +1,31 @@
+import '../../utils/polyfills';
+import { PDF } from '@libpdf/core';
+import { toBinaryString } from './fileFormat';
+
+/** PDF readers look for the end-of-file marker in this many trailing bytes. */
+const TRAILER_LENGTH = 1024;
+
+type PdfInspection = { status: 'readable'; pageCount: number } | { status: 'damaged' | 'needsPassword' };
+
+/** The parser rebuilds a truncated file from the objects that remain, and reports no error. */
+function isTruncated(pdf: PDF, bytes: Uint8Array): boolean {
+  return pdf.recoveredViaBruteForce && !toBinaryString(bytes.subarray(-TRAILER_LENGTH)).includes('%%EOF');
+}
+
+/** The parser skips a page object that it cannot read. */
+function hasMissingPages(pdf: PDF): boolean {
+  const pageTree = pdf.getCatalog().getDict('Pages', (reference) => pdf.getObject(reference));
+  return pdf.getPageCount() < Math.max(1, pageTree?.getNumber('Count')?.value ?? 0);
+}
+
+/** Reads the page tree and no page content. A file with only an owner password is readable. */
+export async function inspectPdf(bytes: Uint8Array): Promise<PdfInspection> {
+  try {
+    const pdf = await PDF.load(bytes);
+    if (pdf.isEncrypted && !pdf.isAuthenticated) return { status: 'needsPassword' };
+    if (isTruncated(pdf, bytes) || hasMissingPages(pdf)) return { status: 'damaged' };
+    return { status: 'readable', pageCount: pdf.getPageCount() };
+  } catch {
+    return { status: 'damaged' };
+  }
+}
