@@ -4,8 +4,8 @@ import type { ExhibitNumber, NumberSeries } from '../types/numberSeries';
 import { memoizeByReference } from '../utils/memoize';
 
 export type SeriesStyle = Omit<NumberSeries, 'id' | 'prefix'>;
-type NumberParts = Omit<ExhibitNumber, 'label'>;
-type NumberingSettings = Pick<CaseData, 'numberSeries'> & { details: { defaultPrefix: string } };
+export type NumberParts = Omit<ExhibitNumber, 'label'>;
+export type NumberingSettings = Pick<CaseData, 'numberSeries'> & { details: { defaultPrefix: string } };
 
 const DEFAULT_STYLE: SeriesStyle = { style: 'numbers', padding: 1, firstNumber: 1 };
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -27,7 +27,8 @@ function formatOrdinal(number: number, seriesStyle: SeriesStyle): string {
   return (cycleCount > 0 ? formatOrdinal(cycleCount, seriesStyle) : '') + lastLetter;
 }
 
-function parseLetters(letters: string, seriesStyle: SeriesStyle): number | null {
+/** Returns the ordinal of upper-case `letters`, or null when `seriesStyle` has no such number. */
+export function parseLetters(letters: string, seriesStyle: SeriesStyle): number | null {
   const digits = [...letters].map((letter) => ALPHABET.indexOf(letter) + 1);
   if (seriesStyle.style === 'letters' && letters.length <= 3) {
     return digits.reduce((total, digit) => total * ALPHABET.length + digit, 0);

@@ -1,0 +1,100 @@
+import type { ExhibitNumber } from '../../types/numberSeries';
+import { createMentionFinder, type ExhibitMention } from '../exhibitMentions';
+import { compareExhibitNumbers, getNumberKey } from '../exhibitNumbers';
+import type { NumberedCase } from './numberIndex';
+
+export interface RewriteOptions {
+  /** For a document's own wording, where "Exhibit 3 to the lease" is no trial exhibit. */
+  requiresPrefix?: boolean;
+  /** Passages that stay as they are wherever the text quotes them, such as testimony. */
+  quotations?: readonly string[];
+}
+
+export type RewriteText = (text: string, options?: RewriteOptions) => string;
+
+// "Lee Dep. Ex. 4" and "Complaint, Exhibit 2" are numbered by that paper, not by the trial list.
+const OTHER_PAPER_PATTERN = /\b(dep|depo|deposition|decl|declaration|aff|affidavit|compl|complaint)\.?,?\s$/i;
+const OTHER_PAPER_LOOKBEHIND_LENGTH = 20;
+
+function findQuotedSpans(text: string, quotations: readonly string[]): { start: number; end: number }[] {
+  return quotations.flatMap((quotation) => {
+    const source = quotation
+      .trim()
+      .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+      .replace(/\s+/g, '\\s+');
+    return Array.from(text.matchAll(new RegExp(source, 'g')), (match) => ({
+      start: match.index,
+      end: match.index + match[0].length,
+    }));
+  });
+}
+
+function formatWithoutPrefix({ label, prefix }: ExhibitNumber): string {
+  return label.slice(prefix.length + 1);
+}
+
+/** `newNumbersById` holds the exhibits whose number changes. `caseData` is the case before the change. */
+export function createMentionRewriter(
+  caseData: NumberedCase,
+  newNumbersById: ReadonlyMap<string, ExhibitNumber>,
+): RewriteText {
+  const findMentions = createMentionFinder(caseData);
+  const outcomesByKey = new Map(
+    caseData.exhibits
+      .map((exhibit) => ({ oldNumber: exhibit, newNumber: newNumbersById.get(exhibit.id) ?? exhibit }))
+      .sort((first, second) => compareExhibitNumbers(first.newNumber, second.newNumber))
+      .map((outcome, rank) => [getNumberKey(outcome.oldNumber), { ...outcome, rank }]),
+  );
+
+  /** `listPrefix` is the prefix that a reader of the rewritten text carries over from the previous item. */
+  function formatMention({ form, numberKeys }: ExhibitMention, listPrefix: string | undefined) {
+    const outcomes = numberKeys.flatMap((key) => outcomesByKey.get(key) ?? []);
+    const [first] = outcomes;
+    const last = outcomes.at(-1);
+    if (!first || !last) return null;
+
+    const impliedPrefix = (form === 'continued' && listPrefix) || first.oldNumber.prefix;
+    const isUnchanged = outcomes.every(({ oldNumber, newNumber }) => oldNumber === newNumber);
+    const isContiguous = outcomes.every(({ rank }, index) => rank === first.rank + index);
+    if (isUnchanged && isContiguous && impliedPrefix === first.oldNumber.prefix) return null;
+
+    const isBare = form !== 'prefixed' && first.newNumber.prefix === impliedPrefix;
+    const firstText = isBare ? formatWithoutPrefix(first.newNumber) : first.newNumber.label;
+    const isStillRange = last !== first && last.newNumber.prefix === first.newNumber.prefix && isContiguous;
+    const replacement = isStillRange
+      ? `${firstText}–${formatWithoutPrefix(last.newNumber)}`
+      : [firstText, ...outcomes.slice(1).map(({ newNumber }) => newNumber.label)].join(', ');
+    return { replacement, prefix: last.newNumber.prefix };
+  }
+
+  return function rewriteText(text, { requiresPrefix = false, quotations = [] } = {}) {
+    const mentions = findMentions(text);
+    if (mentions.length === 0) return text;
+    const quotedSpans = findQuotedSpans(
+      text,
+      quotations.filter((quotation) => findMentions(quotation).length > 0),
+    );
+
+    let result = '';
+    let copiedLength = 0;
+    let listPrefix: string | undefined;
+    let isListSkipped = false;
+    for (const mention of mentions) {
+      if (mention.form !== 'continued') {
+        const precedingText = text.slice(
+          Math.max(0, mention.start - OTHER_PAPER_LOOKBEHIND_LENGTH),
+          mention.start,
+        );
+        isListSkipped =
+          quotedSpans.some(({ start, end }) => mention.start >= start && mention.start < end) ||
+          (mention.form === 'worded' && (requiresPrefix || OTHER_PAPER_PATTERN.test(precedingText)));
+      }
+      const formatted = isListSkipped ? null : formatMention(mention, listPrefix);
+      listPrefix = formatted?.prefix;
+      if (!formatted) continue;
+      result += text.slice(copiedLength, mention.numberStart) + formatted.replacement;
+      copiedLength = mention.end;
+    }
+    return result + text.slice(copiedLength);
+  };
+}
