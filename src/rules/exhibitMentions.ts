@@ -129,8 +129,10 @@ function readListItem(index: NumberIndex, text: string, previous: ExhibitMention
 export function createMentionFinder(settings: NumberedCase): (text: string) => ExhibitMention[] {
   const index = createNumberIndex(settings);
   const prefixChoices = [...index.prefixes].sort((first, second) => second.length - first.length).join('|');
+  // In "Exhibit PX-12" the mention starts at the prefix.
+  const wordedStart = `${EXHIBIT_WORD}(?!(?:${prefixChoices})(?:${DASH}| ?\\d| [A-Z]\\b))`;
   const startPattern = new RegExp(
-    `(?<![A-Z\\d])(?<![A-Z]['’])(?:${EXHIBIT_WORD}|(${prefixChoices})${PREFIX_SEPARATOR})(?=[A-Z\\d])`,
+    `(?<![A-Z\\d])(?<![A-Z]['’])(?:${wordedStart}|(${prefixChoices})${PREFIX_SEPARATOR})(?=[A-Z\\d])`,
     'gi',
   );
 
