@@ -41,16 +41,25 @@ function replaceError(message: string) {
   };
 }
 
+/** An entry is read into memory whole, so one past the limit is refused before it is read. */
+export function assertEntrySize(
+  { path, byteSize }: Pick<ZipEntry, 'path' | 'byteSize'>,
+  zipName: string,
+): void {
+  if (byteSize > MAX_ENTRY_MEGABYTES * 1024 * 1024) {
+    throw new UserError(`“${path}” in “${zipName}” is larger than ${MAX_ENTRY_MEGABYTES} MB.`);
+  }
+}
+
 function toZipEntry(entry: FileEntry, zipName: string): ZipEntry {
   const path = entry.filename.replaceAll('\\', '/');
+  const byteSize = entry.uncompressedSize;
   return {
     path,
     name: path.slice(path.lastIndexOf('/') + 1),
-    byteSize: entry.uncompressedSize,
+    byteSize,
     readBytes: async (start, end) => {
-      if (entry.uncompressedSize > MAX_ENTRY_MEGABYTES * 1024 * 1024) {
-        throw new UserError(`“${path}” in “${zipName}” is larger than ${MAX_ENTRY_MEGABYTES} MB.`);
-      }
+      assertEntrySize({ path, byteSize }, zipName);
       // zip.js rejects as soon as the output exceeds the declared size.
       const bytes = await entry
         .getData(new Uint8ArrayWriter())
