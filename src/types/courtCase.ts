@@ -70,7 +70,10 @@ export type CourtDesignation = Pick<
   | 'rulingRanges'
 >;
 
-export interface CourtTranscript extends Pick<Transcript, 'id' | 'name' | 'date' | 'confidentiality'> {
+export interface CourtTranscript extends Pick<
+  Transcript,
+  'id' | 'name' | 'date' | 'confidentiality' | 'textFile'
+> {
   /** The testimony, objections and responses of a withheld transcript read "[withheld]". */
   isWithheld: boolean;
   designations: CourtDesignation[];
@@ -88,4 +91,11 @@ export interface CourtCase {
   paperLayouts: PaperLayout[];
   /** Impeachment-only exhibits that have not been offered and are not in `exhibits`. Never printed. */
   omittedImpeachmentCount: number;
+}
+
+/** One transcript's read-in script. */
+export interface CourtScript {
+  passages: { range: CiteRange; sideLabel: string; text: string }[];
+  pendingRulingCount: number;
+  lineShares: string[];
 }

@@ -1,16 +1,40 @@
 import type { CaseData } from './caseData';
 import type { CourtExhibit, CourtTranscript } from './courtCase';
 
+export type WithheldRecordKind = 'exhibit' | 'clip' | 'transcript' | 'event' | 'step' | 'outline';
+
+/** The free-text fields that can read "[withheld]", by the names that the Export screen shows. */
+export type NoteKind =
+  | 'description'
+  | 'source'
+  | 'custodian'
+  | 'authentication notes'
+  | 'foundation notes'
+  | 'anticipated objection'
+  | 'objection response'
+  | 'custody entry'
+  | 'flag'
+  | 'file name'
+  | 'deposition numbers'
+  | 'neutral description'
+  | 'served objection'
+  | 'clip note'
+  | 'role'
+  | 'notes'
+  | 'issue code'
+  | 'issue label'
+  | 'objection'
+  | 'response'
+  | 'record note';
+
 /** One line of the Export screen's account of what is withheld. It holds confidential text. */
 export interface WithheldItem {
   id: string;
-  kind: 'exhibit' | 'clip' | 'designation' | 'event' | 'step' | 'outline' | 'note';
+  kind: WithheldRecordKind | NoteKind;
   /** The id of the record that is withheld, or that holds the withheld text. */
   recordId: string;
   title: string;
   reason: string;
-  /** For a note, the name of the record's field. */
-  field?: string;
 }
 
 /** All that the writer of a team export can see of a case. */

@@ -1,0 +1,86 @@
+import type { Exhibit } from '../../types/exhibit';
+import { getBatesRange } from '../bates';
+import { listFoldedWords } from './words';
+
+interface BatesSpan {
+  first: number;
+  last: number;
+  exhibit: Exhibit;
+}
+
+const TRAILING_DIGITS_PATTERN = /(\d+)\D*$/;
+
+/** Returns the spans of each lower-case prefix, sorted so that both `first` and `last` ascend. */
+function indexSpansByPrefix(exhibits: readonly Exhibit[]): Map<string, BatesSpan[]> {
+  const spans = exhibits.flatMap((exhibit) =>
+    // An end under another prefix is outside the range, but is still one of the exhibit's numbers.
+    [getBatesRange(exhibit), getBatesRange({ batesStart: exhibit.batesEnd, batesEnd: '' })].flatMap(
+      (range) => (range ? { ...range, exhibit } : []),
+    ),
+  );
+  const spansByPrefix = new Map<string, BatesSpan[]>();
+  for (const span of spans.sort((first, second) => first.first - second.first)) {
+    const prefix = listFoldedWords(span.prefix).join('');
+    const prefixSpans = spansByPrefix.get(prefix) ?? [];
+    if (span.last > (prefixSpans.at(-1)?.last ?? -1)) prefixSpans.push(span);
+    spansByPrefix.set(prefix, prefixSpans);
+  }
+  return spansByPrefix;
+}
+
+function findSpan(spans: readonly BatesSpan[], number: number): BatesSpan | undefined {
+  let low = 0;
+  let high = spans.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((spans[middle]?.last ?? 0) < number) low = middle + 1;
+    else high = middle;
+  }
+  const span = spans[low];
+  return span && span.first <= number ? span : undefined;
+}
+
+/** With no prefix, only the padding tells the Bates number 000120 from "120 days". */
+function hasStampedWidth(digits: string, { batesStart }: Exhibit): boolean {
+  return digits.length >= (TRAILING_DIGITS_PATTERN.exec(batesStart)?.[1]?.length ?? 0);
+}
+
+/** Matches any number in an exhibit's Bates range, whatever its case, separators and padding. */
+export function createBatesMatcher(exhibits: readonly Exhibit[]) {
+  const spansByPrefix = indexSpansByPrefix(exhibits);
+  const partialPrefixes = new Set(
+    [...spansByPrefix.keys()].flatMap((prefix) =>
+      Array.from(prefix, (_, index) => prefix.slice(0, index + 1)),
+    ),
+  );
+
+  function findByNumber(prefix: string, remainder: string): Exhibit | undefined {
+    const digits = /^\d+/.exec(remainder)?.[0];
+    if (digits === undefined) return undefined;
+    const exhibit = findSpan(spansByPrefix.get(prefix) ?? [], Number(digits))?.exhibit;
+    return exhibit && (prefix !== '' || hasStampedWidth(digits, exhibit)) ? exhibit : undefined;
+  }
+
+  /** Reads a prefix one character at a time, because it can hold digits and span words: "ABC-2024-000100". */
+  function findAtWord(words: readonly string[], startIndex: number): Exhibit | undefined {
+    let prefix = '';
+    for (let wordIndex = startIndex; wordIndex < words.length; wordIndex += 1) {
+      const word = words[wordIndex] ?? '';
+      for (let offset = 0; offset < word.length; offset += 1) {
+        const exhibit = spansByPrefix.has(prefix) && findByNumber(prefix, word.slice(offset));
+        if (exhibit) return exhibit;
+        prefix += word[offset];
+        if (!partialPrefixes.has(prefix)) return undefined;
+      }
+    }
+    return undefined;
+  }
+
+  return function findExhibitByBatesNumber(words: readonly string[]): Exhibit | undefined {
+    for (let index = 0; index < words.length; index += 1) {
+      const exhibit = findAtWord(words, index);
+      if (exhibit) return exhibit;
+    }
+    return undefined;
+  };
+}

@@ -1,0 +1,102 @@
+import type { CaseData } from '../../types/caseData';
+import type { CourtExhibit, CourtFile, CourtRuling, ListingParty } from '../../types/courtCase';
+import type { Attachment, Exhibit } from '../../types/exhibit';
+import { isBlank } from '../../utils/text';
+import { isConfidential } from '../confidentiality';
+import { getExhibitRecord } from '../exhibitRecord';
+import { findRecord } from '../records';
+
+const PARTY_PREFIX_PATTERNS: [ListingParty, RegExp][] = [
+  ['plaintiff', /^(P|PX|PE|PTX|PEX|PL|PLF|PLTF|PLAINTIFFS?)$/],
+  ['defendant', /^(D|DX|DE|DTX|DEX|DF|DEF|DEFT|DEFENDANTS?)$/],
+  ['joint', /^(J|JX|JE|JTX|JEX|JT|JOINT)$/],
+];
+
+function getListingParty({ details }: CaseData, { offeringParty, prefix }: Exhibit): ListingParty {
+  const prefixParty = PARTY_PREFIX_PATTERNS.find(([, pattern]) => pattern.test(prefix))?.[0];
+  return offeringParty ?? prefixParty ?? details.ourSide ?? 'plaintiff';
+}
+
+function getCourtDescription(exhibit: Exhibit): string {
+  if (!isBlank(exhibit.neutralDescription)) return exhibit.neutralDescription;
+  return isConfidential(exhibit) ? 'Confidential document' : exhibit.title;
+}
+
+function getCourtRuling({ recordEntries }: CaseData, { id, status }: Exhibit): CourtRuling | null {
+  const { offer, ruling } = getExhibitRecord(recordEntries, id);
+  const isRuled = status === 'admitted' || status === 'excluded' || status === 'withdrawn';
+  // A form, a bulk edit or an import logs only the kinds that are also statuses.
+  if (
+    (ruling?.kind === 'admittedLimited' && status === 'admitted') ||
+    (ruling?.kind === 'reserved' && !isRuled)
+  ) {
+    return { kind: ruling.kind, date: ruling.date, trialDay: ruling.trialDay };
+  }
+  if (!isRuled) return null;
+  const isLoggedInCourt =
+    ruling?.kind === status && (ruling.trialDay !== null || ruling.date === offer?.date);
+  return isLoggedInCourt
+    ? { kind: status, date: ruling.date, trialDay: ruling.trialDay }
+    : { kind: status, date: null, trialDay: null };
+}
+
+function toCourtFile({
+  storedName,
+  byteSize,
+  sha256,
+  mimeType,
+  kind,
+  pageCount,
+  rendition,
+}: Attachment): CourtFile {
+  return { storedName, byteSize, sha256, mimeType, kind, pageCount, rendition };
+}
+
+/** A ruling implies an offer, but a withdrawal does not. */
+export function isUnofferedImpeachment(caseData: CaseData, exhibit: Exhibit): boolean {
+  if (exhibit.plannedUse !== 'impeachmentOnly') return false;
+  const ruling = getCourtRuling(caseData, exhibit);
+  const hasOffer = getExhibitRecord(caseData.recordEntries, exhibit.id).offer !== null;
+  return !hasOffer && (ruling === null || ruling.kind === 'withdrawn');
+}
+
+/** `party` stays only to put the number on the right side's list. */
+export function toWithheldCourtExhibit(caseData: CaseData, exhibit: Exhibit): CourtExhibit {
+  const { id, prefix, number, suffix, label, batesStart, batesEnd, confidentiality } = exhibit;
+  return {
+    id,
+    prefix,
+    number,
+    suffix,
+    label,
+    batesStart,
+    batesEnd,
+    confidentiality,
+    description: getCourtDescription(exhibit),
+    party: getListingParty(caseData, exhibit),
+    ruling: getCourtRuling(caseData, exhibit),
+    date: null,
+    plannedUse: null,
+    servedObjection: '',
+    sponsorName: '',
+    markedDate: null,
+    offeredDate: null,
+    file: null,
+    isWithheld: true,
+  };
+}
+
+export function toCourtExhibit(caseData: CaseData, exhibit: Exhibit): CourtExhibit {
+  const { entries, offer } = getExhibitRecord(caseData.recordEntries, exhibit.id);
+  return {
+    ...toWithheldCourtExhibit(caseData, exhibit),
+    date: exhibit.date,
+    plannedUse: exhibit.plannedUse,
+    servedObjection: exhibit.servedObjection,
+    sponsorName: findRecord(caseData.witnesses, exhibit.sponsorWitnessId)?.name ?? '',
+    markedDate: entries.find(({ kind }) => kind === 'shown' || kind === 'offered')?.date ?? null,
+    offeredDate: offer?.date ?? null,
+    file: exhibit.attachment && toCourtFile(exhibit.attachment),
+    isWithheld: false,
+  };
+}

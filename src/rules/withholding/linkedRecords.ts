@@ -1,0 +1,73 @@
+import type { CaseData } from '../../types/caseData';
+import type { TimelineEvent } from '../../types/timelineEvent';
+import { TRIAL_STEP_DEFAULTS, type TrialStep } from '../../types/trialStep';
+import type { Witness } from '../../types/witness';
+import { generateOutline } from '../outline';
+import { createNoteFilter, WITHHELD_TEXT, type WithholdingContext } from './notes';
+
+/** Text that names a withheld exhibit counts as a link to it. */
+function findLinkReason(linkedIds: readonly string[], texts: readonly string[], context: WithholdingContext) {
+  const withheldId = linkedIds.find((id) => context.withheldLabels.has(id));
+  if (withheldId) return `Draws on ${context.withheldLabels.get(withheldId)}`;
+  const namedExhibit = texts.map(context.findNamedExhibit).find(Boolean);
+  return namedExhibit ? `Names ${namedExhibit.label}` : null;
+}
+
+/** Returns null for a withheld event. */
+export function filterEvent(event: TimelineEvent, context: WithholdingContext): TimelineEvent | null {
+  const reason = findLinkReason(
+    [...event.exhibitIds, ...event.clipIds],
+    [event.title, event.description],
+    context,
+  );
+  if (!reason) return event;
+  context.reportItem({ kind: 'event', recordId: event.id, title: event.title, reason });
+  return null;
+}
+
+export function filterStep(step: TrialStep, context: WithholdingContext): TrialStep {
+  const reason = findLinkReason([...step.exhibitIds, ...step.clipIds], [step.title, step.hotCue], context);
+  // The keys of `outlineProgress` are derived from the text of an outline, which may be withheld.
+  if (!reason) return { ...step, outlineProgress: null };
+  context.reportItem({ kind: 'step', recordId: step.id, title: step.title, reason });
+  const { id, type, plannedMin, actualMin, done, trialDay } = step;
+  return { ...TRIAL_STEP_DEFAULTS, id, type, plannedMin, actualMin, done, trialDay, title: WITHHELD_TEXT };
+}
+
+function findOutlineReason(witness: Witness, context: WithholdingContext): string | null {
+  if (!witness.outlineEdited) return null;
+  if (witness.outlineHasDeletedConfidentialSource)
+    return 'Draws on a confidential item that has been deleted';
+  // Current links count too, because a user can type a linked item's content into the outline by hand.
+  const sourceIds = [...witness.outlineSourceIds, ...witness.exhibitIds, ...witness.clipIds];
+  return findLinkReason(sourceIds, [witness.outline], context);
+}
+
+/** `sources` are the filtered issues, exhibits and clips, from which a replacement outline is generated. */
+export function filterWitness(
+  witness: Witness,
+  sources: Pick<CaseData, 'issues' | 'exhibits' | 'clips'>,
+  context: WithholdingContext,
+): Witness {
+  const filterNote = createNoteFilter(context, witness.id, witness.name);
+  const filterIds = (ids: readonly string[]) => ids.filter((id) => !context.withheldLabels.has(id));
+  const links = { exhibitIds: filterIds(witness.exhibitIds), clipIds: filterIds(witness.clipIds) };
+
+  const reason = findOutlineReason(witness, context);
+  if (reason) context.reportItem({ kind: 'outline', recordId: witness.id, title: witness.name, reason });
+  const keepsOutline = witness.outlineEdited && !reason;
+  const generatedOutline = generateOutline(sources, links);
+
+  return {
+    ...witness,
+    ...links,
+    role: filterNote('role', witness.role),
+    notes: filterNote('notes', witness.notes),
+    flag: { open: witness.flag.open, text: filterNote('flag', witness.flag.text) },
+    outline: keepsOutline ? witness.outline : generatedOutline,
+    outlineEdited: keepsOutline,
+    generatedOutline,
+    outlineSourceIds: filterIds(witness.outlineSourceIds),
+    outlineHasDeletedConfidentialSource: false,
+  };
+}

@@ -1,0 +1,35 @@
+import { useDevice } from '../../components/DeviceContext';
+import { useLongTask } from '../../components/LongTaskProvider';
+import { showErrorToast } from '../../components/toast';
+import { runExport } from '../../services/exports/runExport';
+import { useCaseStore } from '../../stores/StoreProvider';
+import type { ExportFormat, ExportOptions } from '../../types/exportFormat';
+
+const EXPORT_FAILED_MESSAGE =
+  'Couldn’t share the file. Check that the device has free space, then try again.';
+
+/** Returns a function that runs an export under a progress bar. It resolves to false after a failure or Cancel. */
+export function useShareExport() {
+  const device = useDevice();
+  const caseStore = useCaseStore();
+  const runLongTask = useLongTask();
+
+  return async function shareExport(
+    progressTitle: string,
+    format: ExportFormat,
+    options: ExportOptions,
+  ): Promise<boolean> {
+    const warnings: string[] = [];
+    const reportWarning = (message: string) => warnings.push(message);
+    try {
+      await runLongTask(progressTitle, (reportProgress) =>
+        runExport(format, caseStore.getState().caseData, options, { device, reportProgress, reportWarning }),
+      );
+    } catch (error) {
+      showErrorToast(error, EXPORT_FAILED_MESSAGE);
+      return false;
+    }
+    if (warnings.length > 0) showErrorToast(null, warnings.join(' '));
+    return true;
+  };
+}

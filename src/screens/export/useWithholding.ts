@@ -1,0 +1,77 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { showErrorToast } from '../../components/toast';
+import { filterCase } from '../../rules/withholding/filterCase';
+import { useCaseStore } from '../../stores/StoreProvider';
+import type { CaseData } from '../../types/caseData';
+import type { Withholding } from '../../types/filteredCase';
+import type { ReportProgress } from '../../types/progress';
+import { CancelledError } from '../../utils/errors';
+
+const YIELD_INTERVAL_MS = 30;
+
+const defaultWithholdingCache = new WeakMap<CaseData, Withholding>();
+
+function createBackgroundProgress(isCancelled: () => boolean): ReportProgress {
+  let nextYieldTime = Date.now() + YIELD_INTERVAL_MS;
+  return async () => {
+    if (Date.now() >= nextYieldTime) {
+      await new Promise((resolve) => setTimeout(resolve));
+      nextYieldTime = Date.now() + YIELD_INTERVAL_MS;
+    }
+    if (isCancelled()) throw new CancelledError('The case changed or the screen lost focus.');
+  };
+}
+
+async function loadWithholding(
+  caseData: CaseData,
+  includesConfidential: boolean,
+  reportProgress: ReportProgress,
+) {
+  if (includesConfidential) return filterCase(caseData, { includesConfidential }, reportProgress);
+  const withholding =
+    defaultWithholdingCache.get(caseData) ??
+    (await filterCase(caseData, { includesConfidential }, reportProgress));
+  defaultWithholdingCache.set(caseData, withholding);
+  return withholding;
+}
+
+/**
+ * Filters the open case in the background while the screen has focus, for previews only. Returns null
+ * until the result for `includesConfidential` is ready.
+ */
+export function useWithholding(includesConfidential: boolean): Withholding | null {
+  const caseStore = useCaseStore();
+  const [result, setResult] = useState<{ includesConfidential: boolean; withholding: Withholding }>();
+
+  useFocusEffect(
+    useCallback(() => {
+      let currentCase: CaseData | null = null;
+
+      async function refreshResult({ caseData }: { caseData: CaseData }) {
+        if (caseData === currentCase) return;
+        currentCase = caseData;
+        const isCancelled = () => currentCase !== caseData;
+        try {
+          const withholding = await loadWithholding(
+            caseData,
+            includesConfidential,
+            createBackgroundProgress(isCancelled),
+          );
+          if (!isCancelled()) setResult({ includesConfidential, withholding });
+        } catch (error) {
+          showErrorToast(error, 'Couldn’t check what is withheld.');
+        }
+      }
+
+      void refreshResult(caseStore.getState());
+      const unsubscribe = caseStore.subscribe(refreshResult);
+      return () => {
+        currentCase = null;
+        unsubscribe();
+      };
+    }, [caseStore, includesConfidential]),
+  );
+
+  return result?.includesConfidential === includesConfidential ? result.withholding : null;
+}
