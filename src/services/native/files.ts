@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage } from '../../types/files';
 
-// plugins/withBackupExclusion.js excludes this directory's parent, Paths.document, from device backups.
+// plugins/withBackupExclusion.js excludes the `cases` directory from iCloud backups by this name.
 function getCaseDirectory(caseId: string): Directory {
   return new Directory(Paths.document, 'cases', caseId);
 }
