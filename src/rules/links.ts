@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, type CaseData, type CaseRecord, type CollectionName } from '../types/caseData';
 import { isConfidential } from './confidentiality';
-import { indexById, updateRecord } from './records';
+import { findRecords, indexById, updateRecord } from './records';
 
 const LIST_LINK_FIELDS = ['issueIds', 'exhibitIds', 'clipIds', 'outlineSourceIds'] as const;
 const SINGLE_LINK_FIELDS = ['witnessId', 'sponsorWitnessId', 'transcriptId'] as const;
@@ -52,16 +52,11 @@ function hasLinkTarget(caseData: CaseData, id: string): boolean {
   return LINK_TARGETS.some((collectionName) => indexById<CaseRecord>(caseData[collectionName]).has(id));
 }
 
-/** An outline keeps the text of a deleted source, so it must stay withheld after the link is gone. */
-function markOutlinesWithDeletedSources(caseData: CaseData, deletedIds: ReadonlySet<string>): CaseData {
-  const isDeletedConfidentialSource = (id: string) => {
-    if (!deletedIds.has(id)) return false;
-    const source = indexById(caseData.exhibits).get(id) ?? indexById(caseData.clips).get(id);
-    return source !== undefined && isConfidential(source);
-  };
+/** An outline keeps the text of a removed source, so it must stay withheld after the link is gone. */
+function markOutlines(caseData: CaseData, isRemovedConfidentialSource: IdPredicate): CaseData {
   let result = caseData;
   for (const witness of caseData.witnesses) {
-    if (witness.outlineSourceIds.some(isDeletedConfidentialSource)) {
+    if (witness.outlineSourceIds.some(isRemovedConfidentialSource)) {
       result = updateRecord(result, 'witnesses', witness.id, { outlineHasDeletedConfidentialSource: true });
     }
   }
@@ -73,16 +68,17 @@ export function deleteRecords(caseData: CaseData, ids: readonly string[]): CaseD
   if (ids.length === 0) return caseData;
   const deletedIds = new Set(ids);
   const isKept = (id: string) => !deletedIds.has(id);
-  return filterCase(markOutlinesWithDeletedSources(caseData, deletedIds), isKept, isKept);
+  const deletedSources = [...findRecords(caseData.exhibits, ids), ...findRecords(caseData.clips, ids)];
+  const confidentialIds = new Set(deletedSources.filter(isConfidential).map(({ id }) => id));
+  const markedCase = markOutlines(caseData, (id) => confidentialIds.has(id));
+  return filterCase(markedCase, isKept, isKept);
 }
 
-/** Returns `caseData` itself when every link has a target. */
+/** Returns `caseData` itself when every link has a target. A lost source is assumed to be confidential. */
 export function removeDanglingLinks(caseData: CaseData): CaseData {
-  return filterCase(
-    caseData,
-    () => true,
-    (id) => hasLinkTarget(caseData, id),
-  );
+  const hasTarget = (id: string) => hasLinkTarget(caseData, id);
+  const markedCase = markOutlines(caseData, (id) => !hasTarget(id));
+  return filterCase(markedCase, () => true, hasTarget);
 }
 
 /**

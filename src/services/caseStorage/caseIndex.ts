@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { caseDetailsSchema } from '../../types/caseData';
 import type { Device } from '../../types/device';
 import { CASE_INDEX_KEY, getHeadKey, getIncompleteMarkerKey, getPageKey, parseCaseId } from './keys';
-import { UNREADABLE_CASE_NAME } from './loadCase';
 import { headSchema, newerHeadSchema } from './storedCase';
 import { parseJson, readText, writeJsonText } from './values';
 
@@ -31,31 +30,35 @@ function listCaseIds(allKeys: readonly string[]): string[] {
   return [...caseIds].filter((caseId) => !keySet.has(getIncompleteMarkerKey(caseId)));
 }
 
+/** What the index still knows of a case whose head cannot be read. */
+export function getLastKnownDetails(cachedSummaries: readonly CaseSummary[], id: string) {
+  const {
+    name = 'Unreadable case',
+    matterNo = '',
+    court = '',
+    trialDate = null,
+  } = cachedSummaries.find((summary) => summary.id === id) ?? {};
+  return { id, name, matterNo, court, trialDate };
+}
+
 async function readCaseSummary(
   { storage }: Device,
   id: string,
-  cachedSummary?: CaseSummary,
+  cachedSummaries: readonly CaseSummary[],
 ): Promise<CaseSummary> {
   const headJson = parseJson(await readText(storage, getHeadKey(id)));
   const head = headSchema.safeParse(headJson).data;
   if (head) return caseSummarySchema.parse({ ...head.details, id, readiness: head.readiness, problem: null });
 
   const problem = newerHeadSchema.safeParse(headJson).success ? 'newerFormat' : 'damaged';
-  const unknownDetails = { id, name: UNREADABLE_CASE_NAME, matterNo: '', court: '', trialDate: null };
-  return { ...unknownDetails, ...cachedSummary, readiness: null, problem };
+  return { ...getLastKnownDetails(cachedSummaries, id), readiness: null, problem };
 }
 
 /** Brings the index in line with the case keys, so that a stale index hides no case. */
 export async function rebuildCaseIndex(device: Device): Promise<CaseSummary[]> {
   const [cachedSummaries, allKeys] = await Promise.all([readCaseIndex(device), device.storage.getAllKeys()]);
   const summaries = await Promise.all(
-    listCaseIds(allKeys).map((caseId) =>
-      readCaseSummary(
-        device,
-        caseId,
-        cachedSummaries.find(({ id }) => id === caseId),
-      ),
-    ),
+    listCaseIds(allKeys).map((caseId) => readCaseSummary(device, caseId, cachedSummaries)),
   );
   summaries.sort((first, second) => first.name.localeCompare(second.name));
 

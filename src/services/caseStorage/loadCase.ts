@@ -8,6 +8,7 @@ import {
   type CollectionName,
 } from '../../types/caseData';
 import type { Device } from '../../types/device';
+import { getLastKnownDetails, readCaseIndex } from './caseIndex';
 import { getHeadKey, getPageKey, listPageIds } from './keys';
 import { headSchema, newerHeadSchema, pageSchema, type Head, type Page, type StoredCase } from './storedCase';
 import { parseJson, readText } from './values';
@@ -17,8 +18,6 @@ export type LoadResult =
   /** `caseData` holds the records that could be read. */
   | { status: 'damaged'; caseData: CaseData }
   | { status: 'missing' | 'newerFormat' };
-
-export const UNREADABLE_CASE_NAME = 'Unreadable case';
 
 interface LoadedPage extends Page {
   collection: CollectionName;
@@ -68,7 +67,7 @@ async function salvageCase(device: Device, caseId: string, pageIds: string[]): P
     .filter((page) => page !== null)
     .sort((first, second) => first.revision - second.revision);
   const caseData = createEmptyCase(caseId, device.getCurrentTime().toISOString());
-  caseData.details.name = UNREADABLE_CASE_NAME;
+  Object.assign(caseData.details, getLastKnownDetails(await readCaseIndex(device), caseId));
 
   for (const name of COLLECTION_NAMES) {
     const newestEntries = new Map<string, { record: CaseRecord; index: number }>();
