@@ -4,7 +4,6 @@ import { App } from '../App';
 import { Button } from '../src/components/Button';
 import { parseCaseId } from '../src/services/caseStorage/keys';
 import type { Device } from '../src/types/device';
-import { addSampleCase } from './sample/sampleCase';
 
 /** The app exposes no hook for this wrapper, so the wrapper watches storage. */
 const POLL_INTERVAL_MS = 500;
@@ -29,6 +28,8 @@ export function DevApp({ device }: DevAppProps) {
 
   async function loadSampleCase() {
     setIsLoading(true);
+    // Loaded on demand, so that the dev entry starts without the PDF library, as the shipped app does.
+    const { addSampleCase } = await import('./sample/sampleCase');
     await addSampleCase(device).finally(() => setIsLoading(false));
     setIsEmpty(false);
     setLaunchCount(launchCount + 1);

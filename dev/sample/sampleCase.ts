@@ -1,11 +1,134 @@
+import { addDays } from 'date-fns/addDays';
+import { addBoardItems } from '../../src/rules/board';
 import { createEmptyCase } from '../../src/rules/emptyCase';
+import { upsertExhibits } from '../../src/rules/exhibitEdits';
+import { parseExhibitNumber } from '../../src/rules/exhibitNumbers';
+import { upsertRecord, upsertRecords } from '../../src/rules/links';
+import { generateOutline } from '../../src/rules/outline';
+import { logRecordEntry } from '../../src/rules/recordEntries';
+import { joinLineText, listRangeLines } from '../../src/rules/transcriptLines';
+import { storeAttachment } from '../../src/services/attachments';
 import { addCase } from '../../src/services/caseStorage/caseLifecycle';
+import { createEditContext } from '../../src/services/editContext';
+import { storeTranscriptPages } from '../../src/services/transcriptFiles';
+import type { CaseData, CaseDetails } from '../../src/types/caseData';
+import { CLIP_DEFAULTS } from '../../src/types/clip';
+import { DESIGNATION_DEFAULTS } from '../../src/types/designation';
 import type { Device } from '../../src/types/device';
+import { EXHIBIT_DEFAULTS, exhibitSchema, type Exhibit } from '../../src/types/exhibit';
+import { TIMELINE_EVENT_DEFAULTS } from '../../src/types/timelineEvent';
+import { TRIAL_STEP_DEFAULTS } from '../../src/types/trialStep';
+import { WITNESS_DEFAULTS, type Witness } from '../../src/types/witness';
+import { toCalendarDate } from '../../src/utils/calendarDates';
+import { createExhibitFile } from './exhibitFiles';
+import { SAMPLE_EXHIBITS, type SampleExhibit } from './exhibits';
+import { layOutDeposition } from './layOutDeposition';
+import { SAMPLE_DEPOSITIONS, type SampleDeposition } from './testimony';
+import { SAMPLE_EVENTS, SAMPLE_ISSUES, SAMPLE_STEPS, SAMPLE_WITNESSES } from './trialPlan';
 
-export function addSampleCase(device: Device): Promise<void> {
-  const caseData = createEmptyCase(device.createId(), device.getCurrentTime().toISOString());
-  return addCase(device, {
+const DAYS_TO_TRIAL = 24;
+
+/** Every party, person and document in the sample is fictional. */
+const SAMPLE_DETAILS: Partial<CaseDetails> = {
+  name: 'Harbor Mill v. Penrose Freight',
+  matterNo: '2417-001',
+  court: 'United States District Court for the District of Oregon',
+  docketNumber: '6:24-cv-09117',
+  plaintiffs: 'Harbor Mill Foods, Inc.',
+  defendants: 'Penrose Freight Lines, LLC',
+  judge: 'Hon. Miriam Achterberg',
+  ourSide: 'plaintiff',
+};
+
+async function buildExhibit(
+  device: Device,
+  caseData: CaseData,
+  sampleExhibit: SampleExhibit,
+): Promise<Exhibit> {
+  const file = await createExhibitFile(device, sampleExhibit);
+  return exhibitSchema.parse({
+    ...EXHIBIT_DEFAULTS,
+    offeringParty: 'plaintiff',
+    plannedUse: 'expect',
+    ...sampleExhibit,
+    ...parseExhibitNumber(sampleExhibit.label, caseData),
+    id: sampleExhibit.label.toLowerCase(),
+    attachment: file && (await storeAttachment(device, caseData.details.id, file)),
+    updatedAt: caseData.details.updatedAt,
+  });
+}
+
+async function addDeposition(
+  device: Device,
+  caseData: CaseData,
+  deposition: SampleDeposition,
+): Promise<CaseData> {
+  const { name, date, witnessId, firstPage } = deposition;
+  const { pages, exchanges } = layOutDeposition(deposition);
+  const transcriptId = device.createId();
+  const withTranscript = upsertRecord(caseData, 'transcripts', {
+    id: transcriptId,
+    name,
+    date,
+    witnessId,
+    confidentiality: 'none',
+    textFile: await storeTranscriptPages(device, caseData.details.id, pages),
+    firstPage,
+    lastPage: firstPage + pages.length - 1,
+    pageCount: pages.length,
+    readingPosition: null,
+  });
+  const clips = exchanges.flatMap(({ clip, range }) => {
+    const text = joinLineText(listRangeLines(pages, range));
+    return clip
+      ? { ...CLIP_DEFAULTS, ...range, source: name, date, text, witnessId, transcriptId, ...clip }
+      : [];
+  });
+  const designations = exchanges.flatMap(({ designation, range }) =>
+    designation
+      ? { ...DESIGNATION_DEFAULTS, ...range, id: device.createId(), transcriptId, ...designation }
+      : [],
+  );
+  return upsertRecords(upsertRecords(withTranscript, 'clips', clips), 'designations', designations);
+}
+
+function addOutline(caseData: CaseData, witness: Witness): Witness {
+  const outline = generateOutline(caseData, witness);
+  return {
+    ...witness,
+    outline,
+    generatedOutline: outline,
+    outlineSourceIds: [...witness.exhibitIds, ...witness.clipIds],
+  };
+}
+
+export async function addSampleCase(device: Device): Promise<void> {
+  const context = createEditContext(device);
+  const emptyCase = createEmptyCase(device.createId(), context.now);
+  const trialDate = toCalendarDate(addDays(device.getCurrentTime(), DAYS_TO_TRIAL));
+  let caseData: CaseData = {
+    ...emptyCase,
+    details: { ...emptyCase.details, ...SAMPLE_DETAILS, trialDate },
+    issues: SAMPLE_ISSUES,
+    witnesses: SAMPLE_WITNESSES.map((witness) => ({
+      ...WITNESS_DEFAULTS,
+      callPlan: 'will',
+      appearance: 'live',
+      ...witness,
+    })),
+    events: SAMPLE_EVENTS.map((event) => ({ ...TIMELINE_EVENT_DEFAULTS, id: device.createId(), ...event })),
+    steps: SAMPLE_STEPS.map((step) => ({ ...TRIAL_STEP_DEFAULTS, id: device.createId(), ...step })),
+  };
+
+  const exhibits = await Promise.all(
+    SAMPLE_EXHIBITS.map((exhibit) => buildExhibit(device, emptyCase, exhibit)),
+  );
+  caseData = upsertExhibits(caseData, exhibits, context);
+  for (const deposition of SAMPLE_DEPOSITIONS) caseData = await addDeposition(device, caseData, deposition);
+  caseData = addBoardItems(caseData, ['px-1', 'px-3', 'px-4', 'px-5', 'px-7'], context);
+  caseData = logRecordEntry(caseData, { exhibitId: 'px-6', kind: 'shown' }, context);
+  await addCase(device, {
     ...caseData,
-    details: { ...caseData.details, name: 'Harbor Mill v. Penrose Freight' },
+    witnesses: caseData.witnesses.map((witness) => addOutline(caseData, witness)),
   });
 }

@@ -66,12 +66,10 @@ test('editing one of 6,000 exhibits writes one page and the head', async () => {
   const exhibits = Array.from({ length: 6_000 }, (_, index) => buildExhibit({ number: index + 1 }));
   const { device, store } = await openStoredCase({ exhibits });
   const setItem = jest.spyOn(device.storage, 'setItem');
-  await store
-    .getState()
-    .editCase({
-      label: 'Edit',
-      rule: (caseData) => updateRecord(caseData, 'exhibits', exhibits[3_000].id, { title: 'Lease' }),
-    });
+  await store.getState().editCase({
+    label: 'Edit',
+    rule: (caseData) => updateRecord(caseData, 'exhibits', exhibits[3_000].id, { title: 'Lease' }),
+  });
   expect(setItem).toHaveBeenCalledTimes(2);
 });
 
