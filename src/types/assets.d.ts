@@ -7,3 +7,8 @@ declare module '*.png' {
   const assetModule: number;
   export default assetModule;
 }
+
+declare module '*.jpg' {
+  const assetModule: number;
+  export default assetModule;
+}
