@@ -1,11 +1,53 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useDevice } from '../../components/DeviceContext';
+import { createMirrorStore, MirrorStoreContext, useMirrorState } from '../../stores/mirrorStore';
+import { CoverScreen } from './cover/CoverScreen';
+import { useToastSuppression } from './cover/useToastSuppression';
 
-/** Wraps the navigator. */
+/** Wraps the navigator, and renders it only once it is known whether the screen is mirrored. */
 export function MirrorProvider({ children }: PropsWithChildren) {
-  return children;
+  const device = useDevice();
+  const [store] = useState(() => createMirrorStore(device));
+  const { isLoaded, isMirrored, isCovered, loadMirroring } = useStore(store);
+  useToastSuppression(isMirrored || isCovered);
+
+  useEffect(() => {
+    void loadMirroring();
+    // Another browser tab may have turned mirroring on in the meantime.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void loadMirroring();
+    });
+    return () => subscription.remove();
+  }, [loadMirroring]);
+
+  return <MirrorStoreContext value={store}>{isLoaded && children}</MirrorStoreContext>;
 }
 
-/** Wraps every screen that is not marked `isPublic`, including those outside a case. */
+/**
+ * Wraps every screen that is not marked `isPublic`, including those outside a case. The cover is in place
+ * while the board is still open, so every way of leaving the board arrives at it. A covered screen is hidden
+ * and keeps its state. On a mirrored screen it is unmounted, so that none of its sheets or shortcuts can open.
+ */
 export function MirrorGuard({ children }: PropsWithChildren) {
-  return children;
+  const isMirrored = useMirrorState((state) => state.isMirrored);
+  const isCovered = useMirrorState((state) => state.isCovered);
+  return (
+    <>
+      {!isMirrored && (
+        <View
+          collapsable={false}
+          aria-hidden={isCovered}
+          style={[StyleSheet.absoluteFill, isCovered && HIDDEN_STYLE]}
+        >
+          {children}
+        </View>
+      )}
+      {(isMirrored || isCovered) && <CoverScreen />}
+    </>
+  );
 }
+
+// `display: none` would reset scroll positions on a phone. `visibility` is for browsers, where it blocks focus.
+const HIDDEN_STYLE = { opacity: 0, visibility: 'hidden', pointerEvents: 'none' } as const;

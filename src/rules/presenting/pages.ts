@@ -1,0 +1,39 @@
+import type { DisplayFile } from '../../types/board';
+import type { Attachment, Exhibit } from '../../types/exhibit';
+import { UserError } from '../../utils/errors';
+import { formatCount } from '../../utils/text';
+import { getBatesPageNumber, getBatesRange, parseBatesNumber, type BatesNumber } from '../bates';
+
+export function getDisplayFile(caseId: string, attachment: Attachment): DisplayFile {
+  const { storedName } = attachment.rendition ?? attachment;
+  return { caseId, storedName, kind: attachment.kind, pageCount: attachment.pageCount ?? 1 };
+}
+
+export function getPageCount({ attachment }: Pick<Exhibit, 'attachment'>): number {
+  return attachment?.pageCount ?? 1;
+}
+
+/** Like `getBatesPageNumber`, but digits with no prefix take the exhibit's own, as they do when spoken. */
+export function findBatesPage(exhibit: Exhibit, batesNumber: BatesNumber | null): number | null {
+  const range = getBatesRange(exhibit);
+  if (!range || !batesNumber) return null;
+  return getBatesPageNumber(exhibit, { ...batesNumber, prefix: batesNumber.prefix || range.prefix });
+}
+
+/** Reads a page number ("3", "p. 3") or a Bates number. Digits with a leading zero are a Bates number. */
+export function parsePageReference(exhibit: Exhibit, text: string): number {
+  const pageCount = getPageCount(exhibit);
+  const typedPage = Number(/^(?:p(?:age|g)?\.?\s*)?([1-9]\d*)$/i.exec(text.trim())?.[1]);
+  if (typedPage <= pageCount) return typedPage;
+
+  const batesPage = findBatesPage(exhibit, parseBatesNumber(text.trim()));
+  if (batesPage === null) {
+    throw new UserError(`Enter a page from 1 to ${pageCount}, or a Bates number of this exhibit.`);
+  }
+  if (batesPage > pageCount) {
+    throw new UserError(
+      `That would be page ${batesPage}, but the file has ${formatCount(pageCount, 'page')}.`,
+    );
+  }
+  return batesPage;
+}
