@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
+import { PickerSheet } from '../../components/inputs/PickerSheet';
+import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
+import { defineStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
+import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
+import { useCaseData } from '../../stores/StoreProvider';
+import type { ExhibitStatus } from '../../types/exhibit';
+import { listKeys } from '../../utils/collections';
+import { formatCount } from '../../utils/text';
+import { WITNESS_SOURCE } from '../forms/pickerSources';
+import { BulkIssueSheet } from './BulkIssueSheet';
+import { useBulkActions } from './useBulkActions';
+
+type SheetName = 'status' | 'confidentiality' | 'issues' | 'witness';
+
+const STATUS_ICONS: Record<ExhibitStatus, IconName> = {
+  draft: 'create-outline',
+  needsFoundation: 'alert-circle-outline',
+  ready: 'checkmark-circle-outline',
+  admitted: 'ribbon-outline',
+  excluded: 'close-circle-outline',
+  withdrawn: 'arrow-undo-outline',
+};
+
+interface BulkActionBarProps {
+  exhibitIds: readonly string[];
+  /** Called after a delete. Other actions keep the selection, so that several can be applied in turn. */
+  onDone: () => void;
+}
+
+export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
+  const styles = useStyles();
+  const witnesses = useCaseData((caseData) => caseData.witnesses);
+  const actions = useBulkActions(exhibitIds, onDone);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+
+  const getSheetProps = (name: SheetName, title: string) => ({
+    title: `${title} ${formatCount(exhibitIds.length, 'exhibit')}`,
+    isOpen: openSheet === name,
+    onClose: () => setOpenSheet(null),
+  });
+
+  function closeSheetAndRun<Value>(action: (value: Value) => unknown) {
+    return (value: Value) => {
+      setOpenSheet(null);
+      action(value);
+    };
+  }
+
+  const buttons: MenuItem[] = [
+    { label: 'Status', icon: 'checkmark-circle-outline', onPress: () => setOpenSheet('status') },
+    { label: 'Confidentiality', icon: 'lock-closed-outline', onPress: () => setOpenSheet('confidentiality') },
+    { label: 'Issues', icon: 'pricetags-outline', onPress: () => setOpenSheet('issues') },
+    { label: 'Link witness', icon: 'person-outline', onPress: () => setOpenSheet('witness') },
+    { label: 'Add to board', icon: 'easel-outline', onPress: actions.addToBoard },
+    { label: 'Delete', icon: 'trash-outline', onPress: actions.deleteExhibits, isDestructive: true },
+  ];
+
+  return (
+    <View role="toolbar" aria-label="Selected exhibits" style={styles.bar}>
+      {buttons.map(({ label, icon, onPress, isDestructive }) => (
+        <Touchable
+          key={label}
+          label={label}
+          disabled={exhibitIds.length === 0}
+          onPress={() => onPress()}
+          style={styles.button}
+        >
+          <Icon name={icon} color={isDestructive ? 'danger' : 'tealText'} />
+          <AppText variant="smallLabel" color={isDestructive ? 'danger' : 'tealText'}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+      <MenuSheet
+        {...getSheetProps('status', 'Status of')}
+        items={listKeys(EXHIBIT_STATUS_LABELS).map((status) => ({
+          label: EXHIBIT_STATUS_LABELS[status],
+          icon: STATUS_ICONS[status],
+          onPress: () => actions.setStatus(status),
+        }))}
+      />
+      <MenuSheet
+        {...getSheetProps('confidentiality', 'Confidentiality of')}
+        items={listKeys(CONFIDENTIALITY_LABELS).map((level) => ({
+          label: CONFIDENTIALITY_LABELS[level],
+          icon: level === 'none' ? 'lock-open-outline' : 'lock-closed-outline',
+          onPress: () => actions.setConfidentiality(level),
+        }))}
+      />
+      <BulkIssueSheet
+        {...getSheetProps('issues', 'Issues of')}
+        onAdd={closeSheetAndRun(actions.addIssues)}
+        onRemove={closeSheetAndRun(actions.removeIssues)}
+      />
+      <PickerSheet
+        {...getSheetProps('witness', 'Witness for')}
+        source={{ ...WITNESS_SOURCE, items: witnesses }}
+        selectedIds={[]}
+        onToggle={closeSheetAndRun(actions.linkWitness)}
+      />
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    margin: SPACE.sm,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+    boxShadow: ELEVATION.floating,
+  },
+  button: { flexGrow: 1, minWidth: '33%', alignItems: 'center', justifyContent: 'center', padding: SPACE.xs },
+}));
