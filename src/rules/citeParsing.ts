@@ -21,7 +21,7 @@ const RANGE_PATTERN = new RegExp(
   'gi',
 );
 const ATTACHED_TEXT_PATTERN = new RegExp(
-  String.raw`^(?:\w|[./]\d| ?: ?\d|${CONNECTOR}[a-z]?\d| ?[ap]\.?m\b)`,
+  String.raw`^(?:\w|[./]\d|;\d+\b(?! ?:)| ?: ?\d|${CONNECTOR}[a-z]?\d| ?[ap]\.?m\b)`,
   'i',
 );
 

@@ -57,3 +57,7 @@ export function containsPosition(range: CiteRange, position: CitePosition): bool
 export function containsRange(outer: CiteRange, inner: CiteRange): boolean {
   return containsPosition(outer, getRangeStart(inner)) && containsPosition(outer, getRangeEnd(inner));
 }
+
+export function isSingleLine(range: CiteRange): boolean {
+  return comparePositions(getRangeStart(range), getRangeEnd(range)) === 0;
+}

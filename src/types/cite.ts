@@ -21,3 +21,19 @@ export interface CitedLine extends CitePosition {
   /** True on the first line of a question, an answer or another speaker's words. */
   startsTurn: boolean;
 }
+
+export interface CiteListEntry {
+  range: CiteRange;
+  /** The text after the cite, usually an objection. */
+  remark: string;
+}
+
+export interface RejectedCite {
+  text: string;
+  reason: string;
+}
+
+export interface CiteList {
+  entries: CiteListEntry[];
+  rejected: RejectedCite[];
+}
