@@ -1,7 +1,8 @@
-import type { CiteRange } from '../types/cite';
+import { PARTY_LABELS } from '../constants/labels';
+import type { CitePosition, CiteRange } from '../types/cite';
 import type { Designation } from '../types/designation';
 import { isBlank } from '../utils/text';
-import { formatCiteRanges } from './cites';
+import { containsPosition, formatCiteRanges } from './cites';
 
 export const DESIGNATION_KIND_LABELS: Record<Designation['kind'], string> = {
   designation: 'Designation',
@@ -20,6 +21,17 @@ export function listRuledRanges(designation: Designation): CiteRange[] {
   return designation.rulingRanges.length > 0 ? designation.rulingRanges : [designation];
 }
 
+export function hasRulingOnLine(
+  designation: Designation,
+  ruling: Designation['ruling'],
+  line: CitePosition,
+): boolean {
+  return (
+    designation.ruling === ruling &&
+    listRuledRanges(designation).some((range) => containsPosition(range, line))
+  );
+}
+
 /**
  * An objection sustained in part lets the rest be read. One overruled in part, or to a designation
  * withdrawn in part, leaves the rest undecided.
@@ -36,4 +48,9 @@ export function formatRuling(designation: Designation): string {
   if (ruling === null) return isPending ? 'Pending' : '';
   if (rulingRanges.length === 0) return RULING_LABELS[ruling];
   return `${RULING_LABELS[ruling]} as to ${formatCiteRanges(rulingRanges)}${isPending ? ', otherwise pending' : ''}`;
+}
+
+/** "Plaintiff’s designation", "Defendant’s counter" */
+export function formatDesignationKind({ party, kind }: Pick<Designation, 'party' | 'kind'>): string {
+  return `${PARTY_LABELS[party]}’s ${DESIGNATION_KIND_LABELS[kind].toLowerCase()}`;
 }

@@ -1,5 +1,7 @@
 import type { TimelineEvent } from '../types/timelineEvent';
 import { memoizeByReference } from '../utils/memoize';
+import { createTextSearch } from '../utils/textSearch';
+import { filterByIssues } from './issueFilter';
 
 const DATE_LENGTH_BY_PRECISION = { year: 'yyyy'.length, month: 'yyyy-MM'.length, day: 'yyyy-MM-dd'.length };
 
@@ -17,3 +19,22 @@ export const sortEvents = memoizeByReference((events: readonly TimelineEvent[]):
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ event }) => event),
 );
+
+const searchEvents = createTextSearch((event: TimelineEvent) => [
+  getSortKey(event),
+  event.title,
+  event.description,
+]);
+
+export interface EventFilter {
+  query: string;
+  issueIds: string[];
+}
+
+/** Returns the matches, oldest first. */
+export function filterEvents(
+  events: readonly TimelineEvent[],
+  { query, issueIds }: EventFilter,
+): readonly TimelineEvent[] {
+  return searchEvents(filterByIssues(sortEvents(events), issueIds), query);
+}

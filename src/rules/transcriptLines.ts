@@ -96,6 +96,10 @@ export function joinLineText(lines: readonly CitedLine[]): string {
     .trim();
 }
 
+export function getRangeText(pages: readonly TranscriptPage[], range: CiteRange): string {
+  return joinLineText(listRangeLines(pages, range));
+}
+
 /** Widens `range` to the start of its question and the end of its answer, never across an excerpt's gap. */
 export function expandToQuestionAndAnswer(pages: readonly TranscriptPage[], range: CiteRange): CiteRange {
   const lines = listCitedLines(pages);

@@ -17,6 +17,9 @@ export const designationSchema = citeRangeSchema.extend({
 });
 export type Designation = z.infer<typeof designationSchema>;
 
+/** Who designates, and whether as a designation or a counter. */
+export type Designator = Pick<Designation, 'party' | 'kind'>;
+
 export const DESIGNATION_DEFAULTS: Omit<Designation, 'id' | 'transcriptId' | keyof CiteRange> = {
   party: 'plaintiff',
   kind: 'designation',

@@ -1,10 +1,93 @@
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { AddButton } from '../../components/AddButton';
+import { Button } from '../../components/Button';
+import { ChipScroller } from '../../components/ChipScroller';
+import { EmptyState } from '../../components/EmptyState';
 import { ListHeader } from '../../components/ListHeader';
 import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/SearchBox';
+import { SplitView } from '../../components/SplitView';
+import { useDetailPane } from '../../components/useDetailPane';
+import { VirtualList } from '../../components/VirtualList';
+import { filterEvents, type EventFilter } from '../../rules/timeline';
+import { useCaseData } from '../../stores/StoreProvider';
+import type { AppNavigation } from '../../types/routes/navigation';
+import { formatCount } from '../../utils/text';
+import { FilterBand } from '../clips/filters/FilterBand';
+import { IssueFilterChips } from '../clips/filters/IssueFilterChips';
+import { NoMatches } from '../clips/filters/NoMatches';
+import { EventEditor } from './EventEditor';
+import { EventRow } from './EventRow';
 
-export function TimelineScreen() {
+const NO_FILTER: EventFilter = { query: '', issueIds: [] };
+
+interface TimelineScreenProps {
+  navigation: AppNavigation;
+}
+
+export function TimelineScreen({ navigation }: TimelineScreenProps) {
+  const events = useCaseData((caseData) => caseData.events);
+  const pane = useDetailPane(
+    useCallback((eventId) => navigation.navigate('EventForm', { eventId }), [navigation]),
+  );
+  const [filter, setFilter] = useState(NO_FILTER);
+  const deferredFilter = useDeferredValue(filter);
+  const matches = useMemo(() => filterEvents(events, deferredFilter), [events, deferredFilter]);
+
+  const filters = (
+    <FilterBand>
+      <SearchBox
+        label="Search events"
+        value={filter.query}
+        onChange={(query) => setFilter({ ...filter, query })}
+      />
+      <ChipScroller>
+        <IssueFilterChips
+          issueIds={filter.issueIds}
+          onChange={(issueIds) => setFilter({ ...filter, issueIds })}
+        />
+      </ChipScroller>
+    </FilterBand>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="time-outline"
+      message="No events yet."
+      detail="Put the facts in order, and link each to the exhibits and clips that prove it."
+    >
+      <Button label="Start the timeline" onPress={pane.openDetail} />
+    </EmptyState>
+  );
+
   return (
-    <Screen>
-      <ListHeader title="Timeline" />
-    </Screen>
+    <SplitView
+      pane={pane}
+      renderDetail={(recordId) => <EventEditor recordId={recordId} onClose={pane.closeDetail} />}
+    >
+      <Screen>
+        <ListHeader title="Fact Timeline" subtitle={formatCount(events.length, 'event')} />
+        <VirtualList
+          spacing="none"
+          data={matches}
+          renderItem={({ item, index }) => (
+            <EventRow
+              event={item}
+              isLast={index === matches.length - 1}
+              isActive={item.id === pane.detail?.recordId}
+              onOpen={pane.openDetail}
+            />
+          )}
+          ListHeaderComponent={events.length > 0 ? filters : null}
+          ListEmptyComponent={
+            events.length > 0 ? (
+              <NoMatches pluralNoun="events" onClearFilters={() => setFilter(NO_FILTER)} />
+            ) : (
+              emptyState
+            )
+          }
+        />
+        <AddButton label="Add event" onPress={pane.openDetail} />
+      </Screen>
+    </SplitView>
   );
 }

@@ -1,0 +1,58 @@
+import type { CaseData } from '../types/caseData';
+import type { Clip } from '../types/clip';
+import type { Transcript } from '../types/transcript';
+import { UserError } from '../utils/errors';
+import { foldText } from '../utils/foldText';
+import { memoizeByReference } from '../utils/memoize';
+import { createTextSearch } from '../utils/textSearch';
+import { findRecord } from './records';
+
+/** Equal for "Lee Dep." and "lee dep". */
+function getNameKey(name: string): string {
+  return foldText(name).replace(/[\s.,]/g, '');
+}
+
+/** A name that two transcripts share maps to undefined. */
+const indexTranscriptsByName = memoizeByReference((transcripts: readonly Transcript[]) => {
+  const index = new Map<string, Transcript | undefined>();
+  for (const transcript of transcripts) {
+    const key = getNameKey(transcript.name);
+    index.set(key, index.has(key) ? undefined : transcript);
+  }
+  return index;
+});
+
+/** Returns the one transcript that `source` names, or else the one with `transcriptId`. */
+export function findClipTranscript(
+  transcripts: readonly Transcript[],
+  { source, transcriptId }: Pick<Clip, 'source' | 'transcriptId'>,
+): Transcript | undefined {
+  return indexTranscriptsByName(transcripts).get(getNameKey(source)) ?? findRecord(transcripts, transcriptId);
+}
+
+export function requireTranscript(caseData: CaseData, transcriptId: string): Transcript {
+  const transcript = findRecord(caseData.transcripts, transcriptId);
+  if (!transcript) throw new UserError('This transcript has been deleted.');
+  return transcript;
+}
+
+/** By name. The sorted copy is cached, so callers must not mutate it. */
+export const sortTranscripts = memoizeByReference(
+  (transcripts: readonly Transcript[]): readonly Transcript[] => {
+    const { compare } = new Intl.Collator('en', { numeric: true });
+    return [...transcripts].sort((first, second) => compare(first.name, second.name));
+  },
+);
+
+const searchByName = createTextSearch((transcript: Transcript) => [transcript.name]);
+
+export function searchTranscripts(transcripts: readonly Transcript[], query: string): readonly Transcript[] {
+  return searchByName(sortTranscripts(transcripts), query);
+}
+
+/** "Pages 1–300", or "Pages 4–88 (12 excerpted)" when some are missing. */
+export function formatPageSpan({ firstPage, lastPage, pageCount }: Transcript): string {
+  if (pageCount === 1) return `Page ${firstPage}`;
+  const hasGaps = pageCount <= lastPage - firstPage;
+  return `Pages ${firstPage}–${lastPage}${hasGaps ? ` (${pageCount} excerpted)` : ''}`;
+}

@@ -1,0 +1,84 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { AddButton } from '../../components/AddButton';
+import { Button } from '../../components/Button';
+import { ChipScroller } from '../../components/ChipScroller';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchBox } from '../../components/SearchBox';
+import type { DetailPane } from '../../components/useDetailPane';
+import { VirtualList } from '../../components/VirtualList';
+import { filterClips, type ClipFilter } from '../../rules/clips';
+import { useCaseData } from '../../stores/StoreProvider';
+import { WITNESS_SOURCE } from '../forms/pickerSources';
+import { ClipCard } from './ClipCard';
+import { FilterBand } from './filters/FilterBand';
+import { IssueFilterChips } from './filters/IssueFilterChips';
+import { NoMatches } from './filters/NoMatches';
+import { PickerFilterChip } from './filters/PickerFilterChip';
+import { ImportTranscriptButton } from './transcripts/ImportTranscriptButton';
+
+const NO_FILTER: ClipFilter = { query: '', issueIds: [], witnessId: null };
+
+interface ClipListProps {
+  pane: DetailPane;
+}
+
+export function ClipList({ pane }: ClipListProps) {
+  const clips = useCaseData((caseData) => caseData.clips);
+  const witnesses = useCaseData((caseData) => caseData.witnesses);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const deferredFilter = useDeferredValue(filter);
+  const matches = useMemo(() => filterClips(clips, deferredFilter), [clips, deferredFilter]);
+
+  const filters = (
+    <FilterBand>
+      <SearchBox
+        label="Search clips"
+        value={filter.query}
+        onChange={(query) => setFilter({ ...filter, query })}
+      />
+      <ChipScroller>
+        <PickerFilterChip
+          label="Witness"
+          source={{ ...WITNESS_SOURCE, items: witnesses }}
+          selectedId={filter.witnessId}
+          onChange={(witnessId) => setFilter({ ...filter, witnessId })}
+        />
+        <IssueFilterChips
+          issueIds={filter.issueIds}
+          onChange={(issueIds) => setFilter({ ...filter, issueIds })}
+        />
+      </ChipScroller>
+    </FilterBand>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="chatbox-ellipses-outline"
+      message="No clips yet."
+      detail="Type a passage of testimony, or import a transcript and tap the lines that matter."
+    >
+      <Button label="Type a clip" onPress={pane.openDetail} />
+      <ImportTranscriptButton variant="ghost" />
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <VirtualList
+        spacing="cards"
+        data={matches}
+        renderItem={({ item }) => (
+          <ClipCard clip={item} isActive={item.id === pane.detail?.recordId} onOpen={pane.openDetail} />
+        )}
+        ListHeaderComponent={clips.length > 0 ? filters : null}
+        ListEmptyComponent={
+          clips.length > 0 ? (
+            <NoMatches pluralNoun="clips" onClearFilters={() => setFilter(NO_FILTER)} />
+          ) : (
+            emptyState
+          )
+        }
+      />
+      <AddButton label="Add clip" onPress={pane.openDetail} />
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { useCaseData } from '../../../stores/StoreProvider';
+import type { ScreenProps } from '../../../types/routes/navigation';
+import { useEditedRecord } from '../../forms/useEditedRecord';
+import { DeletedRecordScreen } from '../DeletedRecordScreen';
+import { DesignationEditor } from './DesignationEditor';
+
+export function DesignationFormScreen({ navigation, route }: ScreenProps<'DesignationForm'>) {
+  const designations = useCaseData((caseData) => caseData.designations);
+  const designation = useEditedRecord(designations, route.params.designationId);
+  if (!designation) return <DeletedRecordScreen noun="designation" onBack={navigation.goBack} />;
+  return <DesignationEditor key={designation.id} designation={designation} onClose={navigation.goBack} />;
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { DetailHeader } from '../../../components/DetailHeader';
+import { IconButton } from '../../../components/IconButton';
+import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
+import { CONFIDENTIALITY_LABELS } from '../../../constants/labels';
+import { isConfidential } from '../../../rules/confidentiality';
+import { formatPageSpan } from '../../../rules/transcriptLookup';
+import type { AppNavigation } from '../../../types/routes/navigation';
+import type { Transcript } from '../../../types/transcript';
+import { formatCalendarDate } from '../../../utils/calendarDates';
+import { joinFacts } from '../../../utils/text';
+
+interface ReaderHeaderProps {
+  transcript: Transcript;
+}
+
+export function ReaderHeader({ transcript }: ReaderHeaderProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { id: transcriptId, name, date, confidentiality } = transcript;
+  const menuItems: MenuItem[] = [
+    { label: 'Find', icon: 'search-outline', onPress: () => navigation.navigate('Find') },
+    {
+      label: 'Paste designations',
+      icon: 'clipboard-outline',
+      onPress: () => navigation.navigate('AddDesignations', { transcriptId }),
+    },
+    {
+      label: 'Read-in script',
+      icon: 'mic-outline',
+      onPress: () => navigation.navigate('ReadInScript', { transcriptId }),
+    },
+    {
+      label: 'Edit transcript',
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('TranscriptForm', { transcriptId }),
+    },
+  ];
+
+  return (
+    <>
+      <DetailHeader
+        title={name}
+        subtitle={joinFacts([
+          isConfidential(transcript) && CONFIDENTIALITY_LABELS[confidentiality],
+          date && formatCalendarDate(date),
+          formatPageSpan(transcript),
+        ])}
+        onBack={navigation.goBack}
+        actions={
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Transcript actions"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+      />
+      <MenuSheet title={name} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} items={menuItems} />
+    </>
+  );
+}

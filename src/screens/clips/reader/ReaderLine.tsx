@@ -1,0 +1,142 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { defineStyles, usePalette } from '../../../components/theme';
+import { Touchable } from '../../../components/Touchable';
+import { PARTY_LABELS } from '../../../constants/labels';
+import type { Tone } from '../../../constants/palette';
+import { SPACE } from '../../../constants/scales';
+import { getIssueTone } from '../../../constants/tones';
+import { formatCitePosition } from '../../../rules/cites';
+import { getLineMarks, type LineMarks, type MarkSources } from '../../../rules/lineMarks';
+import type { CitedLine } from '../../../types/cite';
+import { wrapText } from '../../../utils/wrapText';
+import { SIDE_TONES } from '../designations/sideTones';
+import { LINE_ROLE_COLORS } from '../lineRoleColors';
+import { ISSUE_STRIPE_WIDTH, PARTY_MARK_WIDTH, type ReaderLayout } from './readerLayout';
+
+interface ReaderLineProps {
+  line: CitedLine;
+  height: number;
+  layout: ReaderLayout;
+  markSources: MarkSources;
+  startsPage: boolean;
+  isSelected: boolean;
+  /** Part of the cite that the reader was opened at or jumped to. */
+  isTarget: boolean;
+  onPress: (line: CitedLine) => void;
+}
+
+/** Says in words what the colours show. */
+function describeMarks({ isClipped, issues, parties, isStruck }: LineMarks): string[] {
+  return [
+    isClipped ? 'clipped' : [],
+    issues.map(({ code }) => code),
+    parties.map((party) => `designated by ${PARTY_LABELS[party]}`),
+    isStruck ? 'objection sustained' : [],
+  ].flat();
+}
+
+export const ReaderLine = memo(function ReaderLine({
+  line,
+  height,
+  layout,
+  markSources,
+  startsPage,
+  isSelected,
+  isTarget,
+  onPress,
+}: ReaderLineProps) {
+  const styles = useStyles();
+  const { tones } = usePalette();
+  const cite = formatCitePosition(line);
+  const marks = getLineMarks(line, markSources);
+  const issueTones = marks.issues.map((issue) => getIssueTone(markSources.issues.indexOf(issue)));
+  const stripeTones: Tone[] =
+    marks.isClipped && issueTones.length === 0 ? ['neutral'] : [...new Set(issueTones)];
+  const [fillTone] = stripeTones;
+  // The role colours lack contrast on some issue fills.
+  const unselectedColor = fillTone ? 'text' : LINE_ROLE_COLORS[line.role];
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      label={[`${cite} ${line.text}`.trim(), ...describeMarks(marks)].join(', ')}
+      onPress={() => onPress(line)}
+      style={[styles.row, { width: layout.rowWidth, height }]}
+    >
+      <View style={[styles.margin, { width: layout.citeWidth }, isTarget && styles.target]}>
+        <AppText
+          variant={startsPage ? 'smallLabel' : 'caption'}
+          color={isTarget ? 'onAccent' : 'secondary'}
+          isFigure
+        >
+          {cite}
+        </AppText>
+      </View>
+      <View style={styles.stripes}>
+        {stripeTones.map((tone) => (
+          <View key={tone} style={[styles.segment, { backgroundColor: tones[tone].text }]} />
+        ))}
+      </View>
+      <View
+        style={[
+          styles.body,
+          fillTone && { backgroundColor: tones[fillTone].fill },
+          isSelected && styles.selected,
+        ]}
+      >
+        <AppText
+          variant="mono"
+          color={isSelected ? 'onBand' : unselectedColor}
+          allowFontScaling={false}
+          style={[
+            styles.text,
+            { fontSize: layout.fontSize, lineHeight: layout.lineHeight },
+            marks.isStruck && styles.struck,
+          ]}
+        >
+          {wrapText(line.text, layout.columnCount).join('\n')}
+        </AppText>
+      </View>
+      <View style={styles.parties}>
+        {marks.parties.map((party) => (
+          <View key={party} style={[styles.segment, { backgroundColor: tones[SIDE_TONES[party]].fill }]}>
+            <AppText variant="smallLabel" color={SIDE_TONES[party]} maxFontSizeMultiplier={1.3}>
+              {PARTY_LABELS[party].charAt(0)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {startsPage && <View style={styles.pageRule} />}
+    </Touchable>
+  );
+});
+
+const useStyles = defineStyles((palette) => ({
+  row: { flexDirection: 'row', alignSelf: 'center', backgroundColor: palette.card },
+  margin: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACE.xs,
+    backgroundColor: palette.well,
+  },
+  target: { backgroundColor: palette.accent },
+  stripes: { width: ISSUE_STRIPE_WIDTH },
+  parties: { width: PARTY_MARK_WIDTH },
+  segment: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  body: { flex: 1, justifyContent: 'center', paddingLeft: SPACE.sm },
+  selected: { backgroundColor: palette.tealFill },
+  // The font's programming ligatures would join the reporter's "--" into one dash.
+  text: { fontVariant: ['no-contextual'] },
+  struck: { textDecorationLine: 'line-through' },
+  pageRule: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: palette.inputEdge,
+  },
+}));

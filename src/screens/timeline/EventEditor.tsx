@@ -1,0 +1,76 @@
+import { useWatch } from 'react-hook-form';
+import { Card } from '../../components/Card';
+import { ChoiceField } from '../../components/inputs/ChoiceField';
+import { saveEventForm, toEventFormValues } from '../../rules/eventForm';
+import { useCaseData } from '../../stores/StoreProvider';
+import { useCaseEdits } from '../../stores/useCaseEdits';
+import { DeleteRecordButton } from '../forms/DeleteRecordButton';
+import { FormField } from '../forms/FormField';
+import { FormScreen } from '../forms/FormScreen';
+import { FormTextField } from '../forms/FormTextField';
+import { IssueField } from '../forms/IssueField';
+import { ClipLinksField, ExhibitLinksField } from '../forms/linkFields';
+import { useEditedRecord } from '../forms/useEditedRecord';
+import { useRecordForm } from '../forms/useRecordForm';
+import { EventDateField } from './EventDateField';
+
+const PRECISION_LABELS = { day: 'Day', month: 'Month', year: 'Year' };
+
+interface EventEditorProps {
+  recordId: string | undefined;
+  onClose: () => void;
+}
+
+export function EventEditor({ recordId, onClose }: EventEditorProps) {
+  const { editCase } = useCaseEdits();
+  const event = useEditedRecord(
+    useCaseData((caseData) => caseData.events),
+    recordId,
+  );
+  const form = useRecordForm({
+    draftKey: `event:${recordId ?? 'new'}`,
+    savedValues: toEventFormValues(event),
+    saveValues: (values) =>
+      editCase({
+        label: event ? 'Edited event' : 'Added event',
+        rule: (caseData, context) => saveEventForm(caseData, event?.id ?? context.createId(), values),
+      }),
+    onClose,
+  });
+  const { control } = form;
+  const precision = useWatch({ control, name: 'precision' });
+
+  return (
+    <FormScreen form={form} title={event ? 'Edit event' : 'New event'}>
+      <Card title="What happened">
+        <FormTextField control={control} name="title" label="Title" />
+        <FormField control={control} name="precision">
+          {(field) => <ChoiceField label="Date precision" labels={PRECISION_LABELS} {...field} />}
+        </FormField>
+        <FormField control={control} name="date">
+          {(field) => <EventDateField precision={precision} {...field} />}
+        </FormField>
+        <FormTextField control={control} name="description" label="Description" multiline />
+        <FormField control={control} name="issueIds">
+          {(field) => <IssueField {...field} />}
+        </FormField>
+      </Card>
+      <Card title="Evidence">
+        <FormField control={control} name="exhibitIds">
+          {(field) => <ExhibitLinksField label="Linked exhibits" {...field} />}
+        </FormField>
+        <FormField control={control} name="clipIds">
+          {(field) => <ClipLinksField label="Linked clips" {...field} />}
+        </FormField>
+      </Card>
+      {event && (
+        <DeleteRecordButton
+          recordId={event.id}
+          noun="event"
+          message="Its linked exhibits and clips stay in the case."
+          onDeleted={form.closeForm}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ScreenProps } from '../../types/routes/navigation';
+import { EventEditor } from './EventEditor';
+
+export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>) {
+  const eventId = route.params?.eventId;
+  return <EventEditor key={eventId} recordId={eventId} onClose={navigation.goBack} />;
+}
