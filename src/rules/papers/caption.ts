@@ -50,3 +50,14 @@ export function formatCaption(caption: CaseCaption): CaptionLines {
     docketLines: listDocketLines(caption),
   };
 }
+
+export function listMissingCaptionParts({
+  court,
+  docketNumber,
+  plaintiffs,
+  defendants,
+}: CaseCaption): string[] {
+  return Object.entries({ court, 'docket number': docketNumber, plaintiffs, defendants })
+    .filter(([, value]) => isBlank(value))
+    .map(([partName]) => partName);
+}

@@ -1,0 +1,133 @@
+import { PARTY_LABELS } from '../../constants/labels';
+import type { CourtCase, CourtExhibit, ListingParty } from '../../types/courtCase';
+import { partySchema } from '../../types/fields';
+import type { CourtPaperDefinition, DataColumn, PaperSubject } from '../../types/paperDefinition';
+import { formatCalendarDate } from '../../utils/calendarDates';
+import { listKeys } from '../../utils/collections';
+import { buildTable } from './columns';
+import { isAdmitted, selectExhibitColumns } from './exhibitColumns';
+
+interface ExhibitSection {
+  heading: string;
+  items: CourtExhibit[];
+}
+
+interface ExhibitListSettings extends Pick<CourtPaperDefinition, 'key' | 'name' | 'summary' | 'subjects'> {
+  emptyMessage?: string;
+  optionNames?: CourtPaperDefinition['optionNames'];
+  columns: DataColumn<CourtExhibit>[];
+  selectContent: (
+    exhibits: CourtExhibit[],
+    subjectId: string,
+  ) => { title: string; sections: ExhibitSection[] };
+}
+
+const PARTY_HEADINGS: Record<ListingParty, string> = {
+  joint: 'Joint Exhibits',
+  plaintiff: 'Plaintiff’s Exhibits',
+  defendant: 'Defendant’s Exhibits',
+};
+
+function defineExhibitList({ selectContent, ...settings }: ExhibitListSettings): CourtPaperDefinition {
+  return {
+    audience: 'court',
+    fileTypes: ['pdf', 'docx', 'xlsx'],
+    rowNouns: ['exhibit', 'exhibits'],
+    emptyMessage: 'No exhibits to list. Add them on the Exhibits tab.',
+    optionNames: ['includesImpeachment'],
+    withheld: {
+      kinds: ['exhibit', 'neutral description', 'served objection'],
+      explanation:
+        'A confidential exhibit stays on the list with only its number, Bates range, ruling and neutral description, or else “Confidential document”. Text that names one reads “[withheld]”.',
+    },
+    ...settings,
+    buildPaper({ caption, exhibits, paperLayouts }, { paperKey, subjectId }) {
+      const { title, sections } = selectContent(exhibits, subjectId);
+      const body = buildTable({ columns: settings.columns, paperLayouts, paperKey, sections });
+      return { caption, title, legends: [], notes: [], body };
+    },
+  };
+}
+
+function listPartySubjects({ caption: { ourSide } }: CourtCase): PaperSubject[] {
+  const subjects = [
+    { id: 'all', label: 'All parties' },
+    ...partySchema.options.map((id) => ({ id, label: PARTY_LABELS[id] })),
+  ];
+  return subjects.sort((first, second) => Number(second.id === ourSide) - Number(first.id === ourSide));
+}
+
+function groupByAdmissionDate(exhibits: readonly CourtExhibit[]): ExhibitSection[] {
+  const admittedExhibits = exhibits.filter(isAdmitted);
+  const listByDate = (date: string | null) => admittedExhibits.filter(({ ruling }) => ruling?.date === date);
+  const dates = [...new Set(admittedExhibits.flatMap(({ ruling }) => ruling?.date ?? []))].sort();
+  const datedSections = dates.map((date) => {
+    const items = listByDate(date);
+    const trialDay = items.find(({ ruling }) => ruling?.trialDay)?.ruling?.trialDay;
+    return { heading: (trialDay ? `Trial Day ${trialDay}: ` : '') + formatCalendarDate(date), items };
+  });
+  return [...datedSections, { heading: 'Date of Admission Not Recorded', items: listByDate(null) }];
+}
+
+export const EXHIBIT_LIST = defineExhibitList({
+  key: 'exhibitList',
+  name: 'Exhibit list',
+  summary: 'One party’s exhibits, or all of them',
+  subjects: { label: 'Whose list', listSubjects: listPartySubjects },
+  columns: selectExhibitColumns(
+    ['number', 'description', 'date', 'bates', 'sponsor', 'use', 'objection', 'ruling'],
+    ['party', 'pages', 'offered'],
+  ),
+  selectContent(exhibits, subjectId) {
+    const side = partySchema.safeParse(subjectId).data;
+    const items = exhibits.filter(({ party }) => !side || party === side || party === 'joint');
+    return {
+      title: side ? `${PARTY_LABELS[side]}’s Exhibit List` : 'Exhibit List',
+      sections: [{ heading: '', items }],
+    };
+  },
+});
+
+export const JOINT_EXHIBIT_LIST = defineExhibitList({
+  key: 'jointExhibitList',
+  name: 'Joint exhibit list',
+  summary: 'Every party’s exhibits, with served objections',
+  columns: selectExhibitColumns(
+    ['number', 'description', 'date', 'bates', 'sponsor', 'objection', 'offered', 'ruling'],
+    ['use', 'pages'],
+  ),
+  selectContent: (exhibits) => ({
+    title: 'Joint Exhibit List',
+    sections: listKeys(PARTY_HEADINGS).map((party) => ({
+      heading: PARTY_HEADINGS[party],
+      items: exhibits.filter((exhibit) => exhibit.party === party),
+    })),
+  }),
+});
+
+export const FEDERAL_EXHIBIT_LIST = defineExhibitList({
+  key: 'federalExhibitList',
+  name: 'Exhibit list, AO 187 style',
+  summary: 'The columns of the federal form',
+  columns: selectExhibitColumns(
+    ['plaintiffNumber', 'defendantNumber', 'offered', 'marked', 'admitted', 'description'],
+    ['sponsor', 'bates', 'objection'],
+  ),
+  selectContent: (exhibits) => ({
+    title: 'Trial Exhibit List',
+    sections: [{ heading: '', items: exhibits }],
+  }),
+});
+
+export const ADMITTED_EXHIBITS = defineExhibitList({
+  key: 'admittedExhibits',
+  name: 'Admitted exhibits by day',
+  summary: 'What is in evidence, from the record',
+  emptyMessage: 'No exhibit has been admitted. Log rulings in the Record, on the Trial Run tab.',
+  optionNames: [],
+  columns: selectExhibitColumns(
+    ['number', 'description', 'bates', 'party', 'admitted'],
+    ['sponsor', 'offered', 'date', 'pages'],
+  ),
+  selectContent: (exhibits) => ({ title: 'Admitted Exhibits', sections: groupByAdmissionDate(exhibits) }),
+});

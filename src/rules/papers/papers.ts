@@ -1,0 +1,50 @@
+import type { CaseData } from '../../types/caseData';
+import type { WithheldItem } from '../../types/filteredCase';
+import type { Paper } from '../../types/paper';
+import type { PaperDefinition } from '../../types/paperDefinition';
+import { findRecord } from '../records';
+import { DESIGNATION_CHART, READ_IN_SCRIPT } from './designationPapers';
+import { ADMITTED_EXHIBITS, EXHIBIT_LIST, FEDERAL_EXHIBIT_LIST, JOINT_EXHIBIT_LIST } from './exhibitLists';
+import { CHRONOLOGY, CUSTODY_LOG, TESTIMONY_BY_ISSUE } from './teamTables';
+import { WITNESS_LIST } from './witnessList';
+import { WITNESS_OUTLINE } from './witnessOutline';
+
+/** In the order of the Export screen. */
+export const PAPERS: readonly PaperDefinition[] = [
+  CHRONOLOGY,
+  TESTIMONY_BY_ISSUE,
+  WITNESS_OUTLINE,
+  CUSTODY_LOG,
+  EXHIBIT_LIST,
+  JOINT_EXHIBIT_LIST,
+  FEDERAL_EXHIBIT_LIST,
+  WITNESS_LIST,
+  ADMITTED_EXHIBITS,
+  DESIGNATION_CHART,
+  READ_IN_SCRIPT,
+];
+
+export function findPaper(paperKey: string | undefined): PaperDefinition | undefined {
+  return PAPERS.find(({ key }) => key === paperKey);
+}
+
+/** Returns the cells of each table row, or each paragraph as a row of one cell. */
+export function listPaperRows({ body }: Paper): string[][] {
+  return body.kind === 'table'
+    ? body.sections.flatMap(({ rows }) => rows)
+    : body.paragraphs.map(({ text }) => [text]);
+}
+
+/** Returns the withheld items that can change one paper, narrowed to its witness or transcript if it has one. */
+export function filterWithheldItems(
+  items: readonly WithheldItem[],
+  definition: PaperDefinition,
+  subjectId: string,
+  { witnesses, transcripts }: Pick<CaseData, 'witnesses' | 'transcripts'>,
+): WithheldItem[] {
+  const paperItems = items.filter(({ kind }) => definition.withheld.kinds.includes(kind));
+  const witness = findRecord(witnesses, subjectId);
+  if (!witness && !findRecord(transcripts, subjectId)) return paperItems;
+  const recordIds = new Set([subjectId, ...(witness?.exhibitIds ?? []), ...(witness?.clipIds ?? [])]);
+  return paperItems.filter(({ kind, recordId }) => kind === 'issue code' || recordIds.has(recordId));
+}
