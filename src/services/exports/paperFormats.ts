@@ -1,0 +1,84 @@
+import { formatExportFileName } from '../../rules/papers/legends';
+import type { ExportContext, ExportFormat } from '../../types/exportFormat';
+import type { Paper, PaperFileType } from '../../types/paper';
+import type { PaperDefinition, SourcePaperDefinition } from '../../types/paperDefinition';
+import { formatMissingCharacterWarning } from '../../writers/pdf/pdfFonts';
+import { writeAndShareFile } from '../sharing';
+import { loadPdfFontFiles } from './pdfFontFiles';
+import { preparePaper } from './preparePaper';
+
+interface PaperEncoder {
+  mimeType: string;
+  encodePaper: (paper: Paper, context: ExportContext) => Promise<Uint8Array>;
+}
+
+const PAPER_ENCODERS: Record<PaperFileType, PaperEncoder> = {
+  pdf: {
+    mimeType: 'application/pdf',
+    async encodePaper(paper, { device, reportProgress, reportWarning }) {
+      const { encodePdfPaper } = await import('../../writers/papers/pdfPaper');
+      const { bytes, missingCharacters } = await encodePdfPaper(
+        paper,
+        await loadPdfFontFiles(device),
+        reportProgress,
+      );
+      const warning = formatMissingCharacterWarning(missingCharacters);
+      if (warning) reportWarning(`${warning} The Word file keeps every character.`);
+      return bytes;
+    },
+  },
+  docx: {
+    mimeType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+    async encodePaper(paper, { reportProgress }) {
+      const { encodeDocxPaper } = await import('../../writers/papers/docxPaper');
+      return encodeDocxPaper(paper, reportProgress);
+    },
+  },
+  xlsx: {
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    async encodePaper({ body, ...paper }, { reportProgress }) {
+      if (body.kind !== 'table') throw new Error(`XLSX needs a table body, but body.kind is "${body.kind}".`);
+      const { encodeXlsxPaper } = await import('../../writers/papers/xlsxPaper');
+      return encodeXlsxPaper({ ...paper, body }, reportProgress);
+    },
+  },
+};
+
+/** With no `subjectId`, the paper covers its default party, witness or transcript. */
+export function createPaperFormat(
+  definition: PaperDefinition,
+  fileType: PaperFileType,
+  subjectId?: string,
+): ExportFormat {
+  async function sharePaper<Source>(
+    sourceDefinition: SourcePaperDefinition<Source>,
+    source: Source,
+    caseId: string,
+    context: ExportContext,
+  ) {
+    const { device, reportProgress } = context;
+    const { mimeType, encodePaper } = PAPER_ENCODERS[fileType];
+    const paper = await preparePaper(sourceDefinition, source, { device, caseId, subjectId }).buildPaper();
+    const bytes = await encodePaper(paper, context);
+    // The libraries' last step cannot be interrupted, so this delivers a Cancel pressed during it.
+    await reportProgress(1, 1);
+    await writeAndShareFile(device, {
+      fileName: formatExportFileName(paper.caption.name, paper.title, paper.legends, fileType),
+      mimeType,
+      writeContent: (writeChunk) => writeChunk(bytes),
+    });
+  }
+
+  const key = `${definition.key}.${fileType}`;
+  return definition.audience === 'team'
+    ? {
+        key,
+        audience: 'team',
+        exportFiles: (source, context) => sharePaper(definition, source, source.caseData.details.id, context),
+      }
+    : {
+        key,
+        audience: 'court',
+        exportFiles: (source, context) => sharePaper(definition, source, source.caseId, context),
+      };
+}

@@ -1,0 +1,40 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import Papa from 'papaparse';
+import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../constants/labels';
+import { sortExhibits } from '../rules/exhibitNumbers';
+import { formatIssueCodes } from '../rules/papers/cells';
+import type { CaseData } from '../types/caseData';
+
+const HEADER = [
+  'Number',
+  'Title',
+  'Status',
+  'Confidentiality',
+  'BatesStart',
+  'BatesEnd',
+  'Source',
+  'Custodian',
+  'Issues',
+];
+
+/** Without it, Excel reads the file in the system's legacy code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+// The library's default pattern misses a formula that holds a line break.
+const FORMULA_START = /^[=+\-@\t\r]/;
+
+export function encodeManifest(caseData: Pick<CaseData, 'exhibits' | 'issues'>): Uint8Array {
+  const rows = sortExhibits(caseData.exhibits).map((exhibit) => [
+    exhibit.label,
+    exhibit.title,
+    EXHIBIT_STATUS_LABELS[exhibit.status],
+    CONFIDENTIALITY_LABELS[exhibit.confidentiality],
+    exhibit.batesStart,
+    exhibit.batesEnd,
+    exhibit.source,
+    exhibit.custodian,
+    formatIssueCodes(caseData, exhibit.issueIds),
+  ]);
+  const csvText = Papa.unparse([HEADER, ...rows], { escapeFormulae: FORMULA_START });
+  return utf8fromStringLoose(`${BYTE_ORDER_MARK}${csvText}\r\n`);
+}
