@@ -1,10 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
 import { ListHeader } from '../../components/ListHeader';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { ScrollPage } from '../../components/ScrollPage';
+import { SplitView } from '../../components/SplitView';
+import { Tile } from '../../components/Tile';
+import { useDetailPane } from '../../components/useDetailPane';
+import { SPACE } from '../../constants/scales';
+import { PAPERS } from '../../rules/papers/papers';
+import type { PaperDefinition } from '../../types/paperDefinition';
+import type { AppNavigation } from '../../types/routes/navigation';
+import { BackupStatusRow } from '../center/BackupStatusRow';
+import { CaseExports } from './CaseExports';
+import { PaperPane } from './PaperScreen';
 
-export function ExportScreen() {
+const PAPER_ICONS: Partial<Record<string, IconName>> = {
+  chronology: 'time-outline',
+  testimonyByIssue: 'chatbox-ellipses-outline',
+  witnessOutline: 'person-outline',
+  custodyLog: 'swap-horizontal-outline',
+  jointExhibitList: 'documents-outline',
+  federalExhibitList: 'business-outline',
+  witnessList: 'people-outline',
+  admittedExhibits: 'checkmark-done-outline',
+  designationChart: 'list-outline',
+  readInScript: 'mic-outline',
+};
+
+const BINDER_LINKS = [
+  {
+    routeName: 'Binder',
+    icon: 'book-outline',
+    title: 'Exhibit binder',
+    facts: 'The exhibits themselves, stamped, with an index',
+  },
+  {
+    routeName: 'JurySet',
+    icon: 'file-tray-full-outline',
+    title: 'Jury set',
+    facts: 'Admitted exhibits, named for the jury room',
+  },
+] as const;
+
+interface GroupHeadingProps {
+  title: string;
+  detail: string;
+  isFirst?: boolean;
+}
+
+function GroupHeading({ title, detail, isFirst }: GroupHeadingProps) {
   return (
-    <Screen>
-      <ListHeader title="Export" />
-    </Screen>
+    <View style={!isFirst && styles.laterGroup}>
+      <AppText role="heading" aria-level={2} variant="heading">
+        {title}
+      </AppText>
+      <AppText variant="detail" color="secondary">
+        {detail}
+      </AppText>
+    </View>
   );
 }
+
+export function ExportScreen() {
+  const navigation = useNavigation<AppNavigation>();
+  const pane = useDetailPane((paperKey = '') => navigation.navigate('ExportPaper', { paperKey }));
+
+  function renderPapers(audience: PaperDefinition['audience']) {
+    return PAPERS.filter((paper) => paper.audience === audience).map(({ key, name, summary }) => (
+      <Row
+        key={key}
+        title={name}
+        facts={summary}
+        leading={<Tile icon={PAPER_ICONS[key] ?? 'document-text-outline'} />}
+        trailing={<Icon name="chevron-forward" />}
+        isActive={pane.detail?.recordId === key}
+        onPress={() => pane.openDetail(key)}
+      />
+    ));
+  }
+
+  return (
+    <SplitView
+      pane={pane}
+      renderDetail={(paperKey) => <PaperPane paperKey={paperKey} onClose={pane.closeDetail} />}
+    >
+      <Screen>
+        <ListHeader title="Export" subtitle="Nothing leaves this device until you share it" />
+        <ScrollPage>
+          <GroupHeading
+            isFirst
+            title="For the team"
+            detail="Attorney work product. Not for filing or service."
+          />
+          <CaseExports />
+          {renderPapers('team')}
+          <GroupHeading
+            title="For the court"
+            detail="No notes, flags, issue codes or preparation status. Check each paper against your court’s rules."
+          />
+          {renderPapers('court')}
+          {BINDER_LINKS.map(({ routeName, icon, title, facts }) => (
+            <Row
+              key={routeName}
+              title={title}
+              facts={facts}
+              leading={<Tile icon={icon} />}
+              trailing={<Icon name="chevron-forward" />}
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ))}
+          <GroupHeading title="Backup" detail="The whole case, confidential items too, unencrypted." />
+          <BackupStatusRow />
+        </ScrollPage>
+      </Screen>
+    </SplitView>
+  );
+}
+
+const styles = StyleSheet.create({ laterGroup: { marginTop: SPACE.md } });

@@ -1,3 +1,4 @@
 export type ExportRouteParams = {
   ExportPaper: { paperKey: string };
+  PaperColumns: { paperKey: string };
 };

@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Inline } from '../../components/Inline';
+import { defineStyles } from '../../components/theme';
+import { TruncatedList } from '../../components/TruncatedList';
+import { SPACE } from '../../constants/scales';
+import { listPaperRows } from '../../rules/papers/papers';
+import type { Paper } from '../../types/paper';
+import type { PaperDefinition } from '../../types/paperDefinition';
+import { formatCount, joinFacts } from '../../utils/text';
+
+/** More than three lines can hold, so that a long passage is not laid out in full. */
+const MAX_PREVIEW_LENGTH = 400;
+
+interface PaperContentsProps {
+  definition: PaperDefinition;
+  paper: Paper;
+  onEditColumns: () => void;
+}
+
+/** Shows the rows of the model that the encoders receive. */
+export function PaperContents({ definition, paper, onEditColumns }: PaperContentsProps) {
+  const styles = useStyles();
+  const { body, notes } = paper;
+  const rows = listPaperRows(paper);
+  return (
+    <>
+      {body.kind === 'table' && (
+        <Card
+          title="Columns"
+          action={
+            <Button
+              label="Edit columns"
+              icon="options-outline"
+              variant="ghost"
+              size="small"
+              onPress={onEditColumns}
+            />
+          }
+        >
+          <Inline>
+            {body.columns.map(({ heading }, index) => (
+              <Badge key={index} label={heading} variant="tag" />
+            ))}
+          </Inline>
+        </Card>
+      )}
+      {rows.length > 0 && (
+        <Card
+          title="What goes in"
+          action={<Badge tone="teal" label={formatCount(rows.length, ...definition.rowNouns)} />}
+        >
+          {notes.length > 0 && (
+            <AppText variant="detail" color="secondary">
+              {notes.join('\n')}
+            </AppText>
+          )}
+          <TruncatedList
+            items={[...rows.entries()]}
+            renderItem={([index, cells]) => (
+              <View key={index} style={styles.row}>
+                <AppText variant="detail" numberOfLines={3}>
+                  {joinFacts(cells).slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ')}
+                </AppText>
+              </View>
+            )}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  row: { paddingVertical: SPACE.sm, borderTopWidth: 1, borderTopColor: palette.border },
+}));
