@@ -12,7 +12,7 @@ export type FileStatuses = ReadonlyMap<string, FileStatus>;
 
 export interface FileFinding {
   /** The id of the exhibit or transcript. */
-  recordId: string;
+  id: string;
   /** Null for a transcript. */
   exhibitLabel: string | null;
   title: string;
@@ -36,7 +36,7 @@ const FAILURE_MESSAGES: Record<Exclude<FileStatus, 'intact'>, string> = {
 };
 
 function createExhibitFinding({ id, label, title }: Exhibit, messages: string[]): FileFinding {
-  return { recordId: id, exhibitLabel: label, title, messages };
+  return { id, exhibitLabel: label, title, messages };
 }
 
 /** A file that `statuses` lacks, such as one attached after the check, is neither intact nor a failure. */
@@ -69,7 +69,7 @@ export function buildFileReport(
     const status = getStatus(textFile);
     if (status === 'intact') report.intactTranscriptCount += 1;
     else if (status) {
-      report.failures.push({ recordId: id, exhibitLabel: null, title: name, messages: [FAILURE_MESSAGES[status]] });
+      report.failures.push({ id, exhibitLabel: null, title: name, messages: [FAILURE_MESSAGES[status]] });
     }
   }
   return report;

@@ -13,9 +13,10 @@ export interface MatrixCell {
 
 /** Returns the issues of the case, then `OTHER_ISSUE` if any witness links an item with no issue. */
 export function listMatrixColumns(
-  caseData: Pick<CaseData, 'issues' | 'witnesses' | 'exhibits' | 'clips'>,
+  caseData: Pick<CaseData, 'issues' | 'exhibits' | 'clips'>,
+  witnesses: readonly Witness[],
 ): Issue[] {
-  const hasUncodedItem = caseData.witnesses.some((witness) => {
+  const hasUncodedItem = witnesses.some((witness) => {
     const { exhibits, clips } = listWitnessItems(caseData, witness);
     return [...exhibits, ...clips].some(({ issueIds }) => issueIds.length === 0);
   });

@@ -11,14 +11,13 @@ import type { PickedFile } from '../types/files';
 import type { StoredFile } from '../types/storedFile';
 import { formatByteSize } from '../utils/byteSize';
 import { UserError } from '../utils/errors';
+import { getExtension, removeExtension } from '../utils/fileExtensions';
+import { toSafeFileName } from '../utils/fileNames';
+import { writeAndShareFile } from './sharing';
 import { storeFile } from './storedFiles';
 
 /** A file with one of these extensions and unrecognized content is damaged, not of another kind. */
 const VERIFIED_EXTENSIONS = ['pdf', 'jpg', 'jpeg', 'png'];
-
-function getExtension(fileName: string): string {
-  return /\.(\w+)$/.exec(fileName)?.[1]?.toLowerCase() ?? '';
-}
 
 function createDamagedFileError(fileName: string): UserError {
   return new UserError(`${fileName} is damaged and can’t be opened. Get a new copy of it.`);
@@ -97,4 +96,17 @@ export async function storeAttachment(device: Device, caseId: string, file: Pick
     : null;
   const isDisplayable = format === 'jpg' || format === 'png' || rendition !== null;
   return isDisplayable ? { ...original, kind: 'image', pageCount: 1, rendition } : original;
+}
+
+/** Shares the original bytes under the name that the file was attached with. */
+export async function shareAttachment(device: Device, caseId: string, attachment: Attachment): Promise<void> {
+  const { storedName, originalName, mimeType } = attachment;
+  const bytes = await device.files.readFile(caseId, storedName);
+  if (!bytes) throw new UserError('This file is missing from the device. Attach it again.');
+  const extension = getExtension(originalName) || getExtension(storedName);
+  await writeAndShareFile(device, {
+    fileName: `${toSafeFileName(removeExtension(originalName))}.${extension}`,
+    mimeType,
+    writeContent: (writeChunk) => writeChunk(bytes),
+  });
 }

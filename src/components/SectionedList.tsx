@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from './AppText';
+import { VirtualList } from './VirtualList';
+import { SPACE } from '../constants/scales';
+
+type ListEntry<Item> = { id: string; heading: string } | { id: string; item: Item };
+
+interface SectionedListProps<Item> {
+  /** A section with no items is left out. An item can be in several sections. */
+  sections: { title: string; items: readonly Item[] }[];
+  renderItem: (item: Item) => ReactElement;
+  header?: ReactElement;
+  emptyState?: ReactElement;
+}
+
+/** A virtualized list under headings that show their item counts. */
+export function SectionedList<Item extends { id: string }>({ sections, renderItem, header, emptyState }: SectionedListProps<Item>) {
+  const entries = sections
+    .filter(({ items }) => items.length > 0)
+    .flatMap(({ title, items }): ListEntry<Item>[] => [
+      { id: title, heading: `${title} (${items.length})` },
+      ...items.map((item) => ({ id: `${title}:${item.id}`, item })),
+    ]);
+  return (
+    <VirtualList
+      data={entries}
+      getItemType={(entry) => ('heading' in entry ? 'heading' : 'item')}
+      renderItem={({ item: entry }) =>
+        'heading' in entry ? (
+          <AppText role="heading" aria-level={2} variant="cardTitle" style={styles.heading}>
+            {entry.heading}
+          </AppText>
+        ) : (
+          renderItem(entry.item)
+        )
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: SPACE.md } });

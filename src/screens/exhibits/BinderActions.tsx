@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
+import { useLayoutSize } from '../../components/useLayoutSize';
+import type { AppNavigation } from '../../types/routes/navigation';
+import type { ExhibitSelection } from './useExhibitSelection';
+
+interface BinderActionsProps {
+  selection: ExhibitSelection;
+  hasExhibits: boolean;
+  /** True while a detail pane takes most of the width. */
+  isNarrow: boolean;
+}
+
+export function BinderActions({ selection, hasExhibits, isNarrow }: BinderActionsProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const layoutSize = useLayoutSize();
+  const { fontScale } = useWindowDimensions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  if (selection.isSelecting) {
+    return <Button label="Done" accessibleName="Done selecting" variant="onBand" size="small" onPress={selection.stopSelecting} />;
+  }
+
+  const importItems: MenuItem[] = [
+    { label: 'Import list', icon: 'grid-outline', onPress: () => navigation.navigate('ImportExhibits') },
+    { label: 'Attach files', icon: 'attach-outline', onPress: () => navigation.navigate('AttachFiles') },
+  ];
+  const menuItems: MenuItem[] = [
+    ...importItems,
+    { label: 'Numbering', icon: 'pricetags-outline', onPress: () => navigation.navigate('Numbering') },
+    { label: 'Check files', icon: 'shield-checkmark-outline', onPress: () => navigation.navigate('FileCheck') },
+  ];
+  const showsImportButtons = hasExhibits && layoutSize !== 'phone' && !isNarrow && fontScale <= 1;
+
+  return (
+    <>
+      {showsImportButtons &&
+        importItems.map((item) => <Button key={item.label} {...item} variant="onBand" size="small" />)}
+      {hasExhibits && <Button label="Select" variant="onBand" size="small" onPress={() => selection.selectExhibits([])} />}
+      <IconButton icon="ellipsis-horizontal" label="Binder actions" variant="onBand" onPress={() => setIsMenuOpen(true)} />
+      <MenuSheet title="Binder actions" isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} items={menuItems} />
+    </>
+  );
+}

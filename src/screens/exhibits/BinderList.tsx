@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AddButton } from '../../components/AddButton';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListHeader } from '../../components/ListHeader';
+import { Notice } from '../../components/Notice';
+import type { DetailPane } from '../../components/useDetailPane';
+import { useFileDrop } from '../../components/useFileDrop';
+import { SPACE } from '../../constants/scales';
+import { EMPTY_EXHIBIT_FILTER, filterExhibits, type ExhibitFilter } from '../../rules/exhibitSearch';
+import { indexExhibitWarnings } from '../../rules/exhibitWarnings';
+import { useCaseData } from '../../stores/StoreProvider';
+import type { Exhibit } from '../../types/exhibit';
+import type { AppNavigation } from '../../types/routes/navigation';
+import { formatCount } from '../../utils/text';
+import { BulkActionBar } from '../bulk/BulkActionBar';
+import { useImportDroppedFiles } from '../importing/droppedFiles';
+import { BinderActions } from './BinderActions';
+import { BinderFilters } from './BinderFilters';
+import { ExhibitRow } from './ExhibitRow';
+import { SelectionControls } from './SelectionControls';
+import { useExhibitSelection } from './useExhibitSelection';
+
+interface BinderListProps {
+  pane: DetailPane;
+}
+
+function formatShownCount(shownCount: number, totalCount: number): string {
+  const total = formatCount(totalCount, 'exhibit');
+  return shownCount === totalCount ? total : `${shownCount} of ${total}`;
+}
+
+export function BinderList({ pane }: BinderListProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const listRef = useRef<FlashListRef<Exhibit>>(null);
+  // Deferred, so that a save or a keystroke is painted before the list is sorted and filtered.
+  const exhibits = useDeferredValue(useCaseData((caseData) => caseData.exhibits));
+  const [filter, setFilter] = useState(EMPTY_EXHIBIT_FILTER);
+  const deferredFilter = useDeferredValue(filter);
+  const shownExhibits = useMemo(() => filterExhibits(exhibits, deferredFilter), [exhibits, deferredFilter]);
+  const warningsById = indexExhibitWarnings(exhibits);
+  const selection = useExhibitSelection(exhibits);
+  const hasExhibits = exhibits.length > 0;
+  useFileDrop(useImportDroppedFiles());
+
+  function changeFilter(nextFilter: ExhibitFilter) {
+    setFilter(nextFilter);
+    listRef.current?.scrollToTop({ animated: false });
+  }
+
+  const emptyState = hasExhibits ? (
+    <EmptyState icon="search-outline" message="No exhibits match.">
+      <Button label="Clear search and filters" variant="outline" onPress={() => changeFilter(EMPTY_EXHIBIT_FILTER)} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="documents-outline"
+      message="No exhibits. Add one."
+      detail="You can also start from a spreadsheet or a folder of PDFs."
+    >
+      <Button label="New exhibit" icon="add" onPress={pane.openDetail} />
+      <Button label="Import list" variant="outline" onPress={() => navigation.navigate('ImportExhibits')} />
+      <Button label="Attach files" variant="ghost" onPress={() => navigation.navigate('AttachFiles')} />
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <ListHeader
+        title="Exhibit Binder"
+        subtitle={hasExhibits ? formatShownCount(shownExhibits.length, exhibits.length) : undefined}
+        actions={<BinderActions selection={selection} hasExhibits={hasExhibits} isNarrow={pane.detail !== null} />}
+      >
+        {hasExhibits && <BinderFilters filter={filter} onChange={changeFilter} />}
+      </ListHeader>
+      {selection.isSelecting && <SelectionControls selection={selection} shownExhibits={shownExhibits} />}
+      <VirtualList
+        ref={listRef}
+        data={shownExhibits}
+        renderItem={({ item }) => (
+          <ExhibitRow
+            exhibit={item}
+            hasWarning={warningsById.has(item.id)}
+            isActive={pane.detail?.recordId === item.id}
+            isChecked={selection.isSelecting ? selection.isSelected(item.id) : undefined}
+            onPress={() => (selection.isSelecting ? selection.toggleExhibit(item.id) : pane.openDetail(item.id))}
+            onLongPress={() => selection.toggleExhibit(item.id)}
+          />
+        )}
+        ListHeaderComponent={
+          warningsById.size > 0 && !selection.isSelecting && shownExhibits.length === exhibits.length ? (
+            <View style={styles.notice}>
+              <Notice
+                message={`File or Bates warnings on ${formatCount(warningsById.size, 'exhibit')}.`}
+                actions={[{ label: 'Review warnings', onPress: () => navigation.navigate('FileCheck') }]}
+              />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={emptyState}
+      />
+      {selection.isSelecting ? (
+        <BulkActionBar exhibitIds={selection.selectedIds} onDone={selection.stopSelecting} />
+      ) : (
+        <AddButton label="Add exhibit" onPress={pane.openDetail} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { marginBottom: SPACE.md } });

@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { createExhibitFormValues, saveExhibitForm, toExhibitFormValues, type ExhibitFormValues } from '../../../rules/exhibitForm';
+import { suggestExhibitNumber } from '../../../rules/exhibitNumbers';
+import { useCaseData } from '../../../stores/StoreProvider';
+import { useCaseEdits } from '../../../stores/useCaseEdits';
+import type { Exhibit } from '../../../types/exhibit';
+import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
+import { FlagCard } from '../../forms/FlagCard';
+import { FormField } from '../../forms/FormField';
+import { FormScreen } from '../../forms/FormScreen';
+import { useEditedRecord } from '../../forms/useEditedRecord';
+import { useRecordForm } from '../../forms/useRecordForm';
+import { UsedByCard } from '../../links/UsedByCard';
+import { AttachmentCard } from './AttachmentCard';
+import { CustodyCard } from './CustodyCard';
+import { DetailsCard } from './DetailsCard';
+import { FoundationCard } from './FoundationCard';
+import { ObjectionsCard } from './ObjectionsCard';
+import { OptionalCards } from './OptionalCards';
+
+interface ExhibitEditorProps {
+  /** Undefined for a new exhibit. */
+  recordId: string | undefined;
+  onClose: () => void;
+}
+
+/** A save that rewrites other records or drops a file offers Undo. */
+function describeSave(exhibit: Exhibit | undefined, values: ExhibitFormValues) {
+  if (!exhibit) return { label: 'Added exhibit' };
+  if (values.label !== exhibit.label) return { label: `Renumbered ${exhibit.label}`, offersUndo: true };
+  if (exhibit.attachment && exhibit.attachment.storedName !== values.attachment?.storedName) {
+    return { label: `${values.attachment ? 'Replaced' : 'Removed'} the file of ${exhibit.label}`, offersUndo: true };
+  }
+  return { label: `Edited ${exhibit.label}` };
+}
+
+export function ExhibitEditor({ recordId, onClose }: ExhibitEditorProps) {
+  const { editCase } = useCaseEdits();
+  const exhibits = useCaseData((caseData) => caseData.exhibits);
+  const numberSeries = useCaseData((caseData) => caseData.numberSeries);
+  const defaultPrefix = useCaseData((caseData) => caseData.details.defaultPrefix);
+  const exhibit = useEditedRecord(exhibits, recordId);
+  const savedValues = useMemo(
+    () =>
+      exhibit
+        ? toExhibitFormValues(exhibit)
+        : createExhibitFormValues(suggestExhibitNumber({ exhibits, numberSeries }, defaultPrefix).label),
+    [exhibit, exhibits, numberSeries, defaultPrefix],
+  );
+  const form = useRecordForm({
+    draftKey: `exhibit:${recordId ?? 'new'}`,
+    savedValues,
+    saveValues: (values) =>
+      editCase({
+        ...describeSave(exhibit, values),
+        rule: (caseData, context) => saveExhibitForm(caseData, exhibit?.id ?? context.createId(), values, context),
+      }),
+    onClose,
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen form={form} title={exhibit?.label ?? 'New exhibit'} subtitle={exhibit?.title}>
+      <DetailsCard control={control} savedLabel={savedValues.label} />
+      <AttachmentCard form={form} savedExhibit={exhibit} />
+      <FoundationCard control={control} exhibitId={exhibit?.id} />
+      <ObjectionsCard control={control} />
+      <CustodyCard control={control} />
+      <FormField control={control} name="flag">
+        {(field) => <FlagCard {...field} />}
+      </FormField>
+      <OptionalCards control={control} />
+      {exhibit && (
+        <>
+          <UsedByCard recordId={exhibit.id} />
+          <DeleteRecordButton
+            recordId={exhibit.id}
+            noun="exhibit"
+            message={`${exhibit.label} will be removed with its file, its entries in the trial record, and its links to witnesses, events, steps and the board.`}
+            onDeleted={form.closeForm}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { VirtualList } from '../../components/VirtualList';
+import { listMatrixCells, listMatrixColumns } from '../../rules/prepMatrix';
+import { useCaseData } from '../../stores/StoreProvider';
+import type { AppNavigation } from '../../types/routes/navigation';
+import type { Witness } from '../../types/witness';
+import { MatrixHeader } from './MatrixHeader';
+import { MatrixRow } from './MatrixRow';
+import { useColumnWindow } from './useColumnWindow';
+
+interface MatrixGridProps {
+  witnesses: readonly Witness[];
+  activeWitnessId: string | undefined;
+  onOpenWitness: (witnessId: string) => void;
+}
+
+export function MatrixGrid({ witnesses, activeWitnessId, onOpenWitness }: MatrixGridProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const issues = useCaseData((caseData) => caseData.issues);
+  // Deferred, because this tab stays mounted while exhibits and clips are edited on other screens.
+  const exhibits = useDeferredValue(useCaseData((caseData) => caseData.exhibits));
+  const clips = useDeferredValue(useCaseData((caseData) => caseData.clips));
+  const columns = useMemo(() => listMatrixColumns({ issues, exhibits, clips }, witnesses), [issues, exhibits, clips, witnesses]);
+  const columnWindow = useColumnWindow(columns);
+
+  return (
+    <View style={styles.grid} onLayout={columnWindow.measureGrid}>
+      {columns.length > 0 && <MatrixHeader columnWindow={columnWindow} />}
+      <VirtualList
+        data={witnesses}
+        renderItem={({ item: witness }) => (
+          <MatrixRow
+            witness={witness}
+            cells={listMatrixCells({ exhibits, clips }, witness, columnWindow.visibleColumns)}
+            witnessColumnWidth={columnWindow.witnessColumnWidth}
+            isActive={witness.id === activeWitnessId}
+            onOpenWitness={() => onOpenWitness(witness.id)}
+            onOpenCell={(issueId) => navigation.navigate('LinkedItems', { issueId, witnessId: witness.id })}
+          />
+        )}
+        ListEmptyComponent={<EmptyState icon="search-outline" message="No witnesses match." detail="Search by name or role." />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { flex: 1 } });

@@ -1,0 +1,98 @@
+import { useMemo } from 'react';
+import { Card } from '../../../components/Card';
+import { FoldedCard } from '../../../components/FoldedCard';
+import { ChoiceField } from '../../../components/inputs/ChoiceField';
+import { FieldPair } from '../../../components/inputs/FieldPair';
+import { APPEARANCE_LABELS, CALL_PLAN_LABELS, EXAM_TYPE_LABELS, PREP_STATUS_LABELS, WITNESS_SIDE_LABELS } from '../../../constants/labels';
+import { saveWitnessForm, toWitnessFormValues } from '../../../rules/witnessEdits';
+import { useCaseData } from '../../../stores/StoreProvider';
+import { useCaseEdits } from '../../../stores/useCaseEdits';
+import { WITNESS_DEFAULTS } from '../../../types/witness';
+import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
+import { FlagCard } from '../../forms/FlagCard';
+import { FormField } from '../../forms/FormField';
+import { FormScreen } from '../../forms/FormScreen';
+import { FormTextField } from '../../forms/FormTextField';
+import { ClipLinksField, ExhibitLinksField } from '../../forms/linkFields';
+import { useEditedRecord } from '../../forms/useEditedRecord';
+import { useRecordForm } from '../../forms/useRecordForm';
+import { UsedByCard } from '../../links/UsedByCard';
+import { OutlineCard } from './OutlineCard';
+
+interface WitnessEditorProps {
+  /** Undefined for a new witness. */
+  recordId: string | undefined;
+  onClose: () => void;
+}
+
+export function WitnessEditor({ recordId, onClose }: WitnessEditorProps) {
+  const { editCase } = useCaseEdits();
+  const witnesses = useCaseData((caseData) => caseData.witnesses);
+  const witness = useEditedRecord(witnesses, recordId);
+  const savedValues = useMemo(() => toWitnessFormValues(witness ?? WITNESS_DEFAULTS), [witness]);
+  const form = useRecordForm({
+    draftKey: `witness:${recordId ?? 'new'}`,
+    savedValues,
+    saveValues: (values) =>
+      editCase({
+        label: witness ? 'Edited witness' : 'Added witness',
+        rule: (caseData, context) => saveWitnessForm(caseData, witness?.id ?? context.createId(), values),
+      }),
+    onClose,
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen form={form} title={witness?.name ?? 'New witness'} subtitle={witness?.role}>
+      <Card title="Profile">
+        <FieldPair minFieldWidth={200}>
+          <FormTextField control={control} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+          <FormTextField control={control} name="role" label="Role" />
+        </FieldPair>
+        <FormField control={control} name="side">
+          {(field) => <ChoiceField label="Side" labels={WITNESS_SIDE_LABELS} {...field} />}
+        </FormField>
+        <FormField control={control} name="examType">
+          {(field) => <ChoiceField label="Exam type" labels={EXAM_TYPE_LABELS} {...field} />}
+        </FormField>
+        <FormField control={control} name="prepStatus">
+          {(field) => <ChoiceField label="Prep status" labels={PREP_STATUS_LABELS} {...field} />}
+        </FormField>
+        <FormTextField control={control} name="notes" label="Notes" multiline />
+      </Card>
+      <Card title="Evidence">
+        <FormField control={control} name="exhibitIds">
+          {(field) => <ExhibitLinksField label="Linked exhibits" {...field} />}
+        </FormField>
+        <FormField control={control} name="clipIds">
+          {(field) => <ClipLinksField label="Linked clips" {...field} />}
+        </FormField>
+      </Card>
+      <FormField control={control} name="outline">
+        {({ value, onChange }) => <OutlineCard control={control} outline={value} onChange={onChange} />}
+      </FormField>
+      <FormField control={control} name="flag">
+        {(field) => <FlagCard {...field} />}
+      </FormField>
+      <FoldedCard title="Court papers" summary="Optional details for the witness list">
+        <FormField control={control} name="callPlan">
+          {(field) => <ChoiceField label="Will or may call" labels={CALL_PLAN_LABELS} {...field} onClear={() => field.onChange(null)} />}
+        </FormField>
+        <FormField control={control} name="appearance">
+          {(field) => <ChoiceField label="Appearance" labels={APPEARANCE_LABELS} {...field} onClear={() => field.onChange(null)} />}
+        </FormField>
+      </FoldedCard>
+      {witness && (
+        <>
+          <UsedByCard recordId={witness.id} />
+          <DeleteRecordButton
+            recordId={witness.id}
+            noun="witness"
+            message="The profile, its notes and its outline will be removed. Linked exhibits and clips stay in the case."
+            onDeleted={form.closeForm}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+}
