@@ -15,7 +15,12 @@ interface SectionedListProps<Item> {
 }
 
 /** A virtualized list under headings that show their item counts. */
-export function SectionedList<Item extends { id: string }>({ sections, renderItem, header, emptyState }: SectionedListProps<Item>) {
+export function SectionedList<Item extends { id: string }>({
+  sections,
+  renderItem,
+  header,
+  emptyState,
+}: SectionedListProps<Item>) {
   const entries = sections
     .filter(({ items }) => items.length > 0)
     .flatMap(({ title, items }): ListEntry<Item>[] => [

@@ -64,7 +64,9 @@ function normalizeFields({ label, ...values }: ExhibitFormValues): typeof EXHIBI
     custodian: values.custodian.trim(),
     depositionNumbers: values.depositionNumbers.trim(),
     formerLabels: [...new Set(formerLabels.filter(Boolean))],
-    objectionResponses: values.objectionResponses.filter(({ objection, response }) => !isBlank(objection + response)),
+    objectionResponses: values.objectionResponses.filter(
+      ({ objection, response }) => !isBlank(objection + response),
+    ),
     custodyEntries: values.custodyEntries.filter(
       (entry): entry is CustodyEntry => entry.date !== null && !isEmptyCustodyEntry(entry),
     ),
@@ -79,7 +81,8 @@ export function saveExhibitForm(
 ): CaseData {
   const savedExhibit = findRecord(caseData.exhibits, exhibitId);
   const suggestedNumber = suggestNumberForLabel(caseData, values.label);
-  const typedNumber = savedExhibit?.label === values.label ? savedExhibit : parseExhibitNumber(values.label, caseData);
+  const typedNumber =
+    savedExhibit?.label === values.label ? savedExhibit : parseExhibitNumber(values.label, caseData);
   const { prefix, number, suffix, label } = typedNumber ?? suggestedNumber;
   const newNumber = { prefix, number, suffix, label };
   const fields = normalizeFields(values);

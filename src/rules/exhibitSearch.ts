@@ -24,7 +24,9 @@ const getSearchFields = memoizeByReference((exhibit: Exhibit) => {
   const labels = [exhibit.label, ...exhibit.formerLabels];
   return {
     labels: labels.map((label) => normalizeLabel(label.toLowerCase())),
-    text: foldText([...labels, depositionNumbers, title, description, batesStart, batesEnd, custodian].join('|')),
+    text: foldText(
+      [...labels, depositionNumbers, title, description, batesStart, batesEnd, custodian].join('|'),
+    ),
   };
 });
 

@@ -44,7 +44,8 @@ export function buildFileReport(
   { exhibits, transcripts }: Pick<CaseData, 'exhibits' | 'transcripts'>,
   statuses: FileStatuses,
 ): FileReport {
-  const getStatus = (file: StoredFile | null | undefined) => (file ? statuses.get(file.storedName) : undefined);
+  const getStatus = (file: StoredFile | null | undefined) =>
+    file ? statuses.get(file.storedName) : undefined;
   const report: FileReport = {
     intactExhibitCount: 0,
     intactTranscriptCount: 0,
@@ -56,7 +57,8 @@ export function buildFileReport(
   for (const exhibit of sortExhibits(exhibits)) {
     const { attachment } = exhibit;
     const originalStatus = getStatus(attachment);
-    const status = originalStatus === 'intact' ? (getStatus(attachment?.rendition) ?? 'intact') : originalStatus;
+    const status =
+      originalStatus === 'intact' ? (getStatus(attachment?.rendition) ?? 'intact') : originalStatus;
     if (status === 'intact') report.intactExhibitCount += 1;
     else if (status) report.failures.push(createExhibitFinding(exhibit, [FAILURE_MESSAGES[status]]));
 

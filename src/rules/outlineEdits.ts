@@ -26,7 +26,10 @@ export function haveOutlineSourcesChanged(outline: OutlineDraft, generatedText: 
 }
 
 export function addOutlineSources(outline: OutlineDraft, links: WitnessLinks): OutlineDraft {
-  return { ...outline, sourceIds: [...new Set([...outline.sourceIds, ...links.exhibitIds, ...links.clipIds])] };
+  return {
+    ...outline,
+    sourceIds: [...new Set([...outline.sourceIds, ...links.exhibitIds, ...links.clipIds])],
+  };
 }
 
 /** The result replaces all earlier text, so it has none of the earlier sources. */

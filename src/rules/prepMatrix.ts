@@ -23,10 +23,18 @@ export function listMatrixColumns(
   return hasUncodedItem ? [...caseData.issues, OTHER_ISSUE] : caseData.issues;
 }
 
-export function listMatrixCells(caseData: LinkedItems, witness: Witness, columns: readonly Issue[]): MatrixCell[] {
+export function listMatrixCells(
+  caseData: LinkedItems,
+  witness: Witness,
+  columns: readonly Issue[],
+): MatrixCell[] {
   const { exhibits, clips } = listWitnessItems(caseData, witness);
   return columns.map((issue) => {
     const hasIssue = (item: Exhibit | Clip) => listIssueIds(item).includes(issue.id);
-    return { issue, exhibitCount: exhibits.filter(hasIssue).length, clipCount: clips.filter(hasIssue).length };
+    return {
+      issue,
+      exhibitCount: exhibits.filter(hasIssue).length,
+      clipCount: clips.filter(hasIssue).length,
+    };
   });
 }

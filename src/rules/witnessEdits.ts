@@ -31,7 +31,9 @@ function resolveOutline(caseData: CaseData, witnessId: string, values: WitnessFo
   // Typed text can quote any item that is linked while it is typed.
   const isTextChanged = values.outline.text !== findRecord(caseData.witnesses, witnessId)?.outline;
   const outline =
-    isTextChanged && isOutlineEdited(values.outline) ? addOutlineSources(values.outline, values) : values.outline;
+    isTextChanged && isOutlineEdited(values.outline)
+      ? addOutlineSources(values.outline, values)
+      : values.outline;
 
   // A source that was deleted while the outline was a draft has no known level.
   const hasUnknownSource = outline.sourceIds.some(

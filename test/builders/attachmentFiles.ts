@@ -1,3 +1,5 @@
+import { crc32, deflateSync } from 'node:zlib';
+
 /** One grey pixel. */
 export const JPEG_BYTES = new Uint8Array(
   Buffer.from(
@@ -5,3 +7,42 @@ export const JPEG_BYTES = new Uint8Array(
     'base64',
   ),
 );
+
+function buildPngChunk(type, data) {
+  const chunk = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
+  chunk.writeUInt32BE(data.length);
+  chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
+  return chunk;
+}
+
+/** A square greyscale PNG: black, or fully transparent with `hasAlpha`. */
+export function buildPng({ size = 2, hasAlpha = false } = {}) {
+  const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, hasAlpha ? 4 : 0, 0, 0, 0]);
+  header.writeUInt32BE(size, 0);
+  header.writeUInt32BE(size, 4);
+  const rowLength = 1 + size * (hasAlpha ? 2 : 1);
+  return Buffer.concat([
+    Buffer.from('\x89PNG\r\n\x1a\n', 'latin1'),
+    buildPngChunk('IHDR', header),
+    buildPngChunk('IDAT', deflateSync(Buffer.alloc(size * rowLength))),
+    buildPngChunk('IEND', Buffer.alloc(0)),
+  ]);
+}
+
+/** A PDF of empty pages, written as plain text so that a test can damage one object. */
+export function buildBlankPdf(pageCount) {
+  const pageReferences = Array.from({ length: pageCount }, (_, index) => `${index + 3} 0 R`);
+  const objects = [
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    `<< /Type /Pages /Count ${pageCount} /Kids [${pageReferences.join(' ')}] >>`,
+    ...pageReferences.map(() => '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 612 792] >>'),
+  ];
+  let body = '%PDF-1.4\n';
+  let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
+  for (const [index, object] of objects.entries()) {
+    table += `${String(body.length).padStart(10, '0')} 00000 n \n`;
+    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
+  }
+  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
+  return Buffer.from(body + table + trailer);
+}

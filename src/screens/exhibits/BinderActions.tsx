@@ -22,7 +22,15 @@ export function BinderActions({ selection, hasExhibits, isNarrow }: BinderAction
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   if (selection.isSelecting) {
-    return <Button label="Done" accessibleName="Done selecting" variant="onBand" size="small" onPress={selection.stopSelecting} />;
+    return (
+      <Button
+        label="Done"
+        accessibleName="Done selecting"
+        variant="onBand"
+        size="small"
+        onPress={selection.stopSelecting}
+      />
+    );
   }
 
   const importItems: MenuItem[] = [
@@ -32,7 +40,11 @@ export function BinderActions({ selection, hasExhibits, isNarrow }: BinderAction
   const menuItems: MenuItem[] = [
     ...importItems,
     { label: 'Numbering', icon: 'pricetags-outline', onPress: () => navigation.navigate('Numbering') },
-    { label: 'Check files', icon: 'shield-checkmark-outline', onPress: () => navigation.navigate('FileCheck') },
+    {
+      label: 'Check files',
+      icon: 'shield-checkmark-outline',
+      onPress: () => navigation.navigate('FileCheck'),
+    },
   ];
   const showsImportButtons = hasExhibits && layoutSize !== 'phone' && !isNarrow && fontScale <= 1;
 
@@ -40,9 +52,21 @@ export function BinderActions({ selection, hasExhibits, isNarrow }: BinderAction
     <>
       {showsImportButtons &&
         importItems.map((item) => <Button key={item.label} {...item} variant="onBand" size="small" />)}
-      {hasExhibits && <Button label="Select" variant="onBand" size="small" onPress={() => selection.selectExhibits([])} />}
-      <IconButton icon="ellipsis-horizontal" label="Binder actions" variant="onBand" onPress={() => setIsMenuOpen(true)} />
-      <MenuSheet title="Binder actions" isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} items={menuItems} />
+      {hasExhibits && (
+        <Button label="Select" variant="onBand" size="small" onPress={() => selection.selectExhibits([])} />
+      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Binder actions"
+        variant="onBand"
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <MenuSheet
+        title="Binder actions"
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        items={menuItems}
+      />
     </>
   );
 }

@@ -13,7 +13,11 @@ interface BinderFiltersProps {
 export function BinderFilters({ filter, onChange }: BinderFiltersProps) {
   return (
     <>
-      <SearchBox label="Search exhibits" value={filter.query} onChange={(query) => onChange({ ...filter, query })} />
+      <SearchBox
+        label="Search exhibits"
+        value={filter.query}
+        onChange={(query) => onChange({ ...filter, query })}
+      />
       <ChipScroller>
         <Chip
           role="switch"

@@ -9,6 +9,7 @@ import { ListHeader } from '../../components/ListHeader';
 import { Notice } from '../../components/Notice';
 import type { DetailPane } from '../../components/useDetailPane';
 import { useFileDrop } from '../../components/useFileDrop';
+import { VirtualList } from '../../components/VirtualList';
 import { SPACE } from '../../constants/scales';
 import { EMPTY_EXHIBIT_FILTER, filterExhibits, type ExhibitFilter } from '../../rules/exhibitSearch';
 import { indexExhibitWarnings } from '../../rules/exhibitWarnings';
@@ -53,7 +54,11 @@ export function BinderList({ pane }: BinderListProps) {
 
   const emptyState = hasExhibits ? (
     <EmptyState icon="search-outline" message="No exhibits match.">
-      <Button label="Clear search and filters" variant="outline" onPress={() => changeFilter(EMPTY_EXHIBIT_FILTER)} />
+      <Button
+        label="Clear search and filters"
+        variant="outline"
+        onPress={() => changeFilter(EMPTY_EXHIBIT_FILTER)}
+      />
     </EmptyState>
   ) : (
     <EmptyState
@@ -72,7 +77,9 @@ export function BinderList({ pane }: BinderListProps) {
       <ListHeader
         title="Exhibit Binder"
         subtitle={hasExhibits ? formatShownCount(shownExhibits.length, exhibits.length) : undefined}
-        actions={<BinderActions selection={selection} hasExhibits={hasExhibits} isNarrow={pane.detail !== null} />}
+        actions={
+          <BinderActions selection={selection} hasExhibits={hasExhibits} isNarrow={pane.detail !== null} />
+        }
       >
         {hasExhibits && <BinderFilters filter={filter} onChange={changeFilter} />}
       </ListHeader>
@@ -86,7 +93,9 @@ export function BinderList({ pane }: BinderListProps) {
             hasWarning={warningsById.has(item.id)}
             isActive={pane.detail?.recordId === item.id}
             isChecked={selection.isSelecting ? selection.isSelected(item.id) : undefined}
-            onPress={() => (selection.isSelecting ? selection.toggleExhibit(item.id) : pane.openDetail(item.id))}
+            onPress={() =>
+              selection.isSelecting ? selection.toggleExhibit(item.id) : pane.openDetail(item.id)
+            }
             onLongPress={() => selection.toggleExhibit(item.id)}
           />
         )}

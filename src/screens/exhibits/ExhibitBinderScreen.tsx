@@ -8,10 +8,15 @@ import { ExhibitEditor } from './form/ExhibitEditor';
 
 export function ExhibitBinderScreen() {
   const navigation = useNavigation<AppNavigation>();
-  const pane = useDetailPane((exhibitId) => navigation.navigate('ExhibitForm', exhibitId ? { exhibitId } : undefined));
+  const pane = useDetailPane((exhibitId) =>
+    navigation.navigate('ExhibitForm', exhibitId ? { exhibitId } : undefined),
+  );
   return (
     <Screen>
-      <SplitView pane={pane} renderDetail={(recordId) => <ExhibitEditor recordId={recordId} onClose={pane.closeDetail} />}>
+      <SplitView
+        pane={pane}
+        renderDetail={(recordId) => <ExhibitEditor recordId={recordId} onClose={pane.closeDetail} />}
+      >
         <BinderList pane={pane} />
       </SplitView>
     </Screen>

@@ -34,7 +34,9 @@ export function FileCheckScreen({ navigation }: ScreenProps<'FileCheck'>) {
     setStatuses(null);
     try {
       setStatuses(
-        await runLongTask('Checking files', (reportProgress) => verifyCaseFiles(device, caseData, reportProgress)),
+        await runLongTask('Checking files', (reportProgress) =>
+          verifyCaseFiles(device, caseData, reportProgress),
+        ),
       );
     } catch (error) {
       showErrorToast(error, 'Couldn’t check the files. Try again.');
@@ -56,7 +58,11 @@ export function FileCheckScreen({ navigation }: ScreenProps<'FileCheck'>) {
       ...(transcripts.length > 0 ? [formatCount(report.intactTranscriptCount, 'transcript')] : []),
     ].join(' and ');
     return report.failures.length === 0 ? (
-      <Notice tone="success" icon="shield-checkmark-outline" message={`Verified ${intactFiles}. None is missing or changed.`} />
+      <Notice
+        tone="success"
+        icon="shield-checkmark-outline"
+        message={`Verified ${intactFiles}. None is missing or changed.`}
+      />
     ) : (
       <Notice
         tone="danger"

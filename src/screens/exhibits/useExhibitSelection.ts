@@ -17,7 +17,12 @@ export interface ExhibitSelection {
 export function useExhibitSelection(exhibits: readonly Exhibit[]): ExhibitSelection {
   const [idSet, setIdSet] = useState<ReadonlySet<string> | null>(null);
   const selectedIds = useMemo(
-    () => (idSet ? sortExhibits(exhibits).map(({ id }) => id).filter((id) => idSet.has(id)) : []),
+    () =>
+      idSet
+        ? sortExhibits(exhibits)
+            .map(({ id }) => id)
+            .filter((id) => idSet.has(id))
+        : [],
     [exhibits, idSet],
   );
   return {

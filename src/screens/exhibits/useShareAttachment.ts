@@ -8,7 +8,10 @@ import type { Attachment } from '../../types/exhibit';
 import type { Confidentiality } from '../../types/fields';
 
 /** Returns a function that shares an exhibit's original file, and asks first if the exhibit is confidential. */
-export function useShareAttachment(): (attachment: Attachment, confidentiality: Confidentiality) => Promise<void> {
+export function useShareAttachment(): (
+  attachment: Attachment,
+  confidentiality: Confidentiality,
+) => Promise<void> {
   const device = useDevice();
   const confirm = useConfirm();
   const caseId = useCaseData((caseData) => caseData.details.id);

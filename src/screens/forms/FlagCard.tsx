@@ -23,7 +23,9 @@ export function FlagCard({ value: { open, text }, onChange }: FlagCardProps) {
     return (
       <Card
         title="Flag"
-        action={<Button label="Add flag" icon="flag-outline" variant="outline" size="small" onPress={toggleOpen} />}
+        action={
+          <Button label="Add flag" icon="flag-outline" variant="outline" size="small" onPress={toggleOpen} />
+        }
       />
     );
   }
@@ -31,7 +33,9 @@ export function FlagCard({ value: { open, text }, onChange }: FlagCardProps) {
   return (
     <Card
       title="Flag"
-      action={open ? <Badge label="Open" tone="warning" icon="flag" /> : <Badge label="Resolved" tone="success" />}
+      action={
+        open ? <Badge label="Open" tone="warning" icon="flag" /> : <Badge label="Resolved" tone="success" />
+      }
     >
       {open ? (
         <TextField
@@ -45,7 +49,12 @@ export function FlagCard({ value: { open, text }, onChange }: FlagCardProps) {
         <AppText color="secondary">{text}</AppText>
       )}
       <Inline>
-        <Button label={open ? 'Mark resolved' : 'Reopen flag'} variant="outline" size="small" onPress={toggleOpen} />
+        <Button
+          label={open ? 'Mark resolved' : 'Reopen flag'}
+          variant="outline"
+          size="small"
+          onPress={toggleOpen}
+        />
         <Button label="Remove flag" variant="ghostRed" size="small" onPress={() => onChange(NO_FLAG)} />
       </Inline>
     </Card>

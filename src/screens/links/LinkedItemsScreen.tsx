@@ -17,7 +17,9 @@ import { CLIP_SOURCE } from '../forms/pickerSources';
 
 export function LinkedItemsScreen({ navigation, route }: ScreenProps<'LinkedItems'>) {
   const { issueId, witnessId } = route.params;
-  const issue = useCaseData(({ issues }) => (issueId === OTHER_ISSUE.id ? OTHER_ISSUE : findRecord(issues, issueId)));
+  const issue = useCaseData(({ issues }) =>
+    issueId === OTHER_ISSUE.id ? OTHER_ISSUE : findRecord(issues, issueId),
+  );
   const witness = useCaseData(({ witnesses }) => findRecord(witnesses, witnessId));
   const exhibits = useCaseData((caseData) => caseData.exhibits);
   const clips = useCaseData((caseData) => caseData.clips);
@@ -28,7 +30,12 @@ export function LinkedItemsScreen({ navigation, route }: ScreenProps<'LinkedItem
 
   function renderItem(item: Exhibit | Clip) {
     if ('label' in item) {
-      return <ExhibitRow exhibit={item} onPress={() => navigation.navigate('ExhibitForm', { exhibitId: item.id })} />;
+      return (
+        <ExhibitRow
+          exhibit={item}
+          onPress={() => navigation.navigate('ExhibitForm', { exhibitId: item.id })}
+        />
+      );
     }
     const { title, facts, tile } = CLIP_SOURCE.describeItem(item);
     return (
@@ -43,7 +50,11 @@ export function LinkedItemsScreen({ navigation, route }: ScreenProps<'LinkedItem
 
   return (
     <Screen>
-      <DetailHeader title={issue?.code ?? 'Removed issue'} subtitle={witness?.name ?? issue?.label} onBack={navigation.goBack} />
+      <DetailHeader
+        title={issue?.code ?? 'Removed issue'}
+        subtitle={witness?.name ?? issue?.label}
+        onBack={navigation.goBack}
+      />
       <SectionedList<Exhibit | Clip>
         sections={[
           { title: 'Exhibits', items: items.exhibits },
@@ -54,12 +65,22 @@ export function LinkedItemsScreen({ navigation, route }: ScreenProps<'LinkedItem
           <EmptyState
             icon="link-outline"
             message="No exhibits or clips on this issue."
-            detail={witness ? 'Link some in the witness’s profile.' : 'Open an exhibit or a clip and choose this issue.'}
+            detail={
+              witness
+                ? 'Link some in the witness’s profile.'
+                : 'Open an exhibit or a clip and choose this issue.'
+            }
           >
             {witness ? (
-              <Button label="Open profile" onPress={() => navigation.navigate('WitnessProfile', { witnessId })} />
+              <Button
+                label="Open profile"
+                onPress={() => navigation.navigate('WitnessProfile', { witnessId })}
+              />
             ) : (
-              <Button label="Go to Exhibits" onPress={() => navigation.popTo('Tabs', { screen: 'Exhibits' })} />
+              <Button
+                label="Go to Exhibits"
+                onPress={() => navigation.popTo('Tabs', { screen: 'Exhibits' })}
+              />
             )}
           </EmptyState>
         }

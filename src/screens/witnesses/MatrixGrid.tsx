@@ -23,7 +23,10 @@ export function MatrixGrid({ witnesses, activeWitnessId, onOpenWitness }: Matrix
   // Deferred, because this tab stays mounted while exhibits and clips are edited on other screens.
   const exhibits = useDeferredValue(useCaseData((caseData) => caseData.exhibits));
   const clips = useDeferredValue(useCaseData((caseData) => caseData.clips));
-  const columns = useMemo(() => listMatrixColumns({ issues, exhibits, clips }, witnesses), [issues, exhibits, clips, witnesses]);
+  const columns = useMemo(
+    () => listMatrixColumns({ issues, exhibits, clips }, witnesses),
+    [issues, exhibits, clips, witnesses],
+  );
   const columnWindow = useColumnWindow(columns);
 
   return (
@@ -41,7 +44,9 @@ export function MatrixGrid({ witnesses, activeWitnessId, onOpenWitness }: Matrix
             onOpenCell={(issueId) => navigation.navigate('LinkedItems', { issueId, witnessId: witness.id })}
           />
         )}
-        ListEmptyComponent={<EmptyState icon="search-outline" message="No witnesses match." detail="Search by name or role." />}
+        ListEmptyComponent={
+          <EmptyState icon="search-outline" message="No witnesses match." detail="Search by name or role." />
+        }
       />
     </View>
   );

@@ -13,17 +13,28 @@ export function MatrixHeader({ columnWindow }: MatrixHeaderProps) {
   const styles = useStyles();
   const { visibleColumns, firstIndex, totalCount, witnessColumnWidth, shiftWindow } = columnWindow;
   const endIndex = firstIndex + visibleColumns.length;
-  const visibleRange = visibleColumns.length === 1 ? `Issue ${endIndex}` : `Issues ${firstIndex + 1}–${endIndex}`;
+  const visibleRange =
+    visibleColumns.length === 1 ? `Issue ${endIndex}` : `Issues ${firstIndex + 1}–${endIndex}`;
   return (
     <View style={[styles.header, witnessColumnWidth !== null && styles.wideHeader]}>
       <View style={[styles.pager, { width: witnessColumnWidth }]}>
         {visibleColumns.length < totalCount && (
           <>
-            <IconButton icon="chevron-back" label="Previous issues" disabled={firstIndex === 0} onPress={() => shiftWindow(-1)} />
+            <IconButton
+              icon="chevron-back"
+              label="Previous issues"
+              disabled={firstIndex === 0}
+              onPress={() => shiftWindow(-1)}
+            />
             <AppText variant="label" color="secondary" aria-live="polite" style={styles.centeredText}>
               {visibleRange} of {totalCount}
             </AppText>
-            <IconButton icon="chevron-forward" label="Next issues" disabled={endIndex === totalCount} onPress={() => shiftWindow(1)} />
+            <IconButton
+              icon="chevron-forward"
+              label="Next issues"
+              disabled={endIndex === totalCount}
+              onPress={() => shiftWindow(1)}
+            />
           </>
         )}
       </View>

@@ -28,7 +28,14 @@ function listCountLabels({ exhibitCount, clipCount }: MatrixCell): string[] {
   ];
 }
 
-export function MatrixRow({ witness, cells, witnessColumnWidth, isActive, onOpenWitness, onOpenCell }: MatrixRowProps) {
+export function MatrixRow({
+  witness,
+  cells,
+  witnessColumnWidth,
+  isActive,
+  onOpenWitness,
+  onOpenCell,
+}: MatrixRowProps) {
   const styles = useStyles();
   const { name, side, examType, prepStatus } = witness;
   const isWide = witnessColumnWidth !== null;
@@ -61,7 +68,9 @@ export function MatrixRow({ witness, cells, witnessColumnWidth, isActive, onOpen
           onPress={onOpenWitness}
         />
       </View>
-      {cells.length > 0 && <View style={[styles.cells, isWide && styles.wideCells]}>{cells.map(renderCell)}</View>}
+      {cells.length > 0 && (
+        <View style={[styles.cells, isWide && styles.wideCells]}>{cells.map(renderCell)}</View>
+      )}
     </View>
   );
 }

@@ -20,27 +20,43 @@ const MIN_WITNESS_COUNT_FOR_SEARCH = 8;
 
 export function PrepMatrixScreen() {
   const navigation = useNavigation<AppNavigation>();
-  const pane = useDetailPane((witnessId) => navigation.navigate('WitnessProfile', witnessId ? { witnessId } : undefined));
+  const pane = useDetailPane((witnessId) =>
+    navigation.navigate('WitnessProfile', witnessId ? { witnessId } : undefined),
+  );
   const witnesses = useCaseData((caseData) => caseData.witnesses);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const shownWitnesses = useMemo(() => WITNESS_SOURCE.searchItems(witnesses, deferredQuery), [witnesses, deferredQuery]);
+  const shownWitnesses = useMemo(
+    () => WITNESS_SOURCE.searchItems(witnesses, deferredQuery),
+    [witnesses, deferredQuery],
+  );
   const readyCount = witnesses.filter(({ prepStatus }) => prepStatus === 'ready').length;
   const hasWitnesses = witnesses.length > 0;
 
   return (
     <Screen>
-      <SplitView pane={pane} renderDetail={(recordId) => <WitnessEditor recordId={recordId} onClose={pane.closeDetail} />}>
+      <SplitView
+        pane={pane}
+        renderDetail={(recordId) => <WitnessEditor recordId={recordId} onClose={pane.closeDetail} />}
+      >
         <ListHeader
           title="Prep Matrix"
-          subtitle={hasWitnesses ? `${readyCount} of ${formatCount(witnesses.length, 'witness', 'witnesses')} ready` : undefined}
+          subtitle={
+            hasWitnesses
+              ? `${readyCount} of ${formatCount(witnesses.length, 'witness', 'witnesses')} ready`
+              : undefined
+          }
         >
           {(witnesses.length >= MIN_WITNESS_COUNT_FOR_SEARCH || query !== '') && (
             <SearchBox label="Search witnesses" value={query} onChange={setQuery} />
           )}
         </ListHeader>
         {hasWitnesses ? (
-          <MatrixGrid witnesses={shownWitnesses} activeWitnessId={pane.detail?.recordId} onOpenWitness={pane.openDetail} />
+          <MatrixGrid
+            witnesses={shownWitnesses}
+            activeWitnessId={pane.detail?.recordId}
+            onOpenWitness={pane.openDetail}
+          />
         ) : (
           <ScrollPage>
             <EmptyState

@@ -25,8 +25,12 @@ export function useColumnWindow(columns: readonly Issue[]): ColumnWindow {
   const [requestedIndex, setRequestedIndex] = useState(0);
 
   const rowWidth = gridWidth - 2 * SPACE.gutter;
-  const witnessColumnWidth = rowWidth >= MIN_WIDTH_FOR_WITNESS_COLUMN * fontScale ? WITNESS_COLUMN_WIDTH * fontScale : null;
-  const visibleCount = Math.max(1, Math.floor((rowWidth - (witnessColumnWidth ?? 0)) / (MIN_COLUMN_WIDTH * fontScale)));
+  const witnessColumnWidth =
+    rowWidth >= MIN_WIDTH_FOR_WITNESS_COLUMN * fontScale ? WITNESS_COLUMN_WIDTH * fontScale : null;
+  const visibleCount = Math.max(
+    1,
+    Math.floor((rowWidth - (witnessColumnWidth ?? 0)) / (MIN_COLUMN_WIDTH * fontScale)),
+  );
   const firstIndex = Math.max(0, Math.min(requestedIndex, columns.length - visibleCount));
 
   return {

@@ -25,10 +25,15 @@ interface AttachmentCardProps {
 
 export function AttachmentCard({ form, savedExhibit }: AttachmentCardProps) {
   const device = useDevice();
-  const [attachment, confidentiality] = useWatch({ control: form.control, name: ['attachment', 'confidentiality'] });
+  const [attachment, confidentiality] = useWatch({
+    control: form.control,
+    name: ['attachment', 'confidentiality'],
+  });
   const attachFile = useAttachFile(form);
   const importDroppedFiles = useImportDroppedFiles();
-  useFileDrop((files) => (files.length === 1 ? void attachFile(async () => files[0]) : importDroppedFiles(files)));
+  useFileDrop((files) =>
+    files.length === 1 ? void attachFile(async () => files[0]) : importDroppedFiles(files),
+  );
 
   const pickFile = async () => (await device.pickFiles({ multiple: false }))[0];
   const isSaved = savedExhibit?.attachment?.storedName === attachment?.storedName;
@@ -48,9 +53,19 @@ export function AttachmentCard({ form, savedExhibit }: AttachmentCardProps) {
       )}
       <Inline>
         <Button label="Choose file" variant="outline" size="small" onPress={() => attachFile(pickFile)} />
-        <Button label="Choose photo" variant="outline" size="small" onPress={() => attachFile(device.media.pickPhoto)} />
+        <Button
+          label="Choose photo"
+          variant="outline"
+          size="small"
+          onPress={() => attachFile(device.media.pickPhoto)}
+        />
         {attachment && (
-          <Button label="Remove file" variant="ghostRed" size="small" onPress={() => form.setValue('attachment', null)} />
+          <Button
+            label="Remove file"
+            variant="ghostRed"
+            size="small"
+            onPress={() => form.setValue('attachment', null)}
+          />
         )}
       </Inline>
     </Card>

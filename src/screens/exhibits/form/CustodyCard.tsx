@@ -28,10 +28,25 @@ export function CustodyCard({ control }: CustodyCardProps) {
             {(field) => <DateField label={`Entry ${index + 1} date`} {...field} />}
           </FormField>
           <FieldPair minFieldWidth={160}>
-            <FormTextField control={control} name={`custodyEntries.${index}.from`} label={`Entry ${index + 1} from`} autoCapitalize="words" />
-            <FormTextField control={control} name={`custodyEntries.${index}.to`} label={`Entry ${index + 1} to`} autoCapitalize="words" />
+            <FormTextField
+              control={control}
+              name={`custodyEntries.${index}.from`}
+              label={`Entry ${index + 1} from`}
+              autoCapitalize="words"
+            />
+            <FormTextField
+              control={control}
+              name={`custodyEntries.${index}.to`}
+              label={`Entry ${index + 1} to`}
+              autoCapitalize="words"
+            />
           </FieldPair>
-          <FormTextField control={control} name={`custodyEntries.${index}.note`} label={`Entry ${index + 1} note`} multiline />
+          <FormTextField
+            control={control}
+            name={`custodyEntries.${index}.note`}
+            label={`Entry ${index + 1} note`}
+            multiline
+          />
         </>
       )}
     />

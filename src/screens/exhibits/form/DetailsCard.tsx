@@ -18,10 +18,19 @@ interface DetailsCardProps {
 function NumberField({ control, savedLabel }: DetailsCardProps) {
   const typedLabel = useWatch({ control, name: 'label' });
   const hint = useCaseData((caseData) =>
-    typedLabel === savedLabel ? undefined : `Next unused number: ${suggestNumberForLabel(caseData, typedLabel).label}`,
+    typedLabel === savedLabel
+      ? undefined
+      : `Next unused number: ${suggestNumberForLabel(caseData, typedLabel).label}`,
   );
   return (
-    <FormTextField control={control} name="label" label="Number" hint={hint} autoCapitalize="characters" autoCorrect={false} />
+    <FormTextField
+      control={control}
+      name="label"
+      label="Number"
+      hint={hint}
+      autoCapitalize="characters"
+      autoCorrect={false}
+    />
   );
 }
 
@@ -35,7 +44,13 @@ export function DetailsCard({ control, savedLabel }: DetailsCardProps) {
         </FormField>
       </FieldPair>
       <FormTextField control={control} name="title" label="Title" />
-      <FormTextField control={control} name="description" label="Description" hint="Shown on the Courtroom Board." multiline />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        hint="Shown on the Courtroom Board."
+        multiline
+      />
       <FormField control={control} name="status">
         {(field) => <ChoiceField label="Status" labels={EXHIBIT_STATUS_LABELS} {...field} />}
       </FormField>

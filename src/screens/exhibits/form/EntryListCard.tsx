@@ -33,7 +33,14 @@ export function EntryListCard({ title, noun, entries, renderFields, onAdd, onRem
           />
         </View>
       ))}
-      <Button label={`Add ${noun}`} icon="add" variant="outline" size="small" style={styles.addButton} onPress={onAdd} />
+      <Button
+        label={`Add ${noun}`}
+        icon="add"
+        variant="outline"
+        size="small"
+        style={styles.addButton}
+        onPress={onAdd}
+      />
     </Card>
   );
 }

@@ -1,5 +1,10 @@
 import { useMemo } from 'react';
-import { createExhibitFormValues, saveExhibitForm, toExhibitFormValues, type ExhibitFormValues } from '../../../rules/exhibitForm';
+import {
+  createExhibitFormValues,
+  saveExhibitForm,
+  toExhibitFormValues,
+  type ExhibitFormValues,
+} from '../../../rules/exhibitForm';
 import { suggestExhibitNumber } from '../../../rules/exhibitNumbers';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
@@ -29,7 +34,10 @@ function describeSave(exhibit: Exhibit | undefined, values: ExhibitFormValues) {
   if (!exhibit) return { label: 'Added exhibit' };
   if (values.label !== exhibit.label) return { label: `Renumbered ${exhibit.label}`, offersUndo: true };
   if (exhibit.attachment && exhibit.attachment.storedName !== values.attachment?.storedName) {
-    return { label: `${values.attachment ? 'Replaced' : 'Removed'} the file of ${exhibit.label}`, offersUndo: true };
+    return {
+      label: `${values.attachment ? 'Replaced' : 'Removed'} the file of ${exhibit.label}`,
+      offersUndo: true,
+    };
   }
   return { label: `Edited ${exhibit.label}` };
 }
@@ -53,7 +61,8 @@ export function ExhibitEditor({ recordId, onClose }: ExhibitEditorProps) {
     saveValues: (values) =>
       editCase({
         ...describeSave(exhibit, values),
-        rule: (caseData, context) => saveExhibitForm(caseData, exhibit?.id ?? context.createId(), values, context),
+        rule: (caseData, context) =>
+          saveExhibitForm(caseData, exhibit?.id ?? context.createId(), values, context),
       }),
     onClose,
   });

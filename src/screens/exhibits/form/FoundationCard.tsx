@@ -17,7 +17,10 @@ interface FoundationCardProps {
 
 function WarningNotice({ control, exhibitId = '' }: FoundationCardProps) {
   const exhibits = useCaseData((caseData) => caseData.exhibits);
-  const [batesStart, batesEnd, attachment] = useWatch({ control, name: ['batesStart', 'batesEnd', 'attachment'] });
+  const [batesStart, batesEnd, attachment] = useWatch({
+    control,
+    name: ['batesStart', 'batesEnd', 'attachment'],
+  });
   const warnings = listExhibitWarnings({ id: exhibitId, batesStart, batesEnd, attachment }, exhibits);
   return warnings.length > 0 && <Notice message={warnings.join('\n')} />;
 }

@@ -18,8 +18,17 @@ export function ObjectionsCard({ control }: ObjectionsCardProps) {
       onRemove={remove}
       renderFields={(index) => (
         <>
-          <FormTextField control={control} name={`objectionResponses.${index}.objection`} label={`Anticipated objection ${index + 1}`} />
-          <FormTextField control={control} name={`objectionResponses.${index}.response`} label={`Response ${index + 1}`} multiline />
+          <FormTextField
+            control={control}
+            name={`objectionResponses.${index}.objection`}
+            label={`Anticipated objection ${index + 1}`}
+          />
+          <FormTextField
+            control={control}
+            name={`objectionResponses.${index}.response`}
+            label={`Response ${index + 1}`}
+            multiline
+          />
         </>
       )}
     />

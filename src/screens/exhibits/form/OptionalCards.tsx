@@ -41,12 +41,22 @@ export function OptionalCards({ control }: OptionalCardsProps) {
         />
         <FormField control={control} name="offeringParty">
           {(field) => (
-            <ChoiceField label="Offering party" labels={OFFERING_PARTY_LABELS} {...field} onClear={() => field.onChange(null)} />
+            <ChoiceField
+              label="Offering party"
+              labels={OFFERING_PARTY_LABELS}
+              {...field}
+              onClear={() => field.onChange(null)}
+            />
           )}
         </FormField>
         <FormField control={control} name="plannedUse">
           {(field) => (
-            <ChoiceField label="Planned use" labels={PLANNED_USE_LABELS} {...field} onClear={() => field.onChange(null)} />
+            <ChoiceField
+              label="Planned use"
+              labels={PLANNED_USE_LABELS}
+              {...field}
+              onClear={() => field.onChange(null)}
+            />
           )}
         </FormField>
         <FormField control={control} name="sponsorWitnessId">

@@ -13,7 +13,11 @@ import type { RecordForm } from '../../forms/useRecordForm';
 type PickFile = () => Promise<PickedFile | null | undefined>;
 
 /** Returns a function that stores the picked file and puts it in the form. A failure shows in a toast. */
-export function useAttachFile({ getValues, setValue, clearErrors }: RecordForm<ExhibitFormValues>): (pickFile: PickFile) => Promise<void> {
+export function useAttachFile({
+  getValues,
+  setValue,
+  clearErrors,
+}: RecordForm<ExhibitFormValues>): (pickFile: PickFile) => Promise<void> {
   const device = useDevice();
   const runLongTask = useLongTask();
   const caseId = useCaseData((caseData) => caseData.details.id);

@@ -59,7 +59,8 @@ export function OutlineCard({ control, outline, onChange }: OutlineCardProps) {
     if (!isEdited) return [];
     const keepAction = { label: 'Keep as is', onPress: () => onChange({ ...outline, generatedText }) };
     if (listNewOutlineSections(outline, generatedText).length === 0) return [keepAction];
-    const appendLines = () => onChange(appendNewOutlineLines(outline, generatedText, { exhibitIds, clipIds }));
+    const appendLines = () =>
+      onChange(appendNewOutlineLines(outline, generatedText, { exhibitIds, clipIds }));
     return [{ label: 'Add new lines at the end', onPress: appendLines }, keepAction];
   }
 
@@ -67,9 +68,19 @@ export function OutlineCard({ control, outline, onChange }: OutlineCardProps) {
     <Card title="Examination outline" action={isEdited && <Badge label="Edited" tone="info" />}>
       {wasGenerateRequested && generatedText === '' && <Notice message="Link exhibits or clips first." />}
       {haveOutlineSourcesChanged(outline, generatedText) && (
-        <Notice message="The sources have changed since this outline was written." actions={listMergeActions()} />
+        <Notice
+          message="The sources have changed since this outline was written."
+          actions={listMergeActions()}
+        />
       )}
-      <Button label="Generate outline" icon="list-outline" variant="outline" size="small" style={styles.button} onPress={replaceOutline} />
+      <Button
+        label="Generate outline"
+        icon="list-outline"
+        variant="outline"
+        size="small"
+        style={styles.button}
+        onPress={replaceOutline}
+      />
       <TextField
         label="Outline"
         hint="Generated from the linked clips and exhibits, by issue. Edit it as you like; Save keeps it."

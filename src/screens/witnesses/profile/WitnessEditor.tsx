@@ -3,7 +3,13 @@ import { Card } from '../../../components/Card';
 import { FoldedCard } from '../../../components/FoldedCard';
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
-import { APPEARANCE_LABELS, CALL_PLAN_LABELS, EXAM_TYPE_LABELS, PREP_STATUS_LABELS, WITNESS_SIDE_LABELS } from '../../../constants/labels';
+import {
+  APPEARANCE_LABELS,
+  CALL_PLAN_LABELS,
+  EXAM_TYPE_LABELS,
+  PREP_STATUS_LABELS,
+  WITNESS_SIDE_LABELS,
+} from '../../../constants/labels';
 import { saveWitnessForm, toWitnessFormValues } from '../../../rules/witnessEdits';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
@@ -46,7 +52,13 @@ export function WitnessEditor({ recordId, onClose }: WitnessEditorProps) {
     <FormScreen form={form} title={witness?.name ?? 'New witness'} subtitle={witness?.role}>
       <Card title="Profile">
         <FieldPair minFieldWidth={200}>
-          <FormTextField control={control} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+          <FormTextField
+            control={control}
+            name="name"
+            label="Name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
           <FormTextField control={control} name="role" label="Role" />
         </FieldPair>
         <FormField control={control} name="side">
@@ -76,10 +88,24 @@ export function WitnessEditor({ recordId, onClose }: WitnessEditorProps) {
       </FormField>
       <FoldedCard title="Court papers" summary="Optional details for the witness list">
         <FormField control={control} name="callPlan">
-          {(field) => <ChoiceField label="Will or may call" labels={CALL_PLAN_LABELS} {...field} onClear={() => field.onChange(null)} />}
+          {(field) => (
+            <ChoiceField
+              label="Will or may call"
+              labels={CALL_PLAN_LABELS}
+              {...field}
+              onClear={() => field.onChange(null)}
+            />
+          )}
         </FormField>
         <FormField control={control} name="appearance">
-          {(field) => <ChoiceField label="Appearance" labels={APPEARANCE_LABELS} {...field} onClear={() => field.onChange(null)} />}
+          {(field) => (
+            <ChoiceField
+              label="Appearance"
+              labels={APPEARANCE_LABELS}
+              {...field}
+              onClear={() => field.onChange(null)}
+            />
+          )}
         </FormField>
       </FoldedCard>
       {witness && (
