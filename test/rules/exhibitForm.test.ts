@@ -1,4 +1,9 @@
-import { createExhibitFormValues, saveExhibitForm, suggestNumberForLabel, toExhibitFormValues } from '../../src/rules/exhibitForm';
+import {
+  createExhibitFormValues,
+  saveExhibitForm,
+  suggestNumberForLabel,
+  toExhibitFormValues,
+} from '../../src/rules/exhibitForm';
 import { exhibitSchema } from '../../src/types/exhibit';
 import { buildCase, buildEditContext, buildExhibit, buildStep } from '../builders/caseRecords';
 
@@ -24,13 +29,21 @@ test.each([
   [{ title: ' ' }, { title: 'Title is required.' }],
   [{ batesStart: 'ABC0100', batesEnd: 'ABC0050' }, { batesEnd: 'Bates end must not be below Bates start.' }],
   [{ batesStart: ' ', batesEnd: 'ABC0050' }, { batesEnd: 'A Bates end needs a Bates start.' }],
-  [{ custodyEntries: [CUSTODY_ENTRY, { ...CUSTODY_ENTRY, date: null }] }, { 'custodyEntries.1.date': 'Date is required.' }],
+  [
+    { custodyEntries: [CUSTODY_ENTRY, { ...CUSTODY_ENTRY, date: null }] },
+    { 'custodyEntries.1.date': 'Date is required.' },
+  ],
 ])('rejects %j', (values, fieldErrors) => {
   expect(() => addExhibit(values)).toThrow(expect.objectContaining({ fieldErrors }));
 });
 
 test('stores a typed number in its standard form', () => {
-  expect(addExhibit({ label: 'dx 012a' })).toMatchObject({ prefix: 'DX', number: 12, suffix: 'A', label: 'DX-12A' });
+  expect(addExhibit({ label: 'dx 012a' })).toMatchObject({
+    prefix: 'DX',
+    number: 12,
+    suffix: 'A',
+    label: 'DX-12A',
+  });
 });
 
 test('stores exactly the fields of the schema', () => {

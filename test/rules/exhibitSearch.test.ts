@@ -3,9 +3,26 @@ import { buildExhibit } from '../builders/caseRecords';
 
 const EXHIBITS = [
   buildExhibit({ number: 120, title: 'Invoice', status: 'ready', formerLabels: ['JX-007'] }),
-  buildExhibit({ number: 12, title: 'Email from Nguyễn', custodian: 'Dana Lee', status: 'ready', confidentiality: 'confidential' }),
-  buildExhibit({ number: 12, suffix: 'A', description: 'Lee’s markup', confidentiality: 'attorneysEyesOnly' }),
-  buildExhibit({ number: 2, batesStart: 'ABC0050', batesEnd: 'ABC0112', status: 'admitted', foundationNotes: 'Ask Lee' }),
+  buildExhibit({
+    number: 12,
+    title: 'Email from Nguyễn',
+    custodian: 'Dana Lee',
+    status: 'ready',
+    confidentiality: 'confidential',
+  }),
+  buildExhibit({
+    number: 12,
+    suffix: 'A',
+    description: 'Lee’s markup',
+    confidentiality: 'attorneysEyesOnly',
+  }),
+  buildExhibit({
+    number: 2,
+    batesStart: 'ABC0050',
+    batesEnd: 'ABC0112',
+    status: 'admitted',
+    foundationNotes: 'Ask Lee',
+  }),
   buildExhibit({ prefix: 'PTX', number: 5, label: 'PTX-005', depositionNumbers: 'Ortiz Dep. Ex. 4' }),
   buildExhibit({ prefix: 'DX', number: 1, label: 'DX-A' }),
 ];
@@ -42,5 +59,7 @@ test.each([
   [{ isConfidentialOnly: true }, ['PX-12', 'PX-12A']],
   [{ isConfidentialOnly: true, statuses: ['draft'], query: 'lee' }, ['PX-12A']],
 ])('the filter %j keeps %j', (filter, expectedLabels) => {
-  expect(listLabels(filterExhibits(EXHIBITS, { ...EMPTY_EXHIBIT_FILTER, ...filter }))).toEqual(expectedLabels);
+  expect(listLabels(filterExhibits(EXHIBITS, { ...EMPTY_EXHIBIT_FILTER, ...filter }))).toEqual(
+    expectedLabels,
+  );
 });

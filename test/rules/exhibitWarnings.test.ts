@@ -39,7 +39,9 @@ test.each([
   [4, 'Same file as PX-2, PX-3, PX-4.'],
   [9, 'Same file as PX-2, PX-3, PX-4 and others.'],
 ])('names the other exhibits when %i share a file', (length, expectedWarning) => {
-  const exhibits = Array.from({ length }, (_, index) => buildExhibit({ number: index + 1, attachment: { sha256: 'a' } }));
+  const exhibits = Array.from({ length }, (_, index) =>
+    buildExhibit({ number: index + 1, attachment: { sha256: 'a' } }),
+  );
   expect(indexExhibitWarnings(exhibits).get(exhibits[0].id)).toEqual([expectedWarning]);
 });
 
@@ -50,7 +52,9 @@ test('the sweep marks the same exhibits as comparing every pair', () => {
       const exhibits = ranges.map(([prefix, start, span], index) =>
         buildRangedExhibit(index + 1, `${prefix}${start} to ${prefix}${start + span}`),
       );
-      const expectedIds = exhibits.filter((exhibit) => listExhibitWarnings(exhibit, exhibits).length > 0).map(({ id }) => id);
+      const expectedIds = exhibits
+        .filter((exhibit) => listExhibitWarnings(exhibit, exhibits).length > 0)
+        .map(({ id }) => id);
       expect([...indexExhibitWarnings(exhibits).keys()]).toEqual(expectedIds);
     }),
     { seed: 1, numRuns: 200 },

@@ -16,7 +16,15 @@ test('groups by issue in issue order, with clips first and Other last', () => {
     buildExhibit({ number: 1, issueIds: [breach.id] }),
   ];
   expect(generateLines({ exhibits, clips: [buildClip({ issueIds: [breach.id] })] })).toEqual([
-    'Breach', '• p.45:3–20: I signed it. (Lee Dep.)', '• PX-1 Contract', '', 'Damages', '• PX-2 Contract', '', 'Other', '• PX-3 Contract',
+    'Breach',
+    '• p.45:3–20: I signed it. (Lee Dep.)',
+    '• PX-1 Contract',
+    '',
+    'Damages',
+    '• PX-2 Contract',
+    '',
+    'Other',
+    '• PX-3 Contract',
   ]);
 });
 

@@ -3,7 +3,10 @@ import { buildCase, buildClip, buildExhibit, buildIssue, buildWitness } from '..
 
 const caseData = buildCase({
   issues: [buildIssue({ id: 'breach', code: 'Breach' }), buildIssue({ id: 'damages', code: 'Damages' })],
-  exhibits: [buildExhibit({ id: 'both', issueIds: ['breach', 'damages'] }), buildExhibit({ id: 'uncoded', number: 2 })],
+  exhibits: [
+    buildExhibit({ id: 'both', issueIds: ['breach', 'damages'] }),
+    buildExhibit({ id: 'uncoded', number: 2 }),
+  ],
   clips: [buildClip({ id: 'clip', issueIds: ['breach'], witnessId: 'lee' })],
 });
 
@@ -14,5 +17,7 @@ test.each([
 ])('counts exhibits and clips by issue for the links %j', (links, expectedCells) => {
   const witness = buildWitness({ id: 'lee', ...links });
   const cells = listMatrixCells(caseData, witness, listMatrixColumns(caseData, [witness]));
-  expect(cells.map(({ issue, exhibitCount, clipCount }) => `${issue.code} ${exhibitCount} ${clipCount}`)).toEqual(expectedCells);
+  expect(
+    cells.map(({ issue, exhibitCount, clipCount }) => `${issue.code} ${exhibitCount} ${clipCount}`),
+  ).toEqual(expectedCells);
 });

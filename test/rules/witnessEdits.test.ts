@@ -1,6 +1,11 @@
 import { deleteRecords } from '../../src/rules/links';
 import { generateOutline } from '../../src/rules/outline';
-import { appendNewOutlineLines, createOutlineDraft, EMPTY_OUTLINE, haveOutlineSourcesChanged } from '../../src/rules/outlineEdits';
+import {
+  appendNewOutlineLines,
+  createOutlineDraft,
+  EMPTY_OUTLINE,
+  haveOutlineSourcesChanged,
+} from '../../src/rules/outlineEdits';
 import { saveWitnessForm, toWitnessFormValues } from '../../src/rules/witnessEdits';
 import { witnessSchema } from '../../src/types/witness';
 import { buildCase, buildClip, buildExhibit, buildWitness } from '../builders/caseRecords';
@@ -51,7 +56,9 @@ test('a source deleted while the outline was a draft counts as confidential', ()
 });
 
 describe('after a confidential source of a saved outline is deleted', () => {
-  const savedCase = deleteRecords({ ...caseData, witnesses: [saveWitness({ outline: editedOutline })] }, [clip.id]);
+  const savedCase = deleteRecords({ ...caseData, witnesses: [saveWitness({ outline: editedOutline })] }, [
+    clip.id,
+  ]);
 
   test('a later save keeps the mark', () => {
     expect(saveWitness({ role: 'CFO' }, savedCase).outlineHasDeletedConfidentialSource).toBe(true);

@@ -83,7 +83,9 @@ test('a photo is saved with the exhibit and fills an empty title', async () => {
   await pressControl('Add exhibit');
   await attachPhoto(device);
   await pressControl('Save');
-  expect((await readStoredCase()).exhibits).toMatchObject([{ title: 'Loading dock', attachment: { kind: 'image' } }]);
+  expect((await readStoredCase()).exhibits).toMatchObject([
+    { title: 'Loading dock', attachment: { kind: 'image' } },
+  ]);
 });
 
 test('a failed share shows a toast', async () => {
@@ -122,5 +124,7 @@ test('deleting an exhibit removes its links', async () => {
   await pressControl(/Contract/);
   await pressControl('Delete exhibit');
   await pressControl('Delete');
-  await waitFor(async () => expect(await readStoredCase()).toMatchObject({ exhibits: [], witnesses: [{ exhibitIds: [] }] }));
+  await waitFor(async () =>
+    expect(await readStoredCase()).toMatchObject({ exhibits: [], witnesses: [{ exhibitIds: [] }] }),
+  );
 });

@@ -8,7 +8,9 @@ const GENERATED_OUTLINE = 'Breach\n• PX-1 Contract';
 
 function renderMatrix(witnesses) {
   const clips = [buildClip({ issueIds: [issue.id] })];
-  return renderCase(buildCase({ issues: [issue], exhibits: [exhibit], clips, witnesses }), { tab: 'Witnesses' });
+  return renderCase(buildCase({ issues: [issue], exhibits: [exhibit], clips, witnesses }), {
+    tab: 'Witnesses',
+  });
 }
 
 async function renderProfile(fields) {
@@ -25,7 +27,9 @@ test('saves a new witness', async () => {
   await pressControl('Court papers');
   await pressControl('May call', 'radio');
   await pressControl('Save');
-  expect((await readStoredCase()).witnesses).toMatchObject([{ name: 'Dana Lee', examType: 'cross', callPlan: 'may' }]);
+  expect((await readStoredCase()).witnesses).toMatchObject([
+    { name: 'Dana Lee', examType: 'cross', callPlan: 'may' },
+  ]);
 });
 
 test('Generate outline asks for links when there are none', async () => {
@@ -47,7 +51,9 @@ test('regenerating overwrites edits only after confirmation', async () => {
   await renderProfile({});
   await fillField('Outline', 'My questions');
   await pressControl('Generate outline');
-  expect(screen.getByLabelText('Outline', { includeHiddenElements: true })).toHaveDisplayValue('My questions');
+  expect(screen.getByLabelText('Outline', { includeHiddenElements: true })).toHaveDisplayValue(
+    'My questions',
+  );
   await pressControl('Overwrite');
   await waitFor(() => expect(screen.getByLabelText('Outline')).toHaveDisplayValue(GENERATED_OUTLINE));
 });

@@ -19,7 +19,7 @@ function attachFile(name, content, device = createTestDevice()) {
 
 async function buildProtectedPdf(passwords) {
   const pdf = await PDF.load(new Uint8Array(buildBlankPdf(2)));
-  pdf.setProtection({ ...passwords, algorithm: 'AES-128' });
+  pdf.setProtection(passwords);
   return pdf.save();
 }
 
@@ -42,14 +42,21 @@ describe('storeAttachment', () => {
     const device = createTestDevice();
     const { storedName, byteSize, sha256 } = await attachFile('a.heic', HEIC_BYTES, device);
     expect(Buffer.from(await device.files.readFile(CASE_ID, storedName))).toEqual(HEIC_BYTES);
-    expect([byteSize, sha256]).toEqual([HEIC_BYTES.length, createHash('sha256').update(HEIC_BYTES).digest('hex')]);
+    expect([byteSize, sha256]).toEqual([
+      HEIC_BYTES.length,
+      createHash('sha256').update(HEIC_BYTES).digest('hex'),
+    ]);
   });
 
   test.each([
     ['a web page named .pdf', 'a.pdf', '<html>Sign in</html>'],
     ['a PDF header alone', 'a.pdf', '%PDF-1.7\n'],
     ['a truncated PDF', 'a.pdf', buildBlankPdf(3).subarray(0, -120)],
-    ['a PDF with an unreadable page', 'a.pdf', String(buildBlankPdf(3)).replace('/Page /Parent', '/Junk /Parent')],
+    [
+      'a PDF with an unreadable page',
+      'a.pdf',
+      String(buildBlankPdf(3)).replace('/Page /Parent', '/Junk /Parent'),
+    ],
     ['a truncated JPEG', 'a.jpg', JPEG_BYTES.subarray(0, -2)],
     ['a truncated PNG', 'a.png', buildPng().subarray(0, -14)],
   ])('refuses %s by name and stores nothing', async (_description, name, content) => {
@@ -64,7 +71,9 @@ describe('storeAttachment', () => {
 
   test('refuses an oversized file without reading it', async () => {
     const file = { name: 'a.mp4', byteSize: MAX_ATTACHMENT_BYTES + 1, readBytes: jest.fn() };
-    await expect(storeAttachment(createTestDevice(), CASE_ID, file)).rejects.toThrow('a.mp4 is over the limit of 200 MB');
+    await expect(storeAttachment(createTestDevice(), CASE_ID, file)).rejects.toThrow(
+      'a.mp4 is over the limit of 200 MB',
+    );
     expect(file.readBytes).not.toHaveBeenCalled();
   });
 
@@ -104,22 +113,29 @@ describe('renditions', () => {
     ['a transparent PNG', buildPng({ size: 1300, hasAlpha: true }), 'image', false],
     ['a transparent WebP', TRANSPARENT_WEBP_BYTES, 'other', false],
     ['a transparent GIF', TRANSPARENT_GIF_BYTES, 'other', false],
-  ])('never blackens %s on a device that cannot flatten it', async (_description, content, expectedKind, hasRendition) => {
-    const device = createTestDevice({ media: createTestMedia({ canFlattenTransparency: false }) });
-    const { kind, rendition } = await attachFile('chart', content, device);
-    expect([kind, rendition !== null]).toEqual([expectedKind, hasRendition]);
-  });
+  ])(
+    'never blackens %s on a device that cannot flatten it',
+    async (_description, content, expectedKind, hasRendition) => {
+      const device = createTestDevice({ media: createTestMedia({ canFlattenTransparency: false }) });
+      const { kind, rendition } = await attachFile('chart', content, device);
+      expect([kind, rendition !== null]).toEqual([expectedKind, hasRendition]);
+    },
+  );
 });
 
 describe('shareAttachment', () => {
   test('shares the original, not the rendition, under a safe name', async () => {
     const device = createTestDevice();
     await shareAttachment(device, CASE_ID, await attachFile('../Dock: 4.HEIC', HEIC_BYTES, device));
-    expect(device.sharedFiles).toEqual([{ fileName: 'Dock 4.heic', mimeType: 'image/heic', bytes: HEIC_BYTES }]);
+    expect(device.sharedFiles).toEqual([
+      { fileName: 'Dock 4.heic', mimeType: 'image/heic', bytes: HEIC_BYTES },
+    ]);
   });
 
   test('reports a missing file', async () => {
     const attachment = await attachFile('a.jpg', JPEG_BYTES);
-    await expect(shareAttachment(createTestDevice(), CASE_ID, attachment)).rejects.toThrow('missing from the device');
+    await expect(shareAttachment(createTestDevice(), CASE_ID, attachment)).rejects.toThrow(
+      'missing from the device',
+    );
   });
 });

@@ -57,7 +57,9 @@ test('does not count an unchecked file as intact', () => {
 
 test('lists only active exhibits as having no file', () => {
   const exhibits = [buildExhibit({ number: 1, status: 'withdrawn' }), buildExhibit({ number: 2 })];
-  expect(buildFileReport(buildCase({ exhibits }), new Map()).withoutFile).toMatchObject([{ exhibitLabel: 'PX-2' }]);
+  expect(buildFileReport(buildCase({ exhibits }), new Map()).withoutFile).toMatchObject([
+    { exhibitLabel: 'PX-2' },
+  ]);
 });
 
 test('stops on Cancel', async () => {

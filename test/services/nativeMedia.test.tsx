@@ -9,7 +9,10 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 jest.mock('expo-file-system', () => ({
   File: function File(uri) {
     return {
@@ -39,7 +42,11 @@ test('a cancelled picker resolves to null', async () => {
 
 test('asks the picker for the original file', async () => {
   await nativeMedia.pickPhoto();
-  expect(launchImageLibraryAsync).toHaveBeenCalledWith({ mediaTypes: 'images', quality: 1, preferredAssetRepresentationMode: 'current' });
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith({
+    mediaTypes: 'images',
+    quality: 1,
+    preferredAssetRepresentationMode: 'current',
+  });
 });
 
 test.each([
