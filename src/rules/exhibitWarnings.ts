@@ -65,6 +65,8 @@ export function listExhibitWarnings(exhibit: CheckedExhibit, candidates: readonl
   return warnings;
 }
 
+const listOwnWarnings = memoizeByReference((exhibit: Exhibit) => listExhibitWarnings(exhibit, []));
+
 function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
   const group = groups.get(key);
   if (group) group.push(item);
@@ -108,12 +110,14 @@ export const indexExhibitWarnings = memoizeByReference(
     const warningsById = new Map<string, string[]>();
     for (const exhibit of exhibits) {
       const sameFileExhibits = (exhibit.attachment && exhibitsByHash.get(exhibit.attachment.sha256)) ?? [];
+      const overlaps = overlapsById.get(exhibit.id);
       // The group includes `exhibit`, and one more than the named count is needed for "and others".
-      const candidates = new Set([
-        ...sameFileExhibits.slice(0, MAX_NAMED_COUNT + 2),
-        ...(overlapsById.get(exhibit.id) ?? []),
-      ]);
-      const warnings = listExhibitWarnings(exhibit, [...candidates]);
+      const warnings =
+        overlaps || sameFileExhibits.length > 1
+          ? listExhibitWarnings(exhibit, [
+              ...new Set(sameFileExhibits.slice(0, MAX_NAMED_COUNT + 2).concat(overlaps ?? [])),
+            ])
+          : listOwnWarnings(exhibit);
       if (warnings.length > 0) warningsById.set(exhibit.id, warnings);
     }
     return warningsById;

@@ -42,7 +42,8 @@ export function BinderList({ pane }: BinderListProps) {
   const [filter, setFilter] = useState(EMPTY_EXHIBIT_FILTER);
   const deferredFilter = useDeferredValue(filter);
   const shownExhibits = useMemo(() => filterExhibits(exhibits, deferredFilter), [exhibits, deferredFilter]);
-  const warningsById = indexExhibitWarnings(exhibits);
+  // The first paint of the tab does not wait for every Bates range to be parsed.
+  const warningsById = indexExhibitWarnings(useDeferredValue(exhibits, []));
   const selection = useExhibitSelection(exhibits);
   const hasExhibits = exhibits.length > 0;
   useFileDrop(useImportDroppedFiles());
