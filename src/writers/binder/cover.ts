@@ -1,0 +1,54 @@
+import type { PdfRef } from '@libpdf/core';
+import { getHigherConfidentiality } from '../../rules/confidentiality';
+import type { Binder } from '../../types/binder';
+import type { CourtExhibit } from '../../types/courtCase';
+import type { Confidentiality } from '../../types/fields';
+import { formatCount } from '../../utils/text';
+import { createPageCanvas } from '../pdf/pageCanvas';
+import { drawCaption } from '../pdf/pdfCaption';
+import { wrapText } from '../pdf/textLayout';
+import { LETTER_PORTRAIT, type OutputDocument } from './stampedPages';
+
+const MARGIN = 72;
+const TITLE_GAP = 60;
+const BLOCK_GAP = 14;
+
+const CONFIDENTIALITY_NOTICES: Record<Confidentiality, string> = {
+  none: '',
+  confidential: 'CONTAINS CONFIDENTIAL EXHIBITS',
+  attorneysEyesOnly: 'CONTAINS EXHIBITS FOR ATTORNEYS’ EYES ONLY',
+};
+
+export interface Volume {
+  exhibits: CourtExhibit[];
+  /** "Volume 2 of 3", or empty when the binder has one volume. */
+  name: string;
+}
+
+function describeExhibits(exhibits: readonly CourtExhibit[]): string {
+  const endLabels = new Set([exhibits[0]?.label, exhibits.at(-1)?.label]);
+  return `${formatCount(exhibits.length, 'exhibit')}: ${[...endLabels].join(' to ')}`;
+}
+
+/** Inserts the cover as the first page. */
+export function insertCover({ pdf, fonts }: OutputDocument, binder: Binder, volume: Volume): PdfRef {
+  const page = pdf.addPage({ ...LETTER_PORTRAIT, insertAt: 0 });
+  const canvas = createPageCanvas(page);
+  const confidentiality = volume.exhibits
+    .map((exhibit) => exhibit.confidentiality)
+    .reduce(getHigherConfidentiality, 'none');
+  const blocks = [
+    { text: binder.title.toUpperCase(), font: fonts.bold, fontSize: 24 },
+    { text: volume.name, font: fonts.bold, fontSize: 18 },
+    { text: describeExhibits(volume.exhibits), font: fonts.regular, fontSize: 14 },
+    { text: CONFIDENTIALITY_NOTICES[confidentiality], font: fonts.bold, fontSize: 12 },
+  ];
+
+  const box = { left: MARGIN, top: MARGIN, width: LETTER_PORTRAIT.width - 2 * MARGIN };
+  box.top = drawCaption(canvas, fonts, { caption: binder.caption, title: '' }, box) + TITLE_GAP;
+  for (const { text, ...style } of blocks.filter((block) => block.text !== '')) {
+    box.top = canvas.drawLines(wrapText(text, style, box.width), style, box, 'center') + BLOCK_GAP;
+  }
+  canvas.flushContent();
+  return page.ref;
+}

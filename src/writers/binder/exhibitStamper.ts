@@ -1,0 +1,116 @@
+import '../../utils/polyfills';
+import { PDF, type PdfRef } from '@libpdf/core';
+import { formatBatesNumber } from '../../rules/binder/batesSequence';
+import { countExhibitPages, getPrintableFile } from '../../rules/binder/binderContents';
+import type { Binder, ReadExhibitFile } from '../../types/binder';
+import type { CourtExhibit } from '../../types/courtCase';
+import type { ReportProgress } from '../../types/progress';
+import { CancelledError } from '../../utils/errors';
+import { embedPdfFonts, type PdfFontFiles } from '../pdf/pdfFonts';
+import { importImagePage } from './sources/imageSource';
+import { importPdfPages } from './sources/pdfSource';
+import type { SourcePage } from './sources/sourcePage';
+import { addSlipSheet, addStampedPage, type OutputDocument } from './stampedPages';
+
+export interface StampingContext {
+  fontFiles: PdfFontFiles;
+  readFile: ReadExhibitFile;
+  reportProgress: ReportProgress;
+}
+
+export interface StampingResult {
+  /** The exhibit pages and slip sheets so far, which is also the count of Bates numbers used. */
+  pageCount: number;
+  /** The exhibits that got a slip sheet because their file is missing or unreadable. */
+  unreadableLabels: string[];
+  missingCharacters: Set<string>;
+}
+
+export interface ExhibitStamper {
+  result: StampingResult;
+  reportProgress: () => Promise<void>;
+  createDocument: (title: string) => OutputDocument;
+  /** Appends the exhibit's pages. `firstPageNumber` is the volume page number to print, or null for none. */
+  addExhibit: (
+    document: OutputDocument,
+    exhibit: CourtExhibit,
+    firstPageNumber: number | null,
+  ) => Promise<PdfRef[]>;
+  saveDocument: (document: OutputDocument) => Promise<Uint8Array>;
+}
+
+/** Stamps a binder's exhibits into any number of documents. Bates numbers continue from one to the next. */
+export function createExhibitStamper(
+  binder: Omit<Binder, 'title'>,
+  context: StampingContext,
+): ExhibitStamper {
+  const result: StampingResult = { pageCount: 0, unreadableLabels: [], missingCharacters: new Set() };
+  const totalPageCount = binder.exhibits.reduce((sum, exhibit) => sum + countExhibitPages(exhibit), 0);
+  const reportProgress = () => context.reportProgress(result.pageCount, totalPageCount);
+  const importOptions = { fontFile: context.fontFiles.regular, beforePage: reportProgress };
+
+  async function importPages(pdf: PDF, exhibit: CourtExhibit): Promise<SourcePage[]> {
+    const file = getPrintableFile(exhibit);
+    if (!file) return [];
+    const bytes = await context.readFile(file);
+    try {
+      if (bytes && exhibit.file?.kind === 'pdf') return await importPdfPages(pdf, bytes, importOptions);
+      if (bytes) return [importImagePage(pdf, bytes)];
+    } catch (error) {
+      if (error instanceof CancelledError) throw error;
+    }
+    result.unreadableLabels.push(exhibit.label);
+    return [];
+  }
+
+  return {
+    result,
+    reportProgress,
+
+    createDocument(title) {
+      const pdf = PDF.create();
+      pdf.setMetadata({ title, author: '', creator: 'Casebound' });
+      return { pdf, fonts: embedPdfFonts(pdf, context.fontFiles) };
+    },
+
+    async addExhibit(document, exhibit, firstPageNumber) {
+      const sourcePages = await importPages(document.pdf, exhibit);
+      const pageCount = Math.max(1, sourcePages.length);
+      const pages: PdfRef[] = [];
+      for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+        await reportProgress();
+        const stamps = {
+          exhibitLabel: exhibit.label,
+          docketNumber: binder.caption.docketNumber,
+          confidentiality: exhibit.confidentiality,
+          pageIndex,
+          pageCount,
+          volumePageNumber: firstPageNumber === null ? null : firstPageNumber + pageIndex,
+          batesNumber: binder.batesSequence && formatBatesNumber(binder.batesSequence, result.pageCount),
+        };
+        const source = sourcePages[pageIndex];
+        pages.push(
+          source ? addStampedPage(document, source, stamps) : addSlipSheet(document, exhibit, stamps),
+        );
+        result.pageCount += 1;
+      }
+      return pages;
+    },
+
+    saveDocument({ pdf, fonts }) {
+      for (const character of fonts.missingCharacters) result.missingCharacters.add(character);
+      // Exhibits keep their own compression, and compressing the short stamp streams costs more than it saves.
+      return pdf.save({ subsetFonts: true, compressStreams: false });
+    },
+  };
+}
+
+/** Returns one exhibit as a stamped PDF of its own. */
+export async function writeStampedExhibit(
+  stamper: ExhibitStamper,
+  exhibit: CourtExhibit,
+): Promise<Uint8Array> {
+  const document = stamper.createDocument(exhibit.label);
+  await stamper.addExhibit(document, exhibit, null);
+  return stamper.saveDocument(document);
+}

@@ -1,0 +1,55 @@
+import { getPrintableFile } from '../../rules/binder/binderContents';
+import { getJuryFile, getJuryPath, listJurySetEntries } from '../../rules/binder/jurySet';
+import type { CaseCaption, CourtExhibit } from '../../types/courtCase';
+import type { WriteChunk } from '../../types/files';
+import { UserError } from '../../utils/errors';
+import { writeZip } from '../zip';
+import { createExhibitStamper, writeStampedExhibit, type StampingContext } from './exhibitStamper';
+
+interface JurySet {
+  caption: CaseCaption;
+  exhibits: CourtExhibit[];
+  addsStickers: boolean;
+}
+
+/** Rejects with a `UserError` that names every exhibit whose file is missing or unreadable. */
+export function writeJurySet(
+  { caption, exhibits, addsStickers }: JurySet,
+  context: StampingContext,
+  writeChunk: WriteChunk,
+): Promise<void> {
+  let completedCount = 0;
+  const reportProgress = () => context.reportProgress(completedCount, exhibits.length);
+  const stamper = createExhibitStamper(
+    { caption, exhibits, batesSequence: null },
+    { ...context, reportProgress },
+  );
+  const { unreadableLabels } = stamper.result;
+
+  async function getExhibitBytes(exhibit: CourtExhibit): Promise<Uint8Array | null> {
+    if (addsStickers && getPrintableFile(exhibit)) return writeStampedExhibit(stamper, exhibit);
+    const file = getJuryFile(exhibit);
+    return file && context.readFile(file);
+  }
+
+  async function reportAndWriteChunk(chunk: Uint8Array) {
+    await reportProgress();
+    await writeChunk(chunk);
+  }
+
+  return writeZip(reportAndWriteChunk, async (addEntry) => {
+    for (const entry of listJurySetEntries(exhibits)) {
+      await reportProgress();
+      const bytes = await getExhibitBytes(entry.exhibit);
+      if (!bytes) unreadableLabels.push(entry.exhibit.label);
+      // After a failure the remaining files are only read, so that the error names all of them.
+      else if (unreadableLabels.length === 0) await addEntry(getJuryPath(entry, addsStickers), bytes);
+      completedCount += 1;
+    }
+    if (unreadableLabels.length > 0) {
+      throw new UserError(
+        `No jury set was made, because the files of these admitted exhibits are missing or damaged: ${unreadableLabels.join(', ')}. Attach them again.`,
+      );
+    }
+  });
+}
