@@ -43,7 +43,7 @@ const CLOCK_RESTRICTIONS = [
 ].map((selector) => ({ selector, message: 'Pure code takes the time as a parameter.' }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'dist-native', 'public', 'android', 'ios', 'test-results', '**/.expo'] },
+  { ignores: ['dist', 'dist-native', '**/public', 'android', 'ios', 'test-results', '**/.expo'] },
   expoConfig,
   {
     // The type checker covers these, and they parse every imported package.

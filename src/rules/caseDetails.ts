@@ -4,7 +4,7 @@ import { assertNoFieldErrors, type FieldErrors } from '../utils/errors';
 import { isBlank } from '../utils/text';
 import { deleteRecords } from './links';
 
-const MAX_ISSUE_CODE_LENGTH = 40;
+export const MAX_ISSUE_CODE_LENGTH = 40;
 
 export interface CaseFormValues extends Omit<
   CaseDetails,

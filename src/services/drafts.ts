@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../types/device';
+import { parseJson } from '../utils/json';
 import { getDraftKey } from './caseStorage/keys';
-import { parseJson, readText, writeJsonText } from './caseStorage/values';
+import { readText, writeJsonText } from './caseStorage/values';
 
 const draftSchema = z.record(z.string(), z.unknown());
 

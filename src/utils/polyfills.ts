@@ -1,6 +1,13 @@
 // The document libraries need these globals, which Hermes or Expo lack. Import this file before any of them.
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import 'core-js/actual/iterator';
+// The helpers that pdf.js calls. Metro mistakes a module in the full set, `iterator.zip`, for an asset.
+import 'core-js/es/iterator/every';
+import 'core-js/es/iterator/filter';
+import 'core-js/es/iterator/find';
+import 'core-js/es/iterator/for-each';
+import 'core-js/es/iterator/map';
+import 'core-js/es/iterator/some';
+import 'core-js/es/iterator/to-array';
 
 // Expo's decoder reads UTF-8 only, and Node 20's loses the Windows-1252 quotation marks.
 Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configurable: true, writable: true });

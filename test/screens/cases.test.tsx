@@ -34,3 +34,17 @@ test('removing an issue warns with the count of affected items', async () => {
   await pressControl('Remove issue 1');
   expect(await screen.findByText(/removed from 1 item\./)).toBeOnTheScreen();
 });
+
+test('the open flag count leads to the flagged items', async () => {
+  await renderCase(
+    buildCase({ exhibits: [buildExhibit({ flag: { open: true, text: 'Find the original' } })] }),
+  );
+  await pressControl('1 Open flags');
+  expect(await screen.findByText('Find the original')).toBeOnTheScreen();
+});
+
+test('About states the privacy terms', async () => {
+  renderApp();
+  await pressControl('About');
+  expect(await screen.findByText(/no account, no server and no tracking/)).toBeOnTheScreen();
+});

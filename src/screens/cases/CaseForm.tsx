@@ -1,14 +1,13 @@
 import { Card } from '../../components/Card';
 import { FoldedCard } from '../../components/FoldedCard';
-import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { DateField } from '../../components/inputs/DateField';
 import { FieldPair } from '../../components/inputs/FieldPair';
-import { PARTY_LABELS } from '../../constants/labels';
 import type { CaseFormValues } from '../../rules/caseDetails';
 import { FormField } from '../forms/FormField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import type { RecordForm } from '../forms/useRecordForm';
+import { CaptionFields } from './CaptionFields';
 import { IssueListEditor } from './IssueListEditor';
 
 interface CaseFormProps {
@@ -38,22 +37,7 @@ export function CaseForm({ title, form }: CaseFormProps) {
       </Card>
       <IssueListEditor form={form} />
       <FoldedCard title="Caption" summary="Optional. Printed at the top of court papers.">
-        <FieldPair minFieldWidth={170}>
-          <FormTextField control={control} name="docketNumber" label="Docket number" autoCorrect={false} />
-          <FormTextField control={control} name="judge" label="Judge" autoCapitalize="words" />
-        </FieldPair>
-        <FormTextField control={control} name="plaintiffs" label="Plaintiffs" autoCapitalize="words" />
-        <FormTextField control={control} name="defendants" label="Defendants" autoCapitalize="words" />
-        <FormField control={control} name="ourSide">
-          {(field) => (
-            <ChoiceField
-              label="Our side"
-              labels={PARTY_LABELS}
-              {...field}
-              onClear={() => field.onChange(null)}
-            />
-          )}
-        </FormField>
+        <CaptionFields control={control} />
       </FoldedCard>
     </FormScreen>
   );

@@ -1,11 +1,15 @@
+import { Card } from '../../components/Card';
 import { saveCaseDetails, toCaseFormValues } from '../../rules/caseDetails';
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { ScreenProps } from '../../types/routes/navigation';
+import { FormScreen } from '../forms/FormScreen';
+import { FormTextField } from '../forms/FormTextField';
 import { useRecordForm } from '../forms/useRecordForm';
+import { CaptionFields } from './CaptionFields';
 import { CaseForm } from './CaseForm';
 
-export function EditCaseScreen({ navigation }: ScreenProps<'EditCase'>) {
+export function EditCaseScreen({ navigation, route }: ScreenProps<'EditCase'>) {
   const { editCase } = useCaseEdits();
   const details = useCaseData((caseData) => caseData.details);
   const issues = useCaseData((caseData) => caseData.issues);
@@ -22,5 +26,13 @@ export function EditCaseScreen({ navigation }: ScreenProps<'EditCase'>) {
     },
     onClose: navigation.goBack,
   });
-  return <CaseForm title="Edit case" form={form} />;
+  if (route.params?.section !== 'caption') return <CaseForm title="Edit case" form={form} />;
+  return (
+    <FormScreen title="Edit caption" form={form}>
+      <Card>
+        <FormTextField control={form.control} name="court" label="Court" autoCapitalize="words" />
+        <CaptionFields control={form.control} />
+      </Card>
+    </FormScreen>
+  );
 }

@@ -2,9 +2,10 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { caseDetailsSchema } from '../../types/caseData';
 import type { Device } from '../../types/device';
+import { parseJson } from '../../utils/json';
 import { CASE_INDEX_KEY, getHeadKey, getIncompleteMarkerKey, getPageKey, parseCaseId } from './keys';
 import { headSchema, newerHeadSchema } from './storedCase';
-import { parseJson, readText, writeJsonText } from './values';
+import { readText, writeJsonText } from './values';
 
 const caseSummarySchema = caseDetailsSchema
   .pick({ id: true, name: true, matterNo: true, court: true, trialDate: true })

@@ -8,10 +8,11 @@ import {
   type CollectionName,
 } from '../../types/caseData';
 import type { Device } from '../../types/device';
+import { parseJson } from '../../utils/json';
 import { getLastKnownDetails, readCaseIndex } from './caseIndex';
 import { getHeadKey, getPageKey, listPageIds } from './keys';
 import { headSchema, newerHeadSchema, pageSchema, type Head, type Page, type StoredCase } from './storedCase';
-import { parseJson, readText } from './values';
+import { readText } from './values';
 
 export type LoadResult =
   | { status: 'ready'; storedCase: StoredCase }

@@ -15,15 +15,6 @@ export async function writeJsonText(storage: KeyValueStorage, key: string, jsonT
   await storage.setItem(key, jsonText.padEnd(MIN_VALUE_CHARACTERS));
 }
 
-/** Returns undefined for a missing value or invalid JSON. */
-export function parseJson(jsonText: string | null): unknown {
-  try {
-    return jsonText === null ? undefined : JSON.parse(jsonText);
-  } catch {
-    return undefined;
-  }
-}
-
 /** Returns null when the key is missing or the read fails. */
 export function readText(storage: KeyValueStorage, key: string): Promise<string | null> {
   return storage.getItem(key).catch(() => null);

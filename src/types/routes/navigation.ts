@@ -15,7 +15,7 @@ export type TabParams = Record<TabName, undefined>;
 
 export type CenterRouteParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  EditCase: undefined;
+  EditCase: { section?: 'caption' } | undefined;
   Flags: undefined;
 };
 

@@ -1,0 +1,34 @@
+import type { Control } from 'react-hook-form';
+import { ChoiceField } from '../../components/inputs/ChoiceField';
+import { FieldPair } from '../../components/inputs/FieldPair';
+import { PARTY_LABELS } from '../../constants/labels';
+import type { CaseFormValues } from '../../rules/caseDetails';
+import { FormField } from '../forms/FormField';
+import { FormTextField } from '../forms/FormTextField';
+
+interface CaptionFieldsProps {
+  control: Control<CaseFormValues>;
+}
+
+export function CaptionFields({ control }: CaptionFieldsProps) {
+  return (
+    <>
+      <FieldPair minFieldWidth={170}>
+        <FormTextField control={control} name="docketNumber" label="Docket number" autoCorrect={false} />
+        <FormTextField control={control} name="judge" label="Judge" autoCapitalize="words" />
+      </FieldPair>
+      <FormTextField control={control} name="plaintiffs" label="Plaintiffs" autoCapitalize="words" />
+      <FormTextField control={control} name="defendants" label="Defendants" autoCapitalize="words" />
+      <FormField control={control} name="ourSide">
+        {(field) => (
+          <ChoiceField
+            label="Our side"
+            labels={PARTY_LABELS}
+            {...field}
+            onClear={() => field.onChange(null)}
+          />
+        )}
+      </FormField>
+    </>
+  );
+}
