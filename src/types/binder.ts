@@ -9,6 +9,13 @@ export interface BatesSequence {
   suffix: string;
 }
 
+/** The choice on the Binder screen. It keeps the selection and the witness while another kind is chosen. */
+export interface BinderScope {
+  kind: 'all' | 'selection' | 'witness';
+  selectedIds: string[];
+  witnessId: string | null;
+}
+
 export interface BinderSettings {
   /** Null selects every exhibit. */
   exhibitIds: readonly string[] | null;

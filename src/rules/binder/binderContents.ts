@@ -1,4 +1,4 @@
-import type { Binder, BinderSettings } from '../../types/binder';
+import type { Binder, BinderScope, BinderSettings } from '../../types/binder';
 import type { CaseData } from '../../types/caseData';
 import type { CourtCase, CourtExhibit } from '../../types/courtCase';
 import type { StoredFile } from '../../types/storedFile';
@@ -19,7 +19,7 @@ export function countExhibitPages({ file }: CourtExhibit): number {
 }
 
 /** The exhibits linked to a witness, and those that the witness sponsors. */
-export function listWitnessExhibitIds(
+function listWitnessExhibitIds(
   { witnesses, exhibits }: Pick<CaseData, 'witnesses' | 'exhibits'>,
   witnessId: string | null,
 ): string[] {
@@ -29,6 +29,14 @@ export function listWitnessExhibitIds(
     .filter((exhibit) => exhibit.sponsorWitnessId === witness.id)
     .map(({ id }) => id);
   return [...new Set([...witness.exhibitIds, ...sponsoredIds])];
+}
+
+export function resolveBinderScope(
+  caseData: CaseData,
+  { kind, selectedIds, witnessId }: BinderScope,
+): Pick<BinderSettings, 'exhibitIds' | 'witnessId'> {
+  if (kind === 'witness') return { exhibitIds: listWitnessExhibitIds(caseData, witnessId), witnessId };
+  return { exhibitIds: kind === 'selection' ? selectedIds : null, witnessId: null };
 }
 
 /** A withheld exhibit is left out whole: it has no index row and no slip sheet. */

@@ -3,10 +3,11 @@ import type { CourtCase, CourtExhibit } from '../../types/courtCase';
 import type { StoredFile } from '../../types/storedFile';
 import { toSafeFileName } from '../../utils/fileNames';
 
-export interface JurySetEntry {
+interface JurySetEntry {
   exhibit: CourtExhibit;
-  /** The path without an extension: "Plaintiff/12-a_Supply agreement". */
-  basePath: string;
+  directory: string;
+  /** "12-a_Supply agreement.pdf" */
+  fileName: string;
 }
 
 export function listAdmittedExhibits({ exhibits }: CourtCase): CourtExhibit[] {
@@ -24,8 +25,13 @@ function formatBaseName(exhibit: CourtExhibit): string {
   return `${exhibit.number}${part}_${toSafeFileName(description.replaceAll('_', ' '))}`;
 }
 
+function getExtension(exhibit: CourtExhibit, addsStickers: boolean): string {
+  if (addsStickers && exhibit.file?.kind === 'image') return '.pdf';
+  return getJuryFile(exhibit)?.storedName.replace(/^[^.]*/, '') ?? '';
+}
+
 /** A party with several prefixes gets a directory for each, because PX-5 and DX-5 would both be exhibit 5. */
-export function listJurySetEntries(exhibits: readonly CourtExhibit[]): JurySetEntry[] {
+export function listJurySetEntries(exhibits: readonly CourtExhibit[], addsStickers: boolean): JurySetEntry[] {
   const prefixesByParty = new Map<string, Set<string>>();
   for (const { party, prefix } of exhibits) {
     prefixesByParty.set(party, (prefixesByParty.get(party) ?? new Set<string>()).add(prefix));
@@ -34,17 +40,11 @@ export function listJurySetEntries(exhibits: readonly CourtExhibit[]): JurySetEn
     const partyName = OFFERING_PARTY_LABELS[exhibit.party];
     const hasOnePrefix = prefixesByParty.get(exhibit.party)?.size === 1;
     const directory = hasOnePrefix ? partyName : `${partyName} (${toSafeFileName(exhibit.prefix)})`;
-    return { exhibit, basePath: `${directory}/${formatBaseName(exhibit)}` };
+    return { exhibit, directory, fileName: formatBaseName(exhibit) + getExtension(exhibit, addsStickers) };
   });
 }
 
 /** Returns the file that goes to the jury: the original, or the JPEG copy of an image that needs one. */
 export function getJuryFile({ file }: CourtExhibit): StoredFile | null {
   return file?.rendition ?? file;
-}
-
-/** Appends the extension of the exhibit's file, or ".pdf" for one that is stamped. */
-export function getJuryPath({ exhibit, basePath }: JurySetEntry, addsStickers: boolean): string {
-  if (addsStickers && exhibit.file?.kind === 'image') return `${basePath}.pdf`;
-  return basePath + (getJuryFile(exhibit)?.storedName.replace(/^[^.]*/, '') ?? '');
 }

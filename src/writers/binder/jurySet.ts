@@ -1,5 +1,5 @@
 import { getPrintableFile } from '../../rules/binder/binderContents';
-import { getJuryFile, getJuryPath, listJurySetEntries } from '../../rules/binder/jurySet';
+import { getJuryFile, listJurySetEntries } from '../../rules/binder/jurySet';
 import type { CaseCaption, CourtExhibit } from '../../types/courtCase';
 import type { WriteChunk } from '../../types/files';
 import { UserError } from '../../utils/errors';
@@ -38,12 +38,12 @@ export function writeJurySet(
   }
 
   return writeZip(reportAndWriteChunk, async (addEntry) => {
-    for (const entry of listJurySetEntries(exhibits)) {
+    for (const { exhibit, directory, fileName } of listJurySetEntries(exhibits, addsStickers)) {
       await reportProgress();
-      const bytes = await getExhibitBytes(entry.exhibit);
-      if (!bytes) unreadableLabels.push(entry.exhibit.label);
+      const bytes = await getExhibitBytes(exhibit);
+      if (!bytes) unreadableLabels.push(exhibit.label);
       // After a failure the remaining files are only read, so that the error names all of them.
-      else if (unreadableLabels.length === 0) await addEntry(getJuryPath(entry, addsStickers), bytes);
+      else if (unreadableLabels.length === 0) await addEntry(`${directory}/${fileName}`, bytes);
       completedCount += 1;
     }
     if (unreadableLabels.length > 0) {

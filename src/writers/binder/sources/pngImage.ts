@@ -1,5 +1,14 @@
 import '../../../utils/polyfills';
-import { PdfArray, PdfDict, PDFImage, PdfName, PdfNumber, PdfString, type PDF, type PdfObject } from '@libpdf/core';
+import {
+  PdfArray,
+  PdfDict,
+  PDFImage,
+  PdfName,
+  PdfNumber,
+  PdfString,
+  type PDF,
+  type PdfObject,
+} from '@libpdf/core';
 import { canEmbedPng, readPngStructure, type PngStructure } from '../../../readers/attachments/pngStructure';
 import { concatenateBytes } from '../../../utils/bytes';
 
@@ -14,13 +23,21 @@ function createColorSpace(png: PngStructure): PdfObject {
   if (!png.hasPalette) return PdfName.of(png.hasColor ? 'DeviceRGB' : 'DeviceGray');
   const palette = joinChunks(png, 'PLTE');
   const highestIndex = PdfNumber.of(palette.length / 3 - 1);
-  return PdfArray.of(PdfName.of('Indexed'), PdfName.of('DeviceRGB'), highestIndex, PdfString.fromBytes(palette));
+  return PdfArray.of(
+    PdfName.of('Indexed'),
+    PdfName.of('DeviceRGB'),
+    highestIndex,
+    PdfString.fromBytes(palette),
+  );
 }
 
 /** PDF's Flate filter reads PNG rows, so the data of an opaque image is copied as it is. */
 export function embedPng(pdf: PDF, bytes: Uint8Array): PDFImage {
   const png = readPngStructure(bytes);
-  if (!canEmbedPng(png)) throw new Error(`A PNG with bitDepth ${png.bitDepth} and isInterlaced ${png.isInterlaced} needs a rendition.`);
+  if (!canEmbedPng(png))
+    throw new Error(
+      `A PNG with bitDepth ${png.bitDepth} and isInterlaced ${png.isInterlaced} needs a rendition.`,
+    );
   if (png.hasTransparency) return pdf.embedPng(bytes);
 
   const dictionary = {

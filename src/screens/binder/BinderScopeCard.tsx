@@ -1,0 +1,45 @@
+import type { PropsWithChildren } from 'react';
+import { Card } from '../../components/Card';
+import { ChoiceField } from '../../components/inputs/ChoiceField';
+import type { BinderScope } from '../../types/binder';
+import { WitnessLinkField } from '../forms/linkFields';
+import { ExhibitSelectionFields } from './ExhibitSelectionFields';
+
+const SCOPE_LABELS: Record<BinderScope['kind'], string> = {
+  all: 'All',
+  selection: 'A selection',
+  witness: 'One witness’s',
+};
+
+interface BinderScopeCardProps extends PropsWithChildren {
+  scope: BinderScope;
+  onChange: (scope: BinderScope) => void;
+}
+
+export function BinderScopeCard({ scope, onChange, children }: BinderScopeCardProps) {
+  return (
+    <Card>
+      <ChoiceField
+        label="Exhibits"
+        labels={SCOPE_LABELS}
+        value={scope.kind}
+        onChange={(kind) => onChange({ ...scope, kind })}
+      />
+      {scope.kind === 'selection' && (
+        <ExhibitSelectionFields
+          selectedIds={scope.selectedIds}
+          onChange={(selectedIds) => onChange({ ...scope, selectedIds })}
+        />
+      )}
+      {scope.kind === 'witness' && (
+        <WitnessLinkField
+          label="Witness"
+          hint="The binder holds the exhibits linked to the witness and those that they sponsor."
+          value={scope.witnessId}
+          onChange={(witnessId) => onChange({ ...scope, witnessId })}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}

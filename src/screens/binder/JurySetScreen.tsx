@@ -1,0 +1,42 @@
+import { Button } from '../../components/Button';
+import { DetailHeader } from '../../components/DetailHeader';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScrollPage } from '../../components/ScrollPage';
+import { isConfidential } from '../../rules/confidentiality';
+import { sortExhibits } from '../../rules/exhibitNumbers';
+import { useCaseData } from '../../stores/StoreProvider';
+import type { ScreenProps } from '../../types/routes/navigation';
+import { JurySetForm } from './JurySetForm';
+
+export function JurySetScreen({ navigation }: ScreenProps<'JurySet'>) {
+  const exhibits = useCaseData((caseData) => caseData.exhibits);
+  const admittedExhibits = sortExhibits(exhibits).filter(({ status }) => status === 'admitted');
+  // A decision covers only the confidential exhibits that the user saw, so a different set resets the form.
+  const formKey = admittedExhibits
+    .filter(isConfidential)
+    .map(({ id }) => id)
+    .join();
+  return (
+    <Screen>
+      <DetailHeader
+        title="Jury set"
+        subtitle="Admitted exhibits, named for the jury room"
+        onBack={navigation.goBack}
+      />
+      {admittedExhibits.length > 0 ? (
+        <JurySetForm key={formKey} admittedExhibits={admittedExhibits} />
+      ) : (
+        <ScrollPage>
+          <EmptyState
+            icon="people-outline"
+            message="No exhibit has been admitted yet."
+            detail="Log rulings in Trial Run, or set an exhibit’s status to Admitted."
+          >
+            <Button label="Go to Exhibits" onPress={() => navigation.popTo('Tabs', { screen: 'Exhibits' })} />
+          </EmptyState>
+        </ScrollPage>
+      )}
+    </Screen>
+  );
+}
