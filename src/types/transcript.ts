@@ -44,3 +44,18 @@ export interface TranscriptFile {
   version: typeof TRANSCRIPT_FILE_VERSION;
   pages: StoredPage[];
 }
+
+/** What the cover and the running headers say. Every field is a suggestion for the user to confirm. */
+export interface TranscriptCover {
+  witnessName: string | null;
+  date: string | null;
+  proceeding: 'deposition' | 'trial' | 'hearing' | null;
+  confidentiality: Transcript['confidentiality'];
+}
+
+export interface ParsedTranscript {
+  /** A page that is printed without line numbers has no lines. At least one page has lines. */
+  pages: TranscriptPage[];
+  cover: TranscriptCover;
+  warnings: string[];
+}
