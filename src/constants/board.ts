@@ -12,3 +12,15 @@ export const PAGE_COLORS = {
 } as const;
 
 export const EMPTY_AUDIENCE_FRAME: AudienceFrame = { isBlank: false, panes: [] };
+
+/** For a field that takes an exhibit, page or Bates number: mostly digits, but letters must be available. */
+export const REFERENCE_INPUT_PROPS = {
+  autoFocus: true,
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  // react-native-web does not implement submitBehavior, which replaces this prop.
+  blurOnSubmit: false,
+  enterKeyHint: 'go',
+  keyboardType: 'numbers-and-punctuation',
+  maxLength: 100,
+} as const;

@@ -16,6 +16,7 @@ export interface DisplayFile {
 export interface PageState {
   pageNumber: number;
   viewport: Viewport;
+  marks: readonly Mark[];
   /** The mark that is being dragged out. */
   pendingMark: Mark | null;
   /** In page coordinates. */
@@ -33,14 +34,22 @@ export interface Scene {
   activeIndex: number;
 }
 
+export interface SceneState {
+  /** What the courtroom sees: on this screen, or in the audience window while one is open. */
+  published: Scene;
+  /** What the presenter is preparing. It is never sent to the audience window. */
+  preview: Scene | null;
+  /** Null until the device has answered. */
+  hasAudienceWindow: boolean | null;
+  isBlank: boolean;
+}
+
 /** All that a courtroom may see of one pane. The board and the audience window render nothing else. */
 export interface PaneContent {
   label: string;
   confidentiality: Confidentiality;
   /** Null for a confidential exhibit until Reveal. */
-  body:
-    | (PageState & { title: string; description: string; file: DisplayFile | null; marks: readonly Mark[] })
-    | null;
+  body: (PageState & { title: string; description: string; file: DisplayFile | null }) | null;
 }
 
 /** `panes` is empty while `isBlank`, and while nothing is published. */

@@ -9,12 +9,15 @@ const markSchema = z.object({
 });
 export type Mark = z.infer<typeof markSchema>;
 
+/** `sha256` identifies the attachment that was marked. The marks apply to no other file. */
+const markupSchema = z.object({ sha256: z.string(), marks: z.array(markSchema) });
+export type Markup = z.infer<typeof markupSchema>;
+
 /** An item's order is its index in `CaseData.boardItems`. */
 export const boardItemSchema = z.object({
   id: idSchema,
   exhibitId: idSchema,
-  /** `sha256` identifies the attachment that was marked. The marks apply to no other file. */
-  markup: z.object({ sha256: z.string(), marks: z.array(markSchema) }).nullable(),
+  markup: markupSchema.nullable(),
 });
 export type BoardItem = z.infer<typeof boardItemSchema>;
 

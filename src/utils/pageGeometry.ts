@@ -1,7 +1,7 @@
 import type { PagePlacement, Point, Rectangle, Size, StageGeometry, Viewport } from '../types/geometry';
 
 export const MAX_ZOOM = 6;
-export const ZOOM_STEP = 1.5;
+const ZOOM_STEP = 1.5;
 export const FIT_VIEWPORT: Viewport = { zoom: 1, center: { x: 0.5, y: 0.5 }, rotation: 0 };
 
 /** The largest fraction of the stage's width or height that a callout fills. */
@@ -97,9 +97,17 @@ export function rotateViewport({ rotation }: Viewport): Viewport {
   return { ...FIT_VIEWPORT, rotation: (rotation + 90) % 360 };
 }
 
-export function zoomViewport(viewport: Viewport, factor: number): Viewport {
+function zoomViewport(viewport: Viewport, factor: number): Viewport {
   const zoom = Math.min(viewport.zoom * factor, MAX_ZOOM);
   return zoom > 1 ? { ...viewport, zoom } : fitViewport(viewport);
+}
+
+export function zoomIn(viewport: Viewport): Viewport {
+  return zoomViewport(viewport, ZOOM_STEP);
+}
+
+export function zoomOut(viewport: Viewport): Viewport {
+  return zoomViewport(viewport, 1 / ZOOM_STEP);
 }
 
 /** Zooms so that the part of the page under `focalPoint`, in stage coordinates, stays under it. */

@@ -13,6 +13,14 @@ export function getPageCount({ attachment }: Pick<Exhibit, 'attachment'>): numbe
   return attachment?.pageCount ?? 1;
 }
 
+/** Reads the `page` route param. A page that the exhibit lacks gives page 1. */
+export function parsePageParam(exhibit: Exhibit, page: string | undefined): number {
+  const pageNumber = Number(page);
+  return Number.isInteger(pageNumber) && pageNumber >= 1 && pageNumber <= getPageCount(exhibit)
+    ? pageNumber
+    : 1;
+}
+
 /** Like `getBatesPageNumber`, but digits with no prefix take the exhibit's own, as they do when spoken. */
 export function findBatesPage(exhibit: Exhibit, batesNumber: BatesNumber | null): number | null {
   const range = getBatesRange(exhibit);

@@ -3,6 +3,7 @@ import { AppState, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useDevice } from '../../components/DeviceContext';
 import { createMirrorStore, MirrorStoreContext, useMirrorState } from '../../stores/mirrorStore';
+import { AudienceWindowGate } from './audience/AudienceWindowGate';
 import { CoverScreen } from './cover/CoverScreen';
 import { useToastSuppression } from './cover/useToastSuppression';
 
@@ -22,7 +23,11 @@ export function MirrorProvider({ children }: PropsWithChildren) {
     return () => subscription.remove();
   }, [loadMirroring]);
 
-  return <MirrorStoreContext value={store}>{isLoaded && children}</MirrorStoreContext>;
+  return (
+    <MirrorStoreContext value={store}>
+      <AudienceWindowGate>{isLoaded && children}</AudienceWindowGate>
+    </MirrorStoreContext>
+  );
 }
 
 /**

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { DisplayFile, PageState } from '../../../types/board';
-import type { Mark } from '../../../types/boardItem';
 import type { Size } from '../../../types/geometry';
 import { FIT_VIEWPORT, fitViewport } from '../../../utils/pageGeometry';
 import { FilePlaceholder } from './FilePlaceholder';
@@ -17,7 +16,6 @@ interface DocumentStageProps extends Partial<PageState> {
   file: DisplayFile;
   /** Starts the accessible name of each page: "PX-4" gives "PX-4, page 2 of 9". */
   label: string;
-  marks?: readonly Mark[];
   handlers?: PageHandlers;
   preloadsAdjacentPages?: boolean;
 }

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PAGE_COLORS } from '../../../constants/board';
 import type { PageState } from '../../../types/board';
-import type { Mark } from '../../../types/boardItem';
 import type { PagePlacement, Size } from '../../../types/geometry';
 import type { PagedDocument } from '../../../types/presentation';
 import { getBoundingBox, getCalloutLayout, getPagePlacement } from '../../../utils/pageGeometry';
@@ -17,13 +16,11 @@ interface StagePageProps extends PageState {
   accessibleName: string;
   /** False for a page that is rendered ahead of a page turn. */
   isVisible: boolean;
-  /** The marks of this page only. */
-  marks: readonly Mark[];
   handlers?: PageHandlers;
   onLoad: () => void;
 }
 
-/** One page with its mark-up, its callout and its gestures. */
+/** One page with its mark-up, its callout and its gestures. `marks` are those of this page only. */
 export function StagePage(props: StagePageProps) {
   const { document, stageSize, pageNumber, viewport, marks, pendingMark, pointer } = props;
   const { accessibleName, isVisible, handlers, onLoad } = props;

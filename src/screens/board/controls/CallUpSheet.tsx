@@ -1,0 +1,121 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { TextField } from '../../../components/inputs/TextField';
+import { Row } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { Tile } from '../../../components/Tile';
+import { VirtualList } from '../../../components/VirtualList';
+import { REFERENCE_INPUT_PROPS } from '../../../constants/board';
+import { CONFIDENTIALITY_LABELS } from '../../../constants/labels';
+import { SPACE } from '../../../constants/scales';
+import { isConfidential } from '../../../rules/confidentiality';
+import { isActiveExhibit } from '../../../rules/exhibitStatus';
+import {
+  findCallUpMatches,
+  getCallUpError,
+  getPublicTitle,
+  type CallUpMatch,
+} from '../../../rules/presenting/callUp';
+import { useBoardStore } from '../../../stores/board/boardStore';
+import { useCaseData } from '../../../stores/StoreProvider';
+import { useShowConfirmation } from '../hooks/useShowConfirmation';
+
+interface CallUpListProps {
+  query: string;
+  isSideBySide: boolean;
+  onQueryChange: (query: string) => void;
+  onClose: () => void;
+}
+
+interface CallUpRowProps {
+  match: CallUpMatch;
+  onPress: () => void;
+}
+
+function CallUpRow({ match: { exhibit, pageNumber }, onPress }: CallUpRowProps) {
+  const neutralTitle = isConfidential(exhibit) ? CONFIDENTIALITY_LABELS[exhibit.confidentiality] : 'Exhibit';
+  return (
+    <Row
+      variant="flat"
+      leading={<Tile text={exhibit.label} tone={isConfidential(exhibit) ? 'confidential' : 'teal'} />}
+      title={getPublicTitle(exhibit) ?? neutralTitle}
+      facts={pageNumber > 1 ? `Page ${pageNumber}` : undefined}
+      onPress={onPress}
+    />
+  );
+}
+
+function CallUpList({ query, isSideBySide, onQueryChange, onClose }: CallUpListProps) {
+  const caseData = useCaseData((value) => value);
+  const { callUpExhibit } = useBoardStore().getState();
+  const confirmShow = useShowConfirmation();
+  const [error, setError] = useState<string>();
+  const deferredQuery = useDeferredValue(query);
+  const { matches } = useMemo(() => findCallUpMatches(caseData, deferredQuery), [caseData, deferredQuery]);
+
+  async function openMatch(match: CallUpMatch) {
+    const pageError = getCallUpError(match);
+    if (pageError) return setError(pageError);
+    if (!isActiveExhibit(match.exhibit) && !(await confirmShow(match.exhibit))) return;
+    callUpExhibit(match.exhibit, match.pageNumber, { isSideBySide });
+    onClose();
+  }
+
+  function submitQuery() {
+    const { exactMatch } = findCallUpMatches(caseData, query);
+    if (exactMatch) void openMatch(exactMatch);
+    else setError('That doesn’t name one exhibit. Check it, or choose from the list.');
+  }
+
+  function changeQuery(text: string) {
+    setError(undefined);
+    onQueryChange(text);
+  }
+
+  return (
+    <>
+      <View style={styles.field}>
+        <TextField
+          label="Exhibit or Bates number"
+          placeholder="12, DX 4 p 3 or ABC000123"
+          error={error}
+          value={query}
+          onChange={changeQuery}
+          onSubmitEditing={submitQuery}
+          {...REFERENCE_INPUT_PROPS}
+        />
+      </View>
+      <VirtualList
+        spacing="none"
+        data={matches}
+        renderItem={({ item }) => <CallUpRow match={item} onPress={() => openMatch(item)} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="keypad-outline"
+            message={deferredQuery.trim() === '' ? 'Type a number.' : 'No exhibit matches.'}
+          />
+        }
+      />
+    </>
+  );
+}
+
+interface CallUpSheetProps extends CallUpListProps {
+  isOpen: boolean;
+}
+
+export function CallUpSheet({ isOpen, ...listProps }: CallUpSheetProps) {
+  return (
+    <Sheet
+      variant="list"
+      title={listProps.isSideBySide ? 'Call up a second exhibit' : 'Call up an exhibit'}
+      isOpen={isOpen}
+      onClose={listProps.onClose}
+    >
+      <CallUpList {...listProps} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ field: { paddingHorizontal: SPACE.gutter } });
