@@ -18,7 +18,15 @@ async function readAsset(assetModule: number): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
+/** Tab locks, file hashes and offline use exist only in a secure context, so the app must not start without one. */
+function assertSecureContext() {
+  if (window.isSecureContext) return;
+  window.alert('Casebound needs an https:// address, or localhost, to keep your cases safe.');
+  throw new Error(`window.isSecureContext is false for origin ${window.origin}.`);
+}
+
 export function createDevice(): Device {
+  assertSecureContext();
   // Off by default in a browser, where inactive tabs would then stay in the keyboard focus order.
   enableScreens();
   enableSpaceKeyActivation();
