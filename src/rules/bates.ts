@@ -38,6 +38,12 @@ export function parseBatesNumber(text: string): BatesNumber | null {
   };
 }
 
+/** Equal for two spellings of one Bates number. Null when `text` holds none. */
+export function getBatesKey(text: string): string | null {
+  const batesNumber = parseBatesNumber(text);
+  return batesNumber && `${batesNumber.prefix}|${batesNumber.number}|${batesNumber.subNumber}`;
+}
+
 /** Returns the message for the Bates end field, or null when the pair is valid. */
 export function getBatesError({ batesStart, batesEnd }: BatesFields): string | null {
   if (batesEnd === '') return null;

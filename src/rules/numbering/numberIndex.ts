@@ -19,8 +19,8 @@ export interface NumberIndex extends NumberingSettings {
   suffixesByKey: Map<string, Set<string>>;
 }
 
-/** A former label can be in a style that its series no longer has. */
-function parseLabel(label: string, numberSeries: readonly NumberSeries[]): NumberParts {
+/** Reads a label or a number key. A former label can be in a style that its series no longer has. */
+export function parseLabel(label: string, numberSeries: readonly NumberSeries[]): NumberParts {
   const [, prefix = '', digits, letters = '', suffix = ''] =
     /^(\w+)-(?:(\d+)|([A-Z]+))(.*)$/.exec(label) ?? [];
   const seriesStyle = getSeriesStyle(numberSeries, prefix);

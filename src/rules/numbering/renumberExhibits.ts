@@ -93,6 +93,24 @@ function indexNewNumbers({ exhibits }: CaseData, changes: readonly NumberChange[
   );
 }
 
+/** Each distinct line of text that `changes` would rewrite. */
+export function listRewrittenLines(
+  caseData: CaseData,
+  changes: readonly NumberChange[],
+): { oldLine: string; newLine: string }[] {
+  const rewriteText = createMentionRewriter(caseData, indexNewNumbers(caseData, changes));
+  const newLinesByOldLine = new Map<string, string>();
+  rewriteCaseText(caseData, (text, options) => {
+    const newLines = rewriteText(text, options).split('\n');
+    text.split('\n').forEach((oldLine, index) => {
+      const newLine = newLines[index] ?? '';
+      if (newLine !== oldLine) newLinesByOldLine.set(oldLine, newLine);
+    });
+    return text;
+  });
+  return Array.from(newLinesByOldLine, ([oldLine, newLine]) => ({ oldLine, newLine }));
+}
+
 function removePadding(label: string): string {
   return label.replace(/-0+/, '-');
 }

@@ -86,7 +86,7 @@ export function createMentionRewriter(
           mention.start,
         );
         isListSkipped =
-          quotedSpans.some(({ start, end }) => mention.start >= start && mention.start < end) ||
+          quotedSpans.some(({ start, end }) => mention.start >= start && mention.end <= end) ||
           (mention.form === 'worded' && (requiresPrefix || OTHER_PAPER_PATTERN.test(precedingText)));
       }
       const formatted = isListSkipped ? null : formatMention(mention, listPrefix);
