@@ -1,0 +1,35 @@
+import type { CaseData } from '../../types/caseData';
+import type { EditContext } from '../../types/edit';
+import type { ImportOptions, ListTable } from '../../types/exhibitList';
+import { upsertExhibits } from '../exhibitEdits';
+import { upsertRecords } from '../links';
+import { isAcceptedRow, planImport } from './planImport';
+
+/** Imports the new and changed rows of `table` as one edit. */
+export function applyImport(
+  caseData: CaseData,
+  table: ListTable,
+  options: ImportOptions,
+  context: EditContext,
+): CaseData {
+  const plan = planImport(caseData, table, options, context);
+  const rows = plan.rows.filter(isAcceptedRow).filter(({ outcome }) => outcome !== 'unchanged');
+
+  let next = upsertRecords(caseData, 'numberSeries', plan.newSeries);
+  next = upsertRecords(next, 'issues', plan.newIssues);
+  next = upsertRecords(next, 'witnesses', plan.newWitnesses);
+  next = upsertExhibits(
+    next,
+    rows.map(({ exhibit }) => exhibit),
+    context,
+  );
+
+  // A ruling in a list was made on the list's date for it, and not during today's testimony.
+  const rulingDates = new Map(rows.map(({ exhibit, rulingDate }) => [exhibit.id, rulingDate]));
+  const datedEntries = next.recordEntries.slice(caseData.recordEntries.length).flatMap((entry) => {
+    const date = rulingDates.get(entry.exhibitId);
+    const trialDay = caseData.courtDays.find((courtDay) => courtDay.date === date)?.trialDay ?? null;
+    return date ? { ...entry, date, trialDay, witnessId: null } : [];
+  });
+  return upsertRecords(next, 'recordEntries', datedEntries);
+}

@@ -1,0 +1,48 @@
+import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
+import type { Exhibit } from '../../types/exhibit';
+import type { ImportOptions } from '../../types/exhibitList';
+import { getBatesKey } from '../bates';
+import { getHigherConfidentiality } from '../confidentiality';
+import { getStatusChangeKind } from '../recordEntries';
+
+export function lowersConfidentiality(previous: Exhibit, { confidentiality }: Partial<Exhibit>): boolean {
+  return (
+    confidentiality !== undefined &&
+    getHigherConfidentiality(previous.confidentiality, confidentiality) !== confidentiality
+  );
+}
+
+/** Applies a row to an existing exhibit. It removes no issue, clears no ruling, and lowers no level unasked. */
+export function mergeValues(
+  previous: Exhibit,
+  values: Partial<Exhibit>,
+  options: ImportOptions,
+): { exhibit: Exhibit; warnings: string[] } {
+  const warnings: string[] = [];
+  const exhibit = {
+    ...previous,
+    ...values,
+    issueIds: [...new Set([...previous.issueIds, ...(values.issueIds ?? [])])],
+  };
+
+  if (
+    getBatesKey(exhibit.batesStart) !== getBatesKey(previous.batesStart) &&
+    !values.batesEnd &&
+    previous.batesEnd
+  ) {
+    warnings.push(`The list has no Bates end for the new start, so it stays ${previous.batesEnd}.`);
+  }
+  if (lowersConfidentiality(previous, values) && !options.allowsLowerConfidentiality) {
+    exhibit.confidentiality = previous.confidentiality;
+    warnings.push(
+      `Stays ${CONFIDENTIALITY_LABELS[previous.confidentiality]}, although the list has a lower level.`,
+    );
+  }
+  if (getStatusChangeKind(previous.status, exhibit.status) === 'reopened') {
+    warnings.push(
+      `Stays ${EXHIBIT_STATUS_LABELS[previous.status]}, although the list says ${EXHIBIT_STATUS_LABELS[exhibit.status]}.`,
+    );
+    exhibit.status = previous.status;
+  }
+  return { exhibit, warnings };
+}
