@@ -1,0 +1,146 @@
+import { useState } from 'react';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { useDevice } from '../../components/DeviceContext';
+import { EmptyState } from '../../components/EmptyState';
+import { PickerSheet } from '../../components/inputs/PickerSheet';
+import { ListNotice } from '../../components/ListNotice';
+import { useLongTask } from '../../components/LongTaskProvider';
+import { Row } from '../../components/Row';
+import { ScrollPage } from '../../components/ScrollPage';
+import { Tile } from '../../components/Tile';
+import { applyAttachments } from '../../rules/attaching/applyAttachments';
+import type { PlannedFile } from '../../rules/attaching/planAttachments';
+import { formatBatesRange } from '../../rules/bates';
+import { storeAttachments, type StoreResult } from '../../services/bulkAttachments';
+import type { Exhibit } from '../../types/exhibit';
+import type { PickedFile } from '../../types/files';
+import { formatCount } from '../../utils/text';
+import { EXHIBIT_SOURCE } from '../forms/pickerSources';
+import { PreviewLayout } from '../importing/PreviewLayout';
+import { useImportEdit } from '../importing/useImportEdit';
+import { AttachOptionsCard } from './AttachOptionsCard';
+import { PlannedFileItem } from './PlannedFileItem';
+import { useAttachmentPlan } from './useAttachmentPlan';
+
+interface AttachPreviewProps {
+  files: readonly PickedFile[];
+  zipFailures: readonly string[];
+  onChooseMore: () => void;
+  onDone: () => void;
+}
+
+export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: AttachPreviewProps) {
+  const device = useDevice();
+  const runLongTask = useLongTask();
+  const { caseData, status, runEdit } = useImportEdit();
+  const planState = useAttachmentPlan(caseData, files);
+  const { plan, options, changeOptions, barePrefix } = planState;
+  const [result, setResult] = useState<StoreResult | null>(null);
+  const [picker, setPicker] = useState<{ plannedFile?: PlannedFile; isOpen: boolean }>({ isOpen: false });
+  const closePicker = () => setPicker({ ...picker, isOpen: false });
+
+  async function attachFiles() {
+    const storeResult = await runLongTask('Attaching files', (reportProgress) =>
+      storeAttachments(device, caseData.details.id, plan.filesToStore, reportProgress),
+    );
+    const { storedFiles } = storeResult;
+    setResult(storeResult);
+    if (storedFiles.length === 0) return;
+    await runEdit(`Attached ${formatCount(storedFiles.length, 'file')}`, (currentCase, context) =>
+      applyAttachments(currentCase, storedFiles, barePrefix, context),
+    );
+  }
+
+  function toggleExhibit(exhibitId: string) {
+    const { plannedFile } = picker;
+    if (!plannedFile) return;
+    const assignedId = plannedFile.exhibitId === exhibitId ? null : exhibitId;
+    changeOptions({ assignments: new Map(options.assignments).set(plannedFile.id, assignedId) });
+    closePicker();
+  }
+
+  const failureNotice = (
+    <ListNotice
+      tone="danger"
+      message="These couldn’t be attached:"
+      items={[...zipFailures, ...(result?.failures ?? [])]}
+    />
+  );
+
+  if (status === 'saved' && result) {
+    return (
+      <ScrollPage>
+        <EmptyState
+          icon={result.isCancelled ? 'pause-circle-outline' : 'checkmark-circle-outline'}
+          message={`${formatCount(result.storedFiles.length, 'file')} attached.`}
+          detail={
+            result.isCancelled
+              ? 'You cancelled the rest. Choose the same files again to carry on.'
+              : undefined
+          }
+        >
+          <Button label="Done" onPress={onDone} />
+          <Button label="Attach more files" variant="ghost" onPress={onChooseMore} />
+        </EmptyState>
+        {failureNotice}
+        <ListNotice
+          message="These files matched no exhibit:"
+          items={plan.unmatchedFiles.filter(({ action }) => action === 'skip').map(({ file }) => file.name)}
+        />
+        <ListNotice
+          message="No file was found for these exhibits:"
+          items={plan.exhibitsWithoutFile.map(({ label, title }) => `${label} ${title}`)}
+        />
+      </ScrollPage>
+    );
+  }
+
+  return (
+    <>
+      <PreviewLayout<PlannedFile | Exhibit>
+        groups={[
+          { label: 'Matched', items: plan.matchedFiles },
+          { label: 'Unmatched', items: plan.unmatchedFiles },
+          { label: 'Exhibits with no file', items: plan.exhibitsWithoutFile },
+        ]}
+        renderItem={(item) =>
+          'file' in item ? (
+            <PlannedFileItem
+              plannedFile={item}
+              onPress={() => setPicker({ plannedFile: item, isOpen: true })}
+            />
+          ) : (
+            <Row
+              title={item.title}
+              facts={formatBatesRange(item)}
+              leading={<Tile text={item.label} tone="neutral" />}
+            />
+          )
+        }
+      >
+        {failureNotice}
+        <AttachOptionsCard {...planState} />
+      </PreviewLayout>
+      <ActionBar>
+        {plan.filesToStore.length > 0 ? (
+          <Button
+            label={`Attach ${formatCount(plan.filesToStore.length, 'file')}`}
+            disabled={status === 'saving'}
+            onPress={attachFiles}
+          />
+        ) : (
+          <Button label="Choose other files" variant="outline" onPress={onChooseMore} />
+        )}
+      </ActionBar>
+      <PickerSheet
+        title={`Exhibit for ${picker.plannedFile?.file.name ?? 'this file'}`}
+        isOpen={picker.isOpen}
+        onClose={closePicker}
+        source={{ ...EXHIBIT_SOURCE, items: caseData.exhibits }}
+        selectedIds={picker.plannedFile?.exhibitId ? [picker.plannedFile.exhibitId] : []}
+        onToggle={toggleExhibit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useDevice } from '../../components/DeviceContext';
+import { EmptyState } from '../../components/EmptyState';
+import { ChoiceField } from '../../components/inputs/ChoiceField';
+import { ListNotice } from '../../components/ListNotice';
+import { Notice } from '../../components/Notice';
+import { ScrollPage } from '../../components/ScrollPage';
+import { useLayoutSize } from '../../components/useLayoutSize';
+import { applyImport } from '../../rules/importing/applyImport';
+import { getDefaultImportOptions, getMappingError, planImport } from '../../rules/importing/planImport';
+import { createEditContext } from '../../services/editContext';
+import type { ListTable } from '../../types/exhibitList';
+import type { AppNavigation } from '../../types/routes/navigation';
+import { formatCount } from '../../utils/text';
+import { ColumnsCard } from './ColumnsCard';
+import { ImportOptionsCard } from './ImportOptionsCard';
+import { PlannedRowItem } from './PlannedRowItem';
+import { PreviewLayout } from './PreviewLayout';
+import { summarizePlan } from './summarizePlan';
+import { useImportEdit } from './useImportEdit';
+
+interface ImportPreviewProps {
+  /** The likeliest exhibit list first. */
+  tables: [ListTable, ...ListTable[]];
+  onChooseAnother: () => void;
+}
+
+export function ImportPreview({ tables, onChooseAnother }: ImportPreviewProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const device = useDevice();
+  const isDesktop = useLayoutSize() === 'desktop';
+  const { caseData, status, runEdit, resetEdit } = useImportEdit();
+  const [table, setTable] = useState(tables[0]);
+  const [options, setOptions] = useState(() => getDefaultImportOptions(caseData));
+
+  const summary = useMemo(
+    () => summarizePlan(caseData, planImport(caseData, table, options, createEditContext(device))),
+    [caseData, table, options, device],
+  );
+  const mappingError = getMappingError(table);
+  const countText = formatCount(summary.importedCount, 'exhibit');
+
+  if (status === 'saved') {
+    return (
+      <ScrollPage>
+        <EmptyState
+          icon="checkmark-circle-outline"
+          message={`${countText} imported.`}
+          detail="Next, add their PDFs and photos. Files are matched by the exhibit or Bates number in their names."
+        >
+          <Button label="Attach files" icon="attach" onPress={() => navigation.replace('AttachFiles')} />
+          {tables.length > 1 && <Button label="Import another sheet" variant="outline" onPress={resetEdit} />}
+          <Button label="Done" variant="ghost" onPress={navigation.goBack} />
+        </EmptyState>
+        <ListNotice tone="danger" message="These rows were not imported:" items={summary.rejections} />
+      </ScrollPage>
+    );
+  }
+
+  return (
+    <>
+      <PreviewLayout
+        groups={mappingError ? [] : summary.groups}
+        renderItem={({ row }) => <PlannedRowItem row={row} linkTargets={summary.linkTargets} />}
+      >
+        {tables.length > 1 && (
+          <Card>
+            <ChoiceField
+              label="Sheet or table"
+              hint="One is imported at a time."
+              labels={Object.fromEntries(tables.map(({ name }) => [name, name]))}
+              value={table.name}
+              onChange={(chosenName) => setTable(tables.find(({ name }) => name === chosenName) ?? table)}
+            />
+          </Card>
+        )}
+        {mappingError ? (
+          <Notice tone="danger" message={`${mappingError} Choose what each column holds.`} />
+        ) : (
+          <>
+            {!!summary.warningText && <Notice message={summary.warningText} />}
+            {!!summary.additionsText && (
+              <Notice tone="info" icon="add-circle-outline" message={summary.additionsText} />
+            )}
+            <ImportOptionsCard
+              options={options}
+              relevantOptions={summary.relevantOptions}
+              onChange={setOptions}
+            />
+          </>
+        )}
+        <ColumnsCard
+          table={table}
+          isFolded={!isDesktop && !getMappingError(tables[0])}
+          onChange={(columns) => setTable({ ...table, columns })}
+        />
+      </PreviewLayout>
+      <ActionBar>
+        {summary.importedCount > 0 ? (
+          <Button
+            label={`Import ${countText}`}
+            disabled={status === 'saving'}
+            onPress={() =>
+              runEdit(`Imported ${countText}`, (currentCase, context) =>
+                applyImport(currentCase, table, options, context),
+              )
+            }
+          />
+        ) : (
+          <Button label="Choose another list" variant="outline" onPress={onChooseAnother} />
+        )}
+      </ActionBar>
+    </>
+  );
+}
