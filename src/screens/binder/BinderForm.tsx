@@ -14,6 +14,8 @@ import { createBinderFormat } from '../../services/binder/binderFormat';
 import { useCaseState } from '../../stores/StoreProvider';
 import type { BinderScope, BinderSettings } from '../../types/binder';
 import { formatCount, isBlank } from '../../utils/text';
+import { CaptionNotice } from '../export/CaptionNotice';
+import { ConfidentialSwitch } from '../export/ConfidentialSwitch';
 import { useExportOptions } from '../export/useExportOptions';
 import { useShareExport } from '../export/useShareExport';
 import { WithheldCard } from '../export/WithheldCard';
@@ -64,11 +66,10 @@ export function BinderForm() {
   return (
     <>
       <ScrollPage>
+        <CaptionNotice />
         <BinderScopeCard scope={scope} onChange={setScope}>
           {caseData.exhibits.some(isConfidential) && (
-            <SwitchField
-              label="Include confidential exhibits"
-              hint="Each of their pages carries its legend."
+            <ConfidentialSwitch
               value={options.includesConfidential}
               onChange={(includesConfidential) => changeOptions({ includesConfidential })}
             />
@@ -108,7 +109,7 @@ export function BinderForm() {
       </ScrollPage>
       <ActionBar>
         <Button
-          label={output === 'binder' ? 'Share binder' : 'Share stamped files'}
+          label={output === 'binder' ? 'Export binder' : 'Export stamped files'}
           icon="share-outline"
           disabled={!preview?.exhibits.length}
           onPress={shareBinder}

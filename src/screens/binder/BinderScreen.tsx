@@ -12,7 +12,7 @@ export function BinderScreen({ navigation }: ScreenProps<'Binder'>) {
   return (
     <Screen>
       <DetailHeader
-        title="Stamped binder"
+        title="Exhibit binder"
         subtitle="Your original files aren’t changed"
         onBack={navigation.goBack}
       />

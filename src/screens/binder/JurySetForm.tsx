@@ -65,7 +65,7 @@ export function JurySetForm({ admittedExhibits }: JurySetFormProps) {
             <ListNotice
               tone="confidential"
               icon="lock-closed"
-              message="Decide whether the jury gets these before you share the set."
+              message="Decide whether the jury gets these before you export the set."
               items={confidentialExhibits.map(
                 ({ label, title, confidentiality }) =>
                   `${label} ${title} (${CONFIDENTIALITY_LABELS[confidentiality]})`,
@@ -110,7 +110,7 @@ export function JurySetForm({ admittedExhibits }: JurySetFormProps) {
       </ScrollPage>
       <ActionBar>
         <Button
-          label="Share jury set"
+          label="Export jury set"
           icon="share-outline"
           disabled={needsDecision || entries.length === 0 || exhibitsWithoutFile.length > 0}
           onPress={shareJurySet}

@@ -17,7 +17,13 @@ test.each(['', 'ABC', 'A1234567890123', `${'A'.repeat(30)}1`])('%j is no Bates s
 });
 
 describe('typed exhibit ranges', () => {
-  const numbers = [{ number: 1 }, { number: 2 }, { number: 2, suffix: 'A' }, { number: 10 }, { prefix: 'DX', number: 2 }];
+  const numbers = [
+    { number: 1 },
+    { number: 2 },
+    { number: 2, suffix: 'A' },
+    { number: 10 },
+    { prefix: 'DX', number: 2 },
+  ];
   const caseData = buildCase({ exhibits: numbers.map(buildExhibit) });
 
   test.each([
@@ -28,7 +34,11 @@ describe('typed exhibit ranges', () => {
     ['DX-1 to 5', 'DX-2'],
     ['10, 1; and DX-2,', 'PX-10 PX-1 DX-2'],
   ])('%j selects %s', (text, expectedLabels) => {
-    expect(parseExhibitRanges(text, caseData).map(({ label }) => label).join(' ')).toBe(expectedLabels);
+    expect(
+      parseExhibitRanges(text, caseData)
+        .map(({ label }) => label)
+        .join(' '),
+    ).toBe(expectedLabels);
   });
 
   test.each(['PX-3', '10-2', 'DX-1 to PX-5', 'contract'])('%j is refused by name', (text) => {
@@ -37,10 +47,20 @@ describe('typed exhibit ranges', () => {
 });
 
 test('a witness scope holds linked and sponsored exhibits once each', () => {
-  const exhibits = [buildExhibit(), buildExhibit({ sponsorWitnessId: 'lee' }), buildExhibit({ sponsorWitnessId: 'lee' }), buildExhibit()];
+  const exhibits = [
+    buildExhibit(),
+    buildExhibit({ sponsorWitnessId: 'lee' }),
+    buildExhibit({ sponsorWitnessId: 'lee' }),
+    buildExhibit(),
+  ];
   const ids = exhibits.map(({ id }) => id);
-  const caseData = buildCase({ exhibits, witnesses: [buildWitness({ id: 'lee', exhibitIds: ids.slice(0, 2) })] });
-  expect(resolveBinderScope(caseData, { kind: 'witness', witnessId: 'lee' }).exhibitIds).toEqual(ids.slice(0, 3));
+  const caseData = buildCase({
+    exhibits,
+    witnesses: [buildWitness({ id: 'lee', exhibitIds: ids.slice(0, 2) })],
+  });
+  expect(resolveBinderScope(caseData, { kind: 'witness', witnessId: 'lee' }).exhibitIds).toEqual(
+    ids.slice(0, 3),
+  );
 });
 
 test.each([

@@ -47,8 +47,16 @@ describe('a binder of two exhibits', () => {
   });
 
   test('has a bookmark for each exhibit', async () => {
-    const bookmarks = (await document.getOutline()).map(async ({ title, dest }) => [title, await document.getPageIndex(dest[0])]);
-    expect(await Promise.all(bookmarks)).toEqual([['Cover', 0], ['Index', 1], ['PX-2: Letter from Nguyễn Łukasz', 2], ['PX-10: Invoice', 4]]);
+    const bookmarks = (await document.getOutline()).map(async ({ title, dest }) => [
+      title,
+      await document.getPageIndex(dest[0]),
+    ]);
+    expect(await Promise.all(bookmarks)).toEqual([
+      ['Cover', 0],
+      ['Index', 1],
+      ['PX-2: Letter from Nguyễn Łukasz', 2],
+      ['PX-10: Invoice', 4],
+    ]);
   });
 
   test('has a sticker on first pages only', () => {
@@ -65,15 +73,27 @@ describe('a binder of two exhibits', () => {
 });
 
 test('a confidential exhibit is left out by default', async () => {
-  const { bytes } = await exportBinder(buildCaseWithFiles([TWO_PAGES, { ...TWO_PAGES, confidentiality: 'confidential' }]));
+  const { bytes } = await exportBinder(
+    buildCaseWithFiles([TWO_PAGES, { ...TWO_PAGES, confidentiality: 'confidential' }]),
+  );
   const { pages } = await readPdf(bytes);
   expect(pages.map(({ text }) => text).join()).not.toContain('PX-2');
 });
 
 test('every page of an included confidential exhibit has its legend', async () => {
-  const caseWithFiles = buildCaseWithFiles([TWO_PAGES, { ...TWO_PAGES, confidentiality: 'attorneysEyesOnly' }]);
-  const { pages } = await readPdf((await exportBinder(caseWithFiles, {}, { includesConfidential: true })).bytes);
-  expect(pages.slice(2).map(({ text }) => text.includes('ATTORNEYS’ EYES ONLY'))).toEqual([false, false, true, true]);
+  const caseWithFiles = buildCaseWithFiles([
+    TWO_PAGES,
+    { ...TWO_PAGES, confidentiality: 'attorneysEyesOnly' },
+  ]);
+  const { pages } = await readPdf(
+    (await exportBinder(caseWithFiles, {}, { includesConfidential: true })).bytes,
+  );
+  expect(pages.slice(2).map(({ text }) => text.includes('ATTORNEYS’ EYES ONLY'))).toEqual([
+    false,
+    false,
+    true,
+    true,
+  ]);
 });
 
 test('a witness binder names the witness on its cover', async () => {
@@ -96,24 +116,41 @@ test.each([
   ['missing', { ...buildCaseWithFiles([TWO_PAGES]), files: {} }],
   ['changed since it was attached', buildCaseWithFiles([{ ...TWO_PAGES, attachment: { sha256: '0' } }])],
   ['not a PDF', buildCaseWithFiles([{ content: 'plain text' }])],
-  ['missing a content stream', buildCaseWithFiles([{ content: buildExhibitPdf({ pageEntries: '/Contents 99 0 R' }) }])],
+  [
+    'missing a content stream',
+    buildCaseWithFiles([{ content: buildExhibitPdf({ pageEntries: '/Contents 99 0 R' }) }]),
+  ],
 ])('a file that is %s is named in a warning', async (_description, caseWithFiles) => {
   expect((await exportBinder(caseWithFiles)).warnings).toEqual([expect.stringContaining('PX-1')]);
 });
 
 test('Bates numbers continue across volumes', async () => {
   const largeExhibit = { ...TWO_PAGES, attachment: { pageCount: 2, byteSize: 200 * 1024 * 1024 } };
-  const volumes = unzipSync((await exportBinder(buildCaseWithFiles([largeExhibit, largeExhibit]), { batesSequence })).bytes);
-  expect(await listBatesNumbers([volumes['Trial Exhibits - Volume 2 of 2.pdf']])).toEqual(['ABC000011', 'ABC000012']);
+  const volumes = unzipSync(
+    (await exportBinder(buildCaseWithFiles([largeExhibit, largeExhibit]), { batesSequence })).bytes,
+  );
+  expect(await listBatesNumbers([volumes['Trial Exhibits - Volume 2 of 2.pdf']])).toEqual([
+    'ABC000011',
+    'ABC000012',
+  ]);
 });
 
 test('Bates numbers continue across separate files and slip sheets', async () => {
-  const { bytes } = await exportBinder(buildCaseWithFiles([{}, TWO_PAGES]), { output: 'separateFiles', batesSequence });
-  expect(await listBatesNumbers(Object.values(unzipSync(bytes)))).toEqual(['ABC000009', 'ABC000010', 'ABC000011']);
+  const { bytes } = await exportBinder(buildCaseWithFiles([{}, TWO_PAGES]), {
+    output: 'separateFiles',
+    batesSequence,
+  });
+  expect(await listBatesNumbers(Object.values(unzipSync(bytes)))).toEqual([
+    'ABC000009',
+    'ABC000010',
+    'ABC000011',
+  ]);
 });
 
 test('separate files have safe names', async () => {
-  const { bytes } = await exportBinder(buildCaseWithFiles([{ title: '../Q3: plan?' }]), { output: 'separateFiles' });
+  const { bytes } = await exportBinder(buildCaseWithFiles([{ title: '../Q3: plan?' }]), {
+    output: 'separateFiles',
+  });
   expect(Object.keys(unzipSync(bytes))).toEqual(['PX-1 .. Q3 plan.pdf']);
 });
 
@@ -123,6 +160,8 @@ test('Cancel while a file is imported shares nothing', async () => {
   const reportProgress = async () => {
     if (readFile.mock.calls.length > 0) throw new CancelledError();
   };
-  await expect(exportBinder(buildCaseWithFiles([TWO_PAGES]), {}, { device, reportProgress })).rejects.toThrow(CancelledError);
+  await expect(exportBinder(buildCaseWithFiles([TWO_PAGES]), {}, { device, reportProgress })).rejects.toThrow(
+    CancelledError,
+  );
   expect(device.sharedFiles).toEqual([]);
 });

@@ -20,7 +20,11 @@ export async function exportFormat(
 }
 
 export function exportBinder(caseWithFiles, settings = {}, options = {}) {
-  return exportFormat(createBinderFormat({ ...DEFAULT_BINDER_SETTINGS, ...settings }), caseWithFiles, options);
+  return exportFormat(
+    createBinderFormat({ ...DEFAULT_BINDER_SETTINGS, ...settings }),
+    caseWithFiles,
+    options,
+  );
 }
 
 /** Reads a PDF with pdf.js, which shares no code with the library that wrote it. */

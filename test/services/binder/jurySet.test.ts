@@ -36,10 +36,9 @@ test('holds admitted exhibits only', async () => {
 });
 
 test('keeps two prefixes of one party apart', async () => {
-  expect(await listPaths([ADMITTED, { ...ADMITTED, prefix: 'DX', number: 1, offeringParty: 'plaintiff' }])).toEqual([
-    'Plaintiff (DX)/1_Contract.pdf',
-    'Plaintiff (PX)/1_Contract.pdf',
-  ]);
+  expect(
+    await listPaths([ADMITTED, { ...ADMITTED, prefix: 'DX', number: 1, offeringParty: 'plaintiff' }]),
+  ).toEqual(['Plaintiff (DX)/1_Contract.pdf', 'Plaintiff (PX)/1_Contract.pdf']);
 });
 
 test('copies a file unchanged', async () => {
@@ -59,7 +58,9 @@ test('an exhibit with no file stops it by name', async () => {
 
 test.each([false, true])('missing files stop it by name when addsStickers is %s', async (addsStickers) => {
   const caseWithoutFiles = { ...buildCaseWithFiles([ADMITTED, ADMITTED]), files: {} };
-  await expect(exportJurySet(caseWithoutFiles, { addsStickers })).rejects.toThrow('missing or damaged: PX-1, PX-2.');
+  await expect(exportJurySet(caseWithoutFiles, { addsStickers })).rejects.toThrow(
+    'missing or damaged: PX-1, PX-2.',
+  );
 });
 
 test('a confidential exhibit stops it until the user decides', async () => {
@@ -67,9 +68,13 @@ test('a confidential exhibit stops it until the user decides', async () => {
 });
 
 test('a confidential exhibit can be left out', async () => {
-  expect(await listPaths([ADMITTED, CONFIDENTIAL], { omitsWithheld: true })).toEqual(['Plaintiff/1_Contract.pdf']);
+  expect(await listPaths([ADMITTED, CONFIDENTIAL], { omitsWithheld: true })).toEqual([
+    'Plaintiff/1_Contract.pdf',
+  ]);
 });
 
 test('an included confidential exhibit is not named by its title', async () => {
-  expect(await listPaths([CONFIDENTIAL], {}, { includesConfidential: true })).toEqual(['Plaintiff/1_Confidential document.pdf']);
+  expect(await listPaths([CONFIDENTIAL], {}, { includesConfidential: true })).toEqual([
+    'Plaintiff/1_Confidential document.pdf',
+  ]);
 });

@@ -3,14 +3,24 @@ import { zlibSync } from 'fflate';
 import { parseBatesSequence } from '../../../src/rules/binder/batesSequence';
 import { importImagePage } from '../../../src/writers/binder/sources/imageSource';
 import { JPEG_BYTES } from '../../builders/attachmentFiles';
-import { buildExhibitPdf, buildPdfStream, buildTextOperators, HELVETICA_RESOURCE } from '../../builders/exhibitPdfs';
+import {
+  buildExhibitPdf,
+  buildPdfStream,
+  buildTextOperators,
+  HELVETICA_RESOURCE,
+} from '../../builders/exhibitPdfs';
 import { buildCaseWithFiles } from '../../builders/storedAttachments';
 import { exportBinder, readPdf } from './binderTestSupport';
 
-const APPEARANCE = buildPdfStream(buildTextOperators('Received', 0, 0), `/BBox[0 0 100 20]/Resources<<${HELVETICA_RESOURCE}>>`);
+const APPEARANCE = buildPdfStream(
+  buildTextOperators('Received', 0, 0),
+  `/BBox[0 0 100 20]/Resources<<${HELVETICA_RESOURCE}>>`,
+);
 
 async function stampFile(content) {
-  const { bytes } = await exportBinder(buildCaseWithFiles([{ content }]), { batesSequence: parseBatesSequence('NEW001') });
+  const { bytes } = await exportBinder(buildCaseWithFiles([{ content }]), {
+    batesSequence: parseBatesSequence('NEW001'),
+  });
   const { document, pages } = await readPdf(bytes);
   return { document, ...pages[2] };
 }
@@ -77,9 +87,14 @@ test('a hidden annotation is not printed', async () => {
 });
 
 test('a box with no appearance stream stays over the text that it covers', async () => {
-  const { page, findItem } = await stampPage({ pageEntries: '/Annots[<</Subtype/Square/IC[0]/Rect[72 700 200 720]>>]' });
+  const { page, findItem } = await stampPage({
+    pageEntries: '/Annots[<</Subtype/Square/IC[0]/Rect[72 700 200 720]>>]',
+  });
   const [{ rect }] = await page.getAnnotations();
-  expect(rect.slice(0, 2)).toEqual([expect.closeTo(findItem('Original').x), expect.closeTo(findItem('Original').y)]);
+  expect(rect.slice(0, 2)).toEqual([
+    expect.closeTo(findItem('Original').x),
+    expect.closeTo(findItem('Original').y),
+  ]);
 });
 
 test.each([
@@ -114,16 +129,26 @@ test.each([
   [6, 'down', 'left'],
   [7, 'up', 'left'],
   [8, 'up', 'right'],
-])('with EXIF orientation %i, a stored row runs %s and a stored column runs %s', (exifOrientation, row, column) => {
-  const exifSegment = Buffer.from(`ffe100224578696600004d4d002a0000000800010112000300000001000${exifOrientation}000000000000`, 'hex');
-  const jpegBytes = Buffer.concat([JPEG_BYTES.subarray(0, 2), exifSegment, JPEG_BYTES.subarray(2)]);
-  const { orientation } = importImagePage(PDF.create(), jpegBytes);
-  const getDirection = ({ dx, dy }) => ({ '1,0': 'right', '-1,0': 'left', '0,1': 'up', '0,-1': 'down' })[`${dx},${dy}`];
-  expect([orientation.transformDistance(1, 0), orientation.transformDistance(0, -1)].map(getDirection)).toEqual([row, column]);
-});
+])(
+  'with EXIF orientation %i, a stored row runs %s and a stored column runs %s',
+  (exifOrientation, row, column) => {
+    const exifSegment = Buffer.from(
+      `ffe100224578696600004d4d002a0000000800010112000300000001000${exifOrientation}000000000000`,
+      'hex',
+    );
+    const jpegBytes = Buffer.concat([JPEG_BYTES.subarray(0, 2), exifSegment, JPEG_BYTES.subarray(2)]);
+    const { orientation } = importImagePage(PDF.create(), jpegBytes);
+    const getDirection = ({ dx, dy }) =>
+      ({ '1,0': 'right', '-1,0': 'left', '0,1': 'up', '0,-1': 'down' })[`${dx},${dy}`];
+    expect(
+      [orientation.transformDistance(1, 0), orientation.transformDistance(0, -1)].map(getDirection),
+    ).toEqual([row, column]);
+  },
+);
 
 test('a one-bit PNG keeps its pixels', () => {
-  const buildChunk = (type, data) => Buffer.concat([Buffer.of(0, 0, 0, data.length), Buffer.from(type), data, Buffer.alloc(4)]);
+  const buildChunk = (type, data) =>
+    Buffer.concat([Buffer.of(0, 0, 0, data.length), Buffer.from(type), data, Buffer.alloc(4)]);
   const pngBytes = Buffer.concat([
     Buffer.from('89504e470d0a1a0a', 'hex'),
     buildChunk('IHDR', Buffer.from('00000008000000010100000000', 'hex')),
