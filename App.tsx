@@ -15,6 +15,7 @@ import { ToastHost } from './src/components/ToastHost';
 import { FONT_ASSETS } from './src/constants/fonts';
 import { DARK_PALETTE, LIGHT_PALETTE } from './src/constants/palette';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { AudienceWindowGate } from './src/screens/board/audience/AudienceWindowGate';
 import { MirrorProvider } from './src/screens/board/MirrorGuard';
 import { StoreProvider } from './src/stores/StoreProvider';
 import type { Device } from './src/types/device';
@@ -42,19 +43,21 @@ export function App({ device }: AppProps) {
         <GestureHandlerRootView role="main">
           <SafeAreaProvider>
             <KeyboardProvider>
-              <StoreProvider>
-                <ErrorBoundary
-                  fallbackRender={({ resetErrorBoundary }) => <CrashNotice onRetry={resetErrorBoundary} />}
-                >
-                  <LongTaskProvider>
-                    <ConfirmProvider>
-                      <MirrorProvider>
-                        <RootNavigator />
-                      </MirrorProvider>
-                    </ConfirmProvider>
-                  </LongTaskProvider>
-                </ErrorBoundary>
-              </StoreProvider>
+              <AudienceWindowGate>
+                <StoreProvider>
+                  <ErrorBoundary
+                    fallbackRender={({ resetErrorBoundary }) => <CrashNotice onRetry={resetErrorBoundary} />}
+                  >
+                    <LongTaskProvider>
+                      <ConfirmProvider>
+                        <MirrorProvider>
+                          <RootNavigator />
+                        </MirrorProvider>
+                      </ConfirmProvider>
+                    </LongTaskProvider>
+                  </ErrorBoundary>
+                </StoreProvider>
+              </AudienceWindowGate>
               <ToastHost />
             </KeyboardProvider>
           </SafeAreaProvider>
