@@ -26,7 +26,7 @@ function isMarked({ markedDate, ruling }: CourtExhibit): boolean {
 }
 
 const EXHIBIT_COLUMNS = {
-  number: { heading: 'No.', width: 58, formatCell: ({ label }) => label },
+  number: { heading: 'No.', width: 54, formatCell: ({ label }) => label },
   plaintiffNumber: {
     heading: 'Plf. No.',
     width: 56,
@@ -44,7 +44,11 @@ const EXHIBIT_COLUMNS = {
     formatCell: ({ description }) => description,
   },
   date: { heading: 'Date', width: 68, formatCell: ({ date }) => formatOptionalDate(date) },
-  bates: { heading: 'Bates Range', width: 90, formatCell: formatBatesRange },
+  bates: {
+    heading: 'Bates Range',
+    width: 90,
+    formatCell: (exhibit) => formatBatesRange(exhibit).replace('–', ' – '),
+  },
   pages: { heading: 'Pages', width: 38, formatCell: ({ file }) => String(file?.pageCount ?? '') },
   party: {
     heading: 'Offered By',
@@ -54,7 +58,7 @@ const EXHIBIT_COLUMNS = {
   sponsor: { heading: 'Sponsoring Witness', width: 76, formatCell: ({ sponsorName }) => sponsorName },
   use: {
     heading: 'Use',
-    width: 70,
+    width: 66,
     formatCell: ({ plannedUse }) => (plannedUse ? PLANNED_USE_LABELS[plannedUse] : ''),
   },
   objection: {

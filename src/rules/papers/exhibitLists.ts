@@ -1,4 +1,4 @@
-import { PARTY_LABELS } from '../../constants/labels';
+import { OFFERING_PARTY_LABELS, PARTY_LABELS } from '../../constants/labels';
 import type { CourtCase, CourtExhibit, ListingParty } from '../../types/courtCase';
 import { partySchema } from '../../types/fields';
 import type { CourtPaperDefinition, DataColumn, PaperSubject } from '../../types/paperDefinition';
@@ -42,7 +42,7 @@ function defineExhibitList({ selectContent, ...settings }: ExhibitListSettings):
     },
     ...settings,
     buildPaper({ caption, exhibits, paperLayouts }, { paperKey, subjectId }) {
-      const { title, sections } = selectContent(exhibits, subjectId);
+      const { title, sections } = selectContent(orderByParty(exhibits), subjectId);
       const body = buildTable({ columns: settings.columns, paperLayouts, paperKey, sections });
       return { caption, title, legends: [], notes: [], body };
     },
@@ -55,6 +55,13 @@ function listPartySubjects({ caption: { ourSide } }: CourtCase): PaperSubject[] 
     ...partySchema.options.map((id) => ({ id, label: PARTY_LABELS[id] })),
   ];
   return subjects.sort((first, second) => Number(second.id === ourSide) - Number(first.id === ourSide));
+}
+
+/** Number order alone would put DX before PX. */
+function orderByParty(exhibits: readonly CourtExhibit[]): CourtExhibit[] {
+  return listKeys(OFFERING_PARTY_LABELS).flatMap((party) =>
+    exhibits.filter((exhibit) => exhibit.party === party),
+  );
 }
 
 function groupByAdmissionDate(exhibits: readonly CourtExhibit[]): ExhibitSection[] {
@@ -93,8 +100,8 @@ export const JOINT_EXHIBIT_LIST = defineExhibitList({
   name: 'Joint exhibit list',
   summary: 'Every party’s exhibits, with served objections',
   columns: selectExhibitColumns(
-    ['number', 'description', 'date', 'bates', 'sponsor', 'objection', 'offered', 'ruling'],
-    ['use', 'pages'],
+    ['number', 'description', 'date', 'bates', 'sponsor', 'objection', 'ruling'],
+    ['offered', 'use', 'pages'],
   ),
   selectContent: (exhibits) => ({
     title: 'Joint Exhibit List',

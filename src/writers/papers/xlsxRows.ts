@@ -8,10 +8,12 @@ type CellStyle = Omit<CellObject, 'value' | 'type' | 'format'>;
 
 /** Excel's column unit is the width of a digit, which in Times New Roman is half the font size. */
 const DIGIT_WIDTH_RATIO = 0.5;
-const LINE_HEIGHT_RATIO = 1.35;
-const BLOCK_GAP = 10;
-/** Excel cuts a row off at 409 points and cannot split one across pages. */
-const MAX_ROW_LINE_COUNT = 20;
+/** Capitals and East Asian characters, which are counted as two digits wide. */
+const WIDE_CHARACTERS = /[A-Z\u2e80-\uffff]/g;
+const LINE_HEIGHT_RATIO = 1.28;
+const ROW_PADDING = 6;
+/** Excel cannot split a row across pages. Two rows of this many lines fill a landscape page. */
+const MAX_ROW_LINE_COUNT = 16;
 
 const BODY_STYLE: CellStyle = { borderStyle: 'thin', alignVertical: 'top' };
 const HEADER_STYLE: CellStyle = { ...BODY_STYLE, fontWeight: 'bold', backgroundColor: '#D9D9D9' };
@@ -23,7 +25,8 @@ export function getCharacterCapacity(width: number, fontSize: number): number {
 
 /** Estimates where a spreadsheet wraps `text`. The pieces keep their spaces and line breaks. */
 function estimateLines(text: string, width: number, fontSize: number): string[] {
-  const capacity = getCharacterCapacity(width, fontSize);
+  const wideFraction = (text.match(WIDE_CHARACTERS)?.length ?? 0) / (text.length || 1);
+  const capacity = Math.max(1, Math.floor(getCharacterCapacity(width, fontSize) / (1 + wideFraction)));
   if (text.length <= capacity && !text.includes('\n')) return [text];
   return (
     text.match(new RegExp(`[^\\n]{0,${capacity}}(?:\\s|$)|[^\\n]{${capacity}}`, 'gu'))?.filter(Boolean) ?? []
@@ -36,10 +39,13 @@ function createCell(value: string, style: CellStyle): CellObject {
   return { ...style, value, type: String, format: value.length <= 255 ? '@' : undefined, wrap: true };
 }
 
-/** Spreadsheets do not fit a row's height to a merged cell, so the cell carries an estimate. */
+/** Every row needs a height, because some viewers do not fit a row to wrapped text, and none to a merged cell. */
+function getRowHeight(lineCount: number, fontSize: number): number {
+  return lineCount * fontSize * LINE_HEIGHT_RATIO + ROW_PADDING;
+}
+
 function createMergedCells(text: string, widths: readonly number[], fontSize: number, style: CellStyle): Row {
-  const height =
-    estimateLines(text, sumWidths(widths), fontSize).length * fontSize * LINE_HEIGHT_RATIO + BLOCK_GAP;
+  const height = getRowHeight(estimateLines(text, sumWidths(widths), fontSize).length, fontSize);
   return [
     createCell(text, { ...style, fontSize, height, columnSpan: widths.length }),
     ...widths.slice(1).map(() => null),
@@ -48,10 +54,10 @@ function createMergedCells(text: string, widths: readonly number[], fontSize: nu
 
 /** Returns the number of columns that the left half of the caption spans. */
 function countPartyColumns({ columnWidths, contentWidth }: PageLayout): number {
-  const lastIndex = columnWidths.findIndex(
-    (_, index) => sumWidths(columnWidths.slice(0, index + 1)) > contentWidth * 0.4,
+  const distancesToCenter = columnWidths.map((_, index) =>
+    Math.abs(sumWidths(columnWidths.slice(0, index + 1)) - contentWidth / 2),
   );
-  return lastIndex + 1;
+  return distancesToCenter.indexOf(Math.min(...distancesToCenter)) + 1;
 }
 
 export function createCaptionRows({ caption, title, notes }: Paper, layout: PageLayout): Row[] {
@@ -87,17 +93,24 @@ export function createCaptionRows({ caption, title, notes }: Paper, layout: Page
 }
 
 /** Returns one row, or several when a cell is too long for one. */
-function splitTallRow(texts: readonly string[], { columnWidths, tableFontSize }: PageLayout): Row[] {
+function createTableRows(
+  texts: readonly string[],
+  { columnWidths, tableFontSize }: PageLayout,
+  style: CellStyle,
+): Row[] {
   const linesByCell = columnWidths.map((width, index) =>
     estimateLines(texts[index] ?? '', width, tableFontSize),
   );
-  const rowCount = Math.ceil(Math.max(...linesByCell.map((lines) => lines.length)) / MAX_ROW_LINE_COUNT);
-  return Array.from({ length: rowCount }, (_, rowIndex) =>
-    linesByCell.map((lines) => {
-      const rowLines = lines.slice(rowIndex * MAX_ROW_LINE_COUNT, (rowIndex + 1) * MAX_ROW_LINE_COUNT);
-      return createCell(rowLines.join('').trimEnd(), BODY_STYLE);
-    }),
-  );
+  const lineCount = Math.max(...linesByCell.map((lines) => lines.length));
+  const rows: Row[] = [];
+  for (let startIndex = 0; startIndex < lineCount; startIndex += MAX_ROW_LINE_COUNT) {
+    const endIndex = Math.min(lineCount, startIndex + MAX_ROW_LINE_COUNT);
+    const rowStyle = { ...style, height: getRowHeight(endIndex - startIndex, tableFontSize) };
+    rows.push(
+      linesByCell.map((lines) => createCell(lines.slice(startIndex, endIndex).join('').trimEnd(), rowStyle)),
+    );
+  }
+  return rows;
 }
 
 /** The first row is the header row. */
@@ -106,12 +119,16 @@ export async function createBodyRows(
   layout: PageLayout,
   reportProgress: ReportProgress,
 ): Promise<Row[]> {
-  const sheetRows: Row[] = [columns.map(({ heading }) => createCell(heading, HEADER_STYLE))];
+  const sheetRows = createTableRows(
+    columns.map(({ heading }) => heading),
+    layout,
+    HEADER_STYLE,
+  );
   for (const [sectionIndex, { heading, rows }] of sections.entries()) {
     if (heading !== '')
       sheetRows.push(createMergedCells(heading, layout.columnWidths, layout.tableFontSize, SECTION_STYLE));
     for (const [rowIndex, texts] of rows.entries()) {
-      sheetRows.push(...splitTallRow(texts, layout));
+      sheetRows.push(...createTableRows(texts, layout, BODY_STYLE));
       await reportProgress(sectionIndex + rowIndex / rows.length, sections.length);
     }
   }

@@ -5,8 +5,8 @@ export interface TextStyle {
   fontSize: number;
 }
 
-/** A line can break after spaces or after an en or em dash, but not at the hyphen of "PX-12". */
-const UNBREAKABLE_RUN = /[^ –—]*[–—]* */g;
+/** In order of preference, a line breaks after spaces, a dash, a hyphen or slash, or any character. */
+const RUN_PATTERNS = [/[^ ]+ *| +/g, /[^–—]*[–—] *|.+/g, /[^-_/]*[-_/] *|.+/g, /. */gu];
 
 function wrapParagraph(paragraph: string, { font, fontSize }: TextStyle, maxWidth: number): string[] {
   const lines: string[] = [];
@@ -14,20 +14,25 @@ function wrapParagraph(paragraph: string, { font, fontSize }: TextStyle, maxWidt
   let line = '';
   let lineWidth = 0;
 
-  function appendRun(run: string) {
-    const word = run.trimEnd();
-    const wordWidth = font.measureText(word, fontSize);
-    if (wordWidth > maxWidth && [...word].length > 1) return [...run].forEach(appendRun);
-    if (line !== '' && lineWidth + wordWidth > maxWidth && word !== '') {
-      lines.push(line.trimEnd());
-      line = '';
-      lineWidth = 0;
+  function appendText(text: string, [pattern, ...finerPatterns]: readonly RegExp[]) {
+    for (const run of (pattern && text.match(pattern)) ?? []) {
+      const word = run.trimEnd();
+      const wordWidth = font.measureText(word, fontSize);
+      if (word !== '' && line !== '' && lineWidth + wordWidth > maxWidth) {
+        lines.push(line.trimEnd());
+        line = '';
+        lineWidth = 0;
+      }
+      if (wordWidth > maxWidth && finerPatterns.length > 0) {
+        appendText(run, finerPatterns);
+      } else {
+        line += run;
+        lineWidth += wordWidth + (run.length - word.length) * spaceWidth;
+      }
     }
-    line += run;
-    lineWidth += wordWidth + (run.length - word.length) * spaceWidth;
   }
 
-  paragraph.match(UNBREAKABLE_RUN)?.forEach(appendRun);
+  appendText(paragraph, RUN_PATTERNS);
   return [...lines, line.trimEnd()];
 }
 
