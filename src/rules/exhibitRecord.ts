@@ -52,3 +52,13 @@ const indexRecordsByExhibitId = memoizeByReference((recordEntries: readonly Reco
 export function getExhibitRecord(recordEntries: readonly RecordEntry[], exhibitId: string): ExhibitRecord {
   return indexRecordsByExhibitId(recordEntries).get(exhibitId) ?? EMPTY_RECORD;
 }
+
+/** The one entry that says where an exhibit stands: a pending offer, else its ruling, else its first showing. */
+export function getStandingEntry(
+  recordEntries: readonly RecordEntry[],
+  exhibitId: string,
+): RecordEntry | null {
+  const { entries, firstShown, ruling, isAwaitingRuling } = getExhibitRecord(recordEntries, exhibitId);
+  if (!isAwaitingRuling) return ruling ?? firstShown;
+  return entries.findLast(({ kind }) => kind === 'offered' || kind === 'reserved') ?? null;
+}

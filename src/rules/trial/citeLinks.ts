@@ -1,0 +1,119 @@
+import type { CaseData } from '../../types/caseData';
+import type { CiteRange } from '../../types/cite';
+import type { Clip } from '../../types/clip';
+import type { Transcript } from '../../types/transcript';
+import { formatCalendarDate } from '../../utils/calendarDates';
+import { findCites } from '../citeParsing';
+import { compareRanges, containsRange, formatCite } from '../cites';
+import { findNamedSourceKeys, getSourceKey } from './sourceNames';
+
+/** A clip typed by hand stands in for a transcript that was never imported. */
+export type CiteSource = Transcript | Clip;
+
+export interface CiteLink {
+  label: string;
+  range: CiteRange;
+  /** Null when the text does not settle the source, so the user must choose among `candidates`. */
+  source: CiteSource | null;
+  /** The sources that hold the range, those of the examined witness first. */
+  candidates: CiteSource[];
+}
+
+type Testimony = Pick<CaseData, 'transcripts' | 'clips'>;
+
+export function isTranscript(source: CiteSource): source is Transcript {
+  return 'textFile' in source;
+}
+
+export function getSourceName(source: CiteSource): string {
+  return isTranscript(source) ? source.name : source.source;
+}
+
+function isFromTranscript(clip: Clip, { name, date }: Transcript): boolean {
+  return getSourceKey(clip.source) === getSourceKey(name) && (!clip.date || !date || clip.date === date);
+}
+
+function listSourcesWithRange({ transcripts, clips }: Testimony, range: CiteRange): CiteSource[] {
+  const matchingTranscripts = transcripts.filter(
+    ({ firstPage, lastPage }) => firstPage <= range.startPage && range.endPage <= lastPage,
+  );
+  const typedClips = clips.filter(
+    (clip) =>
+      clip.transcriptId === null &&
+      containsRange(clip, range) &&
+      !matchingTranscripts.some((transcript) => isFromTranscript(clip, transcript)),
+  );
+  return [...matchingTranscripts, ...typedClips];
+}
+
+/** A clip with the same name and range settles which of two volumes is meant. */
+function listClippedSources(
+  { clips }: Testimony,
+  sources: CiteSource[],
+  range: CiteRange,
+  sourceKey: string,
+) {
+  const sourceIds = clips
+    .filter((clip) => compareRanges(clip, range) === 0 && getSourceKey(clip.source) === sourceKey)
+    .map((clip) => clip.transcriptId ?? clip.id);
+  return sources.filter(({ id }) => sourceIds.includes(id));
+}
+
+function resolveNamedCite(testimony: Testimony, range: CiteRange, sourceKey: string) {
+  const sources = listSourcesWithRange(testimony, range);
+  const [clippedSource, ...otherClippedSources] = listClippedSources(testimony, sources, range, sourceKey);
+  if (clippedSource && otherClippedSources.length === 0)
+    return { source: clippedSource, candidates: [clippedSource] };
+
+  // "Lee Dep." can also mean "Lee Dep. Vol. 2".
+  const candidates = sources.filter((source) => getSourceKey(getSourceName(source)).startsWith(sourceKey));
+  const [source] = candidates;
+  const isCertain = source && candidates.length === 1 && getSourceKey(getSourceName(source)) === sourceKey;
+  return { source: isCertain ? source : null, candidates };
+}
+
+/** Returns a function that finds the cites in one line of the outline of `witnessId`. It never guesses a source. */
+export function createCiteLinkFinder(
+  testimony: Testimony,
+  witnessId: string | null,
+): (text: string) => CiteLink[] {
+  const sourceNames = new Set([...testimony.transcripts, ...testimony.clips].map(getSourceName));
+  const sourceKeys = new Set([...sourceNames].map(getSourceKey));
+  const getRank = (source: CiteSource) => (source.witnessId === witnessId ? 0 : 1);
+
+  return function findCiteLinks(text) {
+    const cites = findCites(text);
+    const namedKeys = findNamedSourceKeys(text, cites, sourceKeys);
+    return cites.flatMap(({ range }, index) => {
+      const sourceKey = namedKeys[index];
+      const { source, candidates } = sourceKey
+        ? resolveNamedCite(testimony, range, sourceKey)
+        : { source: null, candidates: listSourcesWithRange(testimony, range) };
+      // With no name and no source that holds it, "10:30" is more likely a time of day.
+      if (!sourceKey && candidates.length === 0) return [];
+      candidates.sort((first, second) => getRank(first) - getRank(second));
+      return { label: formatCite(source ? getSourceName(source) : '', range), range, source, candidates };
+    });
+  };
+}
+
+/** The link for a clip that a step lists. */
+export function createClipLink({ transcripts }: Pick<CaseData, 'transcripts'>, clip: Clip): CiteLink {
+  const source = transcripts.find(({ id }) => id === clip.transcriptId) ?? clip;
+  return { label: formatCite(clip.source, clip), range: clip, source, candidates: [source] };
+}
+
+/** "page 45, lines 3 through 20" */
+export function formatSpokenRange({ startPage, startLine, endPage, endLine }: CiteRange): string {
+  if (startPage !== endPage)
+    return `page ${startPage}, line ${startLine}, through page ${endPage}, line ${endLine}`;
+  return `page ${startPage}, ${startLine === endLine ? `line ${startLine}` : `lines ${startLine} through ${endLine}`}`;
+}
+
+/** "Lee Deposition, Mar 4, 2026, page 45, lines 3 through 20" */
+export function formatSpokenCite(source: CiteSource, range: CiteRange): string {
+  const name = getSourceName(source).replace(/\bDepo?\.(?= |$)/, 'Deposition');
+  return [name, source.date && formatCalendarDate(source.date), formatSpokenRange(range)]
+    .filter(Boolean)
+    .join(', ');
+}

@@ -1,0 +1,27 @@
+import type { Exhibit } from '../../types/exhibit';
+import { createMentionFinder } from '../exhibitMentions';
+import { getNumberKey } from '../exhibitNumbers';
+import { listNumberKeys, type NumberedCase } from '../numbering/numberIndex';
+
+/** Keeps a range such as "PX-1–500" from filling the screen with buttons. */
+const MAX_LINKS_PER_LINE = 24;
+
+/** Returns a function that finds the exhibits that one line names. A current number wins over a former one. */
+export function createExhibitLinkFinder(numberedCase: NumberedCase): (text: string) => Exhibit[] {
+  const { exhibits, numberSeries } = numberedCase;
+  const findMentions = createMentionFinder(numberedCase);
+  const exhibitsByKey = new Map<string, Exhibit>();
+  for (const exhibit of exhibits) {
+    if (exhibit.formerLabels.length === 0) continue;
+    for (const key of listNumberKeys(exhibit, numberSeries)) exhibitsByKey.set(key, exhibit);
+  }
+  for (const exhibit of exhibits) exhibitsByKey.set(getNumberKey(exhibit), exhibit);
+
+  return function findExhibitLinks(text) {
+    const keys = findMentions(text).flatMap(({ numberKeys, alternativeKeys }) => [
+      ...numberKeys,
+      ...alternativeKeys,
+    ]);
+    return [...new Set(keys.flatMap((key) => exhibitsByKey.get(key) ?? []))].slice(0, MAX_LINKS_PER_LINE);
+  };
+}
