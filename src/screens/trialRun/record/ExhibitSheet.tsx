@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ConfidentialityBadge } from '../../../components/ConfidentialityBadge';
+import { useDevice } from '../../../components/DeviceContext';
+import { Inline } from '../../../components/Inline';
+import { LabeledField } from '../../../components/inputs/LabeledField';
+import { TextField } from '../../../components/inputs/TextField';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/Sheet';
+import { TruncatedList } from '../../../components/TruncatedList';
+import { RECORD_ENTRY_LABELS } from '../../../constants/labels';
+import { getExhibitRecord } from '../../../rules/exhibitRecord';
+import { logRecordEntry } from '../../../rules/recordEntries';
+import { findRecord } from '../../../rules/records';
+import { useCaseData } from '../../../stores/StoreProvider';
+import { useCaseEdits } from '../../../stores/useCaseEdits';
+import type { AppNavigation } from '../../../types/routes/navigation';
+import type { RecordEntry } from '../../../types/trialRecord';
+import { isBlank } from '../../../utils/text';
+import { useSheetActions } from '../useSheetActions';
+import { EntryButtons } from './EntryButtons';
+import { ExhibitNotes } from './ExhibitNotes';
+import { RecordEntryRow } from './RecordEntryRow';
+import { RecordStateBadge } from './RecordStateBadge';
+
+const ENTRY_KINDS: RecordEntry['kind'][] = [
+  'shown',
+  'offered',
+  'admitted',
+  'excluded',
+  'reserved',
+  'withdrawn',
+  'admittedLimited',
+];
+const USUAL_RULINGS: RecordEntry['kind'][] = ['admitted', 'excluded'];
+
+interface ExhibitSheetProps {
+  exhibitId: string;
+  /** `examination` leads with the exhibit's notes and keeps Show and Offer in reach. */
+  variant: 'record' | 'examination';
+  /** The witness being examined, for an entry logged outside a court day. */
+  witnessId?: string | null;
+  onHidden: () => void;
+}
+
+export function ExhibitSheet({ exhibitId, variant, witnessId, onHidden }: ExhibitSheetProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const { playHapticFeedback } = useDevice();
+  const { tryEditCase } = useCaseEdits();
+  const exhibit = useCaseData((caseData) => findRecord(caseData.exhibits, exhibitId));
+  const record = useCaseData((caseData) => getExhibitRecord(caseData.recordEntries, exhibitId));
+  // Read once, so that no button changes under a finger while the sheet closes.
+  const [footerKinds] = useState(variant === 'examination' && record.isAwaitingRuling ? USUAL_RULINGS : []);
+  const [note, setNote] = useState('');
+  const [status, setStatus] = useState<'ready' | 'logging' | 'confirmingDiscard'>('ready');
+  const { closeSheet, sheetProps } = useSheetActions(onHidden);
+  if (!exhibit) return null;
+
+  const logEntry = async (kind: RecordEntry['kind']) => {
+    if (status === 'logging') return;
+    setStatus('logging');
+    playHapticFeedback();
+    const isLogged = await tryEditCase({
+      label: `Logged ${exhibit.label} as ${RECORD_ENTRY_LABELS[kind]}`,
+      offersUndo: true,
+      rule: (caseData, context) =>
+        logRecordEntry(caseData, { exhibitId, kind, witnessId, note: note.trim() }, context),
+    });
+    if (isLogged) closeSheet();
+    else setStatus('ready');
+  };
+
+  const showOnBoard = () => closeSheet(() => navigation.navigate('Board', { exhibitId }));
+  const canOffer = variant === 'examination' && footerKinds.length === 0 && exhibit.status !== 'admitted';
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={`${exhibit.label} ${exhibit.title}`}
+      onClose={() => (isBlank(note) ? closeSheet() : setStatus('confirmingDiscard'))}
+      footer={
+        <>
+          {status === 'confirmingDiscard' && (
+            <Notice
+              message="The note is saved only with an entry."
+              actions={[{ label: 'Discard note', onPress: closeSheet }]}
+            />
+          )}
+          {footerKinds.length > 0 && <EntryButtons kinds={footerKinds} onPress={logEntry} />}
+          <Inline>
+            <Button
+              label="Show"
+              icon="easel-outline"
+              size="large"
+              variant={variant === 'record' ? 'outline' : 'teal'}
+              style={styles.action}
+              onPress={showOnBoard}
+            />
+            {canOffer && (
+              <Button
+                label="Offer"
+                icon="hand-right-outline"
+                size="large"
+                variant="amber"
+                style={styles.action}
+                onPress={() => logEntry('offered')}
+              />
+            )}
+          </Inline>
+        </>
+      }
+    >
+      <Inline>
+        <RecordStateBadge exhibitId={exhibitId} />
+        <ConfidentialityBadge level={exhibit.confidentiality} />
+      </Inline>
+      {variant === 'examination' && <ExhibitNotes exhibit={exhibit} />}
+      <TextField label="Note" placeholder="Optional, saved with the entry" value={note} onChange={setNote} />
+      <LabeledField label="Log as">
+        <EntryButtons kinds={ENTRY_KINDS.filter((kind) => !footerKinds.includes(kind))} onPress={logEntry} />
+      </LabeledField>
+      <TruncatedList
+        items={[...record.entries].reverse()}
+        renderItem={(entry) => (
+          <RecordEntryRow
+            key={entry.id}
+            entry={entry}
+            variant="flat"
+            onPress={() => closeSheet(() => navigation.navigate('RecordEntryForm', { entryId: entry.id }))}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,14 @@
+import { DetailHeader } from '../../../components/DetailHeader';
+import { Screen } from '../../../components/Screen';
+import type { ScreenProps } from '../../../types/routes/navigation';
+import { RecordView } from './RecordView';
+
+/** The Record section pushed over Run mode, so that Back returns to the examination. */
+export function RecordScreen({ navigation }: ScreenProps<'Record'>) {
+  return (
+    <Screen>
+      <DetailHeader title="Record" onBack={navigation.goBack} />
+      <RecordView />
+    </Screen>
+  );
+}

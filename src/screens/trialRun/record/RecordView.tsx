@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Inline } from '../../../components/Inline';
+import { SearchBox } from '../../../components/SearchBox';
+import { VirtualList } from '../../../components/VirtualList';
+import { SPACE } from '../../../constants/scales';
+import { searchExhibitsByNumberFirst } from '../../../rules/trial/exhibitLookup';
+import { useCaseData } from '../../../stores/StoreProvider';
+import type { Exhibit } from '../../../types/exhibit';
+import type { AppNavigation } from '../../../types/routes/navigation';
+import { isBlank } from '../../../utils/text';
+import { CourtDayRow } from '../courtDay/CourtDayRow';
+import { ExhibitSheet } from './ExhibitSheet';
+import { RecordExhibitRow } from './RecordExhibitRow';
+
+const TOOLS = [
+  { label: 'Before you rest', icon: 'checkmark-done-outline', routeName: 'BeforeYouRest' },
+  { label: 'Log', icon: 'list-outline', routeName: 'RecordLog' },
+  { label: 'Compare with the clerk', icon: 'git-compare-outline', routeName: 'CompareWithClerk' },
+] as const;
+
+/** Every exhibit with its standing in court. One tap opens an exhibit and a second logs an entry. */
+export function RecordView() {
+  const navigation = useNavigation<AppNavigation>();
+  const exhibits = useCaseData((caseData) => caseData.exhibits);
+  const [query, setQuery] = useState('');
+  const [openExhibitId, setOpenExhibitId] = useState<string | null>(null);
+  const listRef = useRef<FlashListRef<Exhibit>>(null);
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(
+    () => searchExhibitsByNumberFirst(exhibits, deferredQuery),
+    [exhibits, deferredQuery],
+  );
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    listRef.current?.scrollToTop();
+  }
+
+  function openExhibit(exhibitId: string) {
+    Keyboard.dismiss();
+    setOpenExhibitId(exhibitId);
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchBox label="Find an exhibit to log" value={query} onChange={changeQuery} />
+      </View>
+      <VirtualList
+        ref={listRef}
+        data={matches}
+        renderItem={({ item }) => <RecordExhibitRow exhibit={item} onPress={openExhibit} />}
+        ListHeaderComponent={
+          isBlank(deferredQuery) ? (
+            <View style={styles.header}>
+              <CourtDayRow />
+              <Inline>
+                {TOOLS.map(({ label, icon, routeName }) => (
+                  <Button
+                    key={routeName}
+                    label={label}
+                    icon={icon}
+                    variant="outline"
+                    size="small"
+                    style={styles.tool}
+                    onPress={() => navigation.navigate(routeName)}
+                  />
+                ))}
+              </Inline>
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="reader-outline"
+            message={exhibits.length === 0 ? 'No exhibits to log yet.' : 'No exhibits match.'}
+            detail="The record keeps which exhibits of the binder were shown, offered and ruled on."
+          >
+            <Button label="Add an exhibit" onPress={() => navigation.navigate('ExhibitForm')} />
+          </EmptyState>
+        }
+      />
+      {openExhibitId !== null && (
+        <ExhibitSheet variant="record" exhibitId={openExhibitId} onHidden={() => setOpenExhibitId(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  header: { gap: SPACE.md, paddingBottom: SPACE.lg },
+  tool: { flexGrow: 1 },
+});

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { IconButton } from '../../../components/IconButton';
+import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
+import { getCurrentStep } from '../../../rules/cues';
+import { updateOutlineProgress } from '../../../rules/trial/outlineProgress';
+import { setStepDone } from '../../../rules/trial/stepEdits';
+import { resetStopwatch } from '../../../rules/trial/stopwatch';
+import { useCaseData } from '../../../stores/StoreProvider';
+import { useCaseEdits } from '../../../stores/useCaseEdits';
+import type { EditRule } from '../../../types/edit';
+import type { AppNavigation } from '../../../types/routes/navigation';
+import { StepPicker } from './StepPicker';
+
+export function RunModeActions() {
+  const navigation = useNavigation<AppNavigation>();
+  const { tryEditCase } = useCaseEdits();
+  const steps = useCaseData((caseData) => caseData.steps);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'stepPicker' | null>(null);
+  const step = getCurrentStep(steps);
+  const previousStep = steps[(step ? steps.indexOf(step) : steps.length) - 1];
+  const witnessId = step?.witnessId;
+  const applyEdit = (label: string, rule: EditRule) => tryEditCase({ label, rule, offersUndo: true });
+
+  const items: MenuItem[] = [
+    { label: 'Courtroom Board', icon: 'easel-outline', onPress: () => navigation.navigate('BoardSetup') },
+  ];
+  if (previousStep) {
+    items.push({
+      label: 'Back to the previous step',
+      icon: 'play-skip-back-outline',
+      onPress: () =>
+        applyEdit('Went back a step', (caseData, context) =>
+          setStepDone(caseData, previousStep.id, false, context),
+        ),
+    });
+  }
+  if (step) {
+    items.push(
+      { label: 'Take a step out of order', icon: 'swap-vertical', onPress: () => setOpenSheet('stepPicker') },
+      {
+        label: 'Edit step',
+        icon: 'create-outline',
+        onPress: () => navigation.navigate('StepForm', { stepId: step.id }),
+      },
+      {
+        label: 'Reset stopwatch',
+        icon: 'stopwatch-outline',
+        onPress: () => applyEdit('Reset the stopwatch', (caseData) => resetStopwatch(caseData, step.id)),
+      },
+    );
+  }
+  if (witnessId) {
+    items.push({
+      label: 'Clear outline ticks',
+      icon: 'square-outline',
+      onPress: () =>
+        applyEdit('Cleared the ticks', (caseData) =>
+          updateOutlineProgress(caseData, witnessId, { tickKeys: [] }),
+        ),
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="reader-outline"
+        label="Record"
+        variant="well"
+        onPress={() => navigation.navigate('Record')}
+      />
+      <IconButton
+        icon="ellipsis-vertical"
+        label="More actions"
+        variant="well"
+        onPress={() => setOpenSheet('menu')}
+      />
+      <MenuSheet
+        title="More actions"
+        isOpen={openSheet === 'menu'}
+        onClose={() => setOpenSheet(null)}
+        items={items}
+      />
+      <StepPicker isOpen={openSheet === 'stepPicker'} onClose={() => setOpenSheet(null)} />
+    </>
+  );
+}

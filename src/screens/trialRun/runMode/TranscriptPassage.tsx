@@ -1,0 +1,89 @@
+import { ActivityIndicator, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { EmptyState } from '../../../components/EmptyState';
+import { defineStyles, usePalette } from '../../../components/theme';
+import { VirtualList } from '../../../components/VirtualList';
+import { SPACE } from '../../../constants/scales';
+import { compareRanges, containsPosition, formatCitePosition } from '../../../rules/cites';
+import {
+  expandToQuestionAndAnswer,
+  getMissingRangeError,
+  listRangeLines,
+} from '../../../rules/transcriptLines';
+import { formatSpokenRange } from '../../../rules/trial/citeLinks';
+import { useTranscriptPages } from '../../../stores/useTranscriptPages';
+import type { CiteRange } from '../../../types/cite';
+import type { Transcript } from '../../../types/transcript';
+import { SpokenCite } from './SpokenCite';
+
+const CONTEXT_LINE_COUNT = 12;
+/** The context lines in view above the question when the sheet opens. */
+const LEADING_LINE_COUNT = 2;
+
+interface TranscriptPassageProps {
+  transcript: Transcript;
+  range: CiteRange;
+}
+
+/** The cited lines are marked, the rest of their question and answer is bold, and the context is grey. */
+export function TranscriptPassage({ transcript, range }: TranscriptPassageProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { pages, errorMessage } = useTranscriptPages(transcript);
+  const problem = errorMessage ?? (pages && getMissingRangeError(pages, range));
+  if (problem) return <EmptyState icon="alert-circle-outline" message={problem} />;
+  if (!pages) return <ActivityIndicator aria-label="Loading the transcript" color={palette.tealText} />;
+
+  const exchange = expandToQuestionAndAnswer(pages, range);
+  const lines = listRangeLines(pages, exchange, CONTEXT_LINE_COUNT).map((line) => ({
+    ...line,
+    id: formatCitePosition(line),
+  }));
+  const questionIndex = lines.findIndex((line) => containsPosition(exchange, line));
+
+  return (
+    <>
+      <View style={styles.spokenCite}>
+        <SpokenCite source={transcript} range={range}>
+          {compareRanges(exchange, range) !== 0 && (
+            <AppText variant="detail" color="teal">
+              Whole question and answer: {formatSpokenRange(exchange)}
+            </AppText>
+          )}
+        </SpokenCite>
+      </View>
+      <VirtualList
+        spacing="none"
+        tabIndex={0}
+        data={lines}
+        initialScrollIndex={Math.max(0, questionIndex - LEADING_LINE_COUNT)}
+        renderItem={({ item }) => {
+          const isInExchange = containsPosition(exchange, item);
+          const isCited = containsPosition(range, item);
+          return (
+            <View style={[styles.line, isCited && styles.cited]}>
+              <AppText isFigure variant="caption" color={isCited ? 'text' : 'muted'} style={styles.position}>
+                {item.id}
+              </AppText>
+              <AppText
+                variant={isInExchange ? 'heading' : 'body'}
+                color={isInExchange ? 'text' : 'secondary'}
+                style={styles.text}
+              >
+                {item.text}
+              </AppText>
+            </View>
+          );
+        }}
+      />
+    </>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  spokenCite: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm, padding: SPACE.xs },
+  cited: { backgroundColor: palette.tones.warning.fill },
+  position: { minWidth: 44 },
+  text: { flex: 1 },
+}));

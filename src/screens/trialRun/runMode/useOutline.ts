@@ -1,0 +1,71 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useDevice } from '../../../components/DeviceContext';
+import { findRecord } from '../../../rules/records';
+import { parseOutlineLines, type OutlineLine } from '../../../rules/trial/outlineLines';
+import {
+  findNextLine,
+  findPositionIndex,
+  getOutlineProgress,
+  matchesLine,
+  toggleOutlineTick,
+  updateOutlineProgress,
+} from '../../../rules/trial/outlineProgress';
+import { useCaseData } from '../../../stores/StoreProvider';
+import { useCaseEdits } from '../../../stores/useCaseEdits';
+
+const POSITION_SAVE_DELAY_MS = 300;
+
+/** The outline of a step's witness, with its stored ticks and scroll position. It is empty with no witness. */
+export function useOutline(witnessId: string | null) {
+  const { playHapticFeedback } = useDevice();
+  const { tryEditCase } = useCaseEdits();
+  const issues = useCaseData((caseData) => caseData.issues);
+  const outline = useCaseData((caseData) => findRecord(caseData.witnesses, witnessId)?.outline ?? '');
+  const { tickKeys, positionKeys } = useCaseData((caseData) => getOutlineProgress(caseData.steps, witnessId));
+  const lines = useMemo(
+    () =>
+      parseOutlineLines(
+        outline,
+        issues.map(({ code }) => code),
+      ),
+    [outline, issues],
+  );
+  const nextLine = useMemo(() => findNextLine(lines, tickKeys), [lines, tickKeys]);
+  const [initialIndex] = useState(() => findPositionIndex(lines, { tickKeys, positionKeys }));
+  const [visibleKeys, setVisibleKeys] = useState(positionKeys);
+  const isPositionStored = visibleKeys[0] === positionKeys[0];
+
+  useEffect(() => {
+    if (isPositionStored || witnessId === null) return;
+    const savePosition = () =>
+      tryEditCase({
+        label: 'Scrolled the outline',
+        isBookkeeping: true,
+        rule: (caseData) => updateOutlineProgress(caseData, witnessId, { positionKeys: visibleKeys }),
+      });
+    const timeout = setTimeout(savePosition, POSITION_SAVE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [isPositionStored, visibleKeys, witnessId, tryEditCase]);
+
+  const toggleTick = useCallback(
+    (line: OutlineLine) => {
+      if (witnessId === null) return;
+      playHapticFeedback();
+      void tryEditCase({
+        label: 'Changed an outline tick',
+        rule: (caseData) => toggleOutlineTick(caseData, witnessId, line),
+      });
+    },
+    [witnessId, playHapticFeedback, tryEditCase],
+  );
+
+  return {
+    lines,
+    nextLine,
+    initialIndex,
+    isTicked: (line: OutlineLine) => matchesLine(tickKeys, line),
+    toggleTick,
+    /** The first line stands for the top of the list, which includes the step's title and cue. */
+    setFirstVisibleIndex: (index: number) => setVisibleKeys(index > 0 ? (lines[index]?.keys ?? []) : []),
+  };
+}

@@ -1,0 +1,113 @@
+import { Card } from '../../../components/Card';
+import { ChoiceField } from '../../../components/inputs/ChoiceField';
+import { FieldPair } from '../../../components/inputs/FieldPair';
+import { SwitchField } from '../../../components/inputs/SwitchField';
+import { STEP_TYPE_LABELS } from '../../../constants/labels';
+import { CHARGED_SIDE_LABELS } from '../../../constants/trialLabels';
+import { saveStep, toStepFormValues } from '../../../rules/trial/stepForm';
+import { useCaseData } from '../../../stores/StoreProvider';
+import { useCaseEdits } from '../../../stores/useCaseEdits';
+import { TRIAL_STEP_DEFAULTS } from '../../../types/trialStep';
+import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
+import { FormField } from '../../forms/FormField';
+import { FormScreen } from '../../forms/FormScreen';
+import { FormTextField } from '../../forms/FormTextField';
+import { ClipLinksField, ExhibitLinksField, WitnessLinkField } from '../../forms/linkFields';
+import { useEditedRecord } from '../../forms/useEditedRecord';
+import { useRecordForm } from '../../forms/useRecordForm';
+
+interface StepEditorProps {
+  recordId: string | undefined;
+  onClose: () => void;
+}
+
+export function StepEditor({ recordId, onClose }: StepEditorProps) {
+  const { editCase } = useCaseEdits();
+  const steps = useCaseData((caseData) => caseData.steps);
+  const step = useEditedRecord(steps, recordId);
+  const form = useRecordForm({
+    draftKey: `step:${step?.id ?? 'new'}`,
+    savedValues: toStepFormValues(step ?? TRIAL_STEP_DEFAULTS, step ? steps.indexOf(step) : -1),
+    saveValues: (values) =>
+      editCase({
+        label: 'Saved step',
+        rule: (caseData, context) => saveStep(caseData, step?.id, values, context),
+      }),
+    onClose,
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen form={form} title={step ? 'Edit step' : 'New step'}>
+      <Card title="Step">
+        <FormTextField control={control} name="title" label="Title" placeholder="Direct of Dana Lee" />
+        <FormField control={control} name="type">
+          {(field) => <ChoiceField label="Type" labels={STEP_TYPE_LABELS} {...field} />}
+        </FormField>
+        <FieldPair>
+          <FormTextField
+            control={control}
+            name="plannedMin"
+            label="Planned minutes"
+            placeholder="0"
+            inputMode="numeric"
+          />
+          <FormTextField control={control} name="actualMin" label="Actual minutes" inputMode="numeric" />
+        </FieldPair>
+        <FormTextField
+          control={control}
+          name="hotCue"
+          label="Hot cue"
+          hint="The one thing not to forget."
+          multiline
+        />
+        <FormField control={control} name="done">
+          {(field) => <SwitchField label="Done" {...field} />}
+        </FormField>
+      </Card>
+      <Card title="Links">
+        <FormField control={control} name="witnessId">
+          {(field) => (
+            <WitnessLinkField label="Witness" hint="Run mode shows this witness’s outline." {...field} />
+          )}
+        </FormField>
+        <FormField control={control} name="exhibitIds">
+          {(field) => <ExhibitLinksField label="Exhibits" {...field} />}
+        </FormField>
+        <FormField control={control} name="clipIds">
+          {(field) => <ClipLinksField label="Clips" {...field} />}
+        </FormField>
+      </Card>
+      <Card title="Schedule">
+        <FieldPair>
+          <FormTextField control={control} name="trialDay" label="Trial day" inputMode="numeric" />
+          <FormTextField
+            control={control}
+            name="position"
+            label="Position"
+            placeholder={step ? undefined : 'Last'}
+            inputMode="numeric"
+          />
+        </FieldPair>
+        <FormField control={control} name="chargedSide">
+          {(field) => (
+            <ChoiceField
+              label="Time charged to"
+              hint="For the trial clock. A break is never charged."
+              labels={CHARGED_SIDE_LABELS}
+              {...field}
+            />
+          )}
+        </FormField>
+      </Card>
+      {step && (
+        <DeleteRecordButton
+          recordId={step.id}
+          noun="step"
+          message="Its witness, exhibits and clips stay in the case."
+          onDeleted={form.closeForm}
+        />
+      )}
+    </FormScreen>
+  );
+}
