@@ -14,12 +14,9 @@ export interface ClerkComparison {
 
 /** Compares the clerk's list of admitted exhibits with the exhibits whose status is Admitted. */
 export function compareWithClerk(numberedCase: NumberedCase, text: string): ClerkComparison {
-  const { exhibits } = numberedCase;
-  const { numbers, notUnderstood } = parseClerkList(
-    text,
-    numberedCase,
-    new Set(exhibits.map(({ prefix }) => prefix)),
-  );
+  const { exhibits, numberSeries, details } = numberedCase;
+  const knownPrefixes = new Set([details.defaultPrefix, ...exhibits.map(({ prefix }) => prefix)]);
+  const { numbers, notUnderstood } = parseClerkList(text, { numberSeries, details, knownPrefixes });
   const clerkNumbers = new Map(numbers.map((number) => [getNumberKey(number), number]));
   const admittedExhibits = sortExhibits(exhibits).filter(({ status }) => status === 'admitted');
   return {

@@ -2,6 +2,10 @@ import type { ExhibitNumber } from '../../types/numberSeries';
 import { foldText } from '../../utils/foldText';
 import { createExhibitNumber, parseExhibitNumber, type NumberingSettings } from '../exhibitNumbers';
 
+interface ListSettings extends NumberingSettings {
+  knownPrefixes: ReadonlySet<string>;
+}
+
 interface ClerkList {
   numbers: ExhibitNumber[];
   /** Items as typed. */
@@ -10,14 +14,18 @@ interface ClerkList {
 
 const MAX_NUMBER_COUNT = 20_000;
 const ITEM_SEPARATOR_PATTERN = /[,;&\r\n\t]|\band\b/i;
-// "Admitted:", "Exhibits", "Ex. No.", "#"
-const FILLER_PATTERN = /\b(?:admitted|received|exhibits?|exhs?|exs|nos?)\b\.?|\bex\.|[:#•]|\.$/g;
+// "Day 2", "Admitted:", "Exhibits", "Ex. No.", "#"
+const FILLER_PATTERN = /\b(?:day \d+|admitted|received|exhibits?|exhs?|exs|nos?)\b\.?|\bex\.|[:#•]|\.$/g;
 // The space in "PX-1 PX-2" or "1 2", but not the one in "PX 1" or "12 A"
 const NUMBER_GAP_PATTERN = /(?<=\d[a-z]{0,2}) (?=[a-z]*[ .-]?\d)/;
 
-function parseNumber(text: string, prefix: string, { numberSeries }: NumberingSettings) {
+// A series that the binder lacks must look like one: "DX", "PTX" or "D", but not "except" or "not".
+const NEW_PREFIX_PATTERN = /^(?:[A-Z]{1,2}X|[A-Z])$/;
+
+function parseNumber(text: string, prefix: string, { numberSeries, knownPrefixes }: ListSettings) {
   const number = parseExhibitNumber(text, { numberSeries, details: { defaultPrefix: prefix } });
-  return number?.prefix ? number : null;
+  if (!number?.prefix) return null;
+  return knownPrefixes.has(number.prefix) || NEW_PREFIX_PATTERN.test(number.prefix) ? number : null;
 }
 
 function listIntegers(first: number, last: number): number[] {
@@ -36,7 +44,7 @@ function listSuffixes(first: string, last: string): string[] {
 }
 
 /** "1-5" leaves out 3A: whether the clerk has a sub-exhibit is what the comparison is meant to reveal. */
-function expandRange(first: ExhibitNumber, last: ExhibitNumber, { numberSeries }: NumberingSettings) {
+function expandRange(first: ExhibitNumber, last: ExhibitNumber, { numberSeries }: ListSettings) {
   if (first.prefix !== last.prefix) return [];
   if (first.number === last.number) {
     return listSuffixes(first.suffix, last.suffix).map((suffix) =>
@@ -50,7 +58,7 @@ function expandRange(first: ExhibitNumber, last: ExhibitNumber, { numberSeries }
 }
 
 /** Reads "px-7", "px 1-5", "px-1-px-5" or "12a-c". Returns no numbers when `text` is none of these. */
-function parseNumberOrRange(text: string, prefix: string, settings: NumberingSettings): ExhibitNumber[] {
+function parseNumberOrRange(text: string, prefix: string, settings: ListSettings): ExhibitNumber[] {
   const number = parseNumber(text, prefix, settings);
   if (number) return [number];
   for (const { index } of text.matchAll(/-/g)) {
@@ -66,7 +74,7 @@ function parseNumberOrRange(text: string, prefix: string, settings: NumberingSet
 }
 
 /** An item is read whole or not at all. */
-function parseItem(text: string, prefix: string, settings: NumberingSettings): ExhibitNumber[] {
+function parseItem(text: string, prefix: string, settings: ListSettings): ExhibitNumber[] {
   const numbers: ExhibitNumber[] = [];
   for (const part of text.split(NUMBER_GAP_PATTERN)) {
     const partNumbers = parseNumberOrRange(part, numbers.at(-1)?.prefix ?? prefix, settings);
@@ -85,17 +93,13 @@ function normalizeItem(item: string): string {
 }
 
 /** Reads a list such as "PX 1-5, 7, 12A; DX 101". A bare number takes the last prefix before it. */
-export function parseClerkList(
-  text: string,
-  settings: NumberingSettings,
-  knownPrefixes: ReadonlySet<string>,
-): ClerkList {
+export function parseClerkList(text: string, settings: ListSettings): ClerkList {
   const list: ClerkList = { numbers: [], notUnderstood: [] };
   let prefix = settings.details.defaultPrefix;
   for (const item of text.split(ITEM_SEPARATOR_PATTERN).map((part) => part.trim())) {
     const normalizedItem = normalizeItem(item);
     if (normalizedItem === '') continue;
-    if (knownPrefixes.has(normalizedItem.toUpperCase())) {
+    if (settings.knownPrefixes.has(normalizedItem.toUpperCase())) {
       prefix = normalizedItem.toUpperCase();
       continue;
     }
@@ -103,7 +107,7 @@ export function parseClerkList(
     list.numbers.push(...numbers);
     if (numbers.length === 0) list.notUnderstood.push(item);
     // Unread words, such as "Defense 4", may have changed the series, so the bare numbers after them are unread too.
-    prefix = numbers.at(-1)?.prefix ?? (/^[a-z]/.test(normalizedItem) ? '' : prefix);
+    prefix = numbers.at(-1)?.prefix ?? (/^[^(]*[a-z]/.test(normalizedItem) ? '' : prefix);
   }
   return list;
 }

@@ -5,6 +5,8 @@ const MAX_NAME_WORD_COUNT = 16;
 // "Ann" or "A." in "Ann Lee Dep.", which need not be the case's "Lee Dep."
 const GIVEN_NAME_PATTERN = /^\(?(?:\p{Lu}[\p{L}'’-]+|\p{Lu}\.)$/u;
 const LEAD_IN_PATTERN = /^\(?(?:see|impeach|read|use|cite|compare|per|play|show|from|in|with|refresh)$/i;
+// A name that is cut off from what follows it: "Lee Dep.;", "(Lee Dep.)," or "Lee Dep.?"
+const CLOSED_NAME_PATTERN = /[;?!]$|^\(.*\)[,.]?$/;
 // What separates the cites of a list: "45:3, 47:1; and 52:8"
 const CITE_SEPARATOR_PATTERN = /^[\s,;&]*(?:and\s+)?$/;
 
@@ -27,27 +29,28 @@ function findTrailingName(text: string, sourceKeys: ReadonlySet<string>) {
 }
 
 /** "Lee Dep. 45:3", "Lee Dep. at 45:3" */
-function findKeyBefore(precedingText: string, sourceKeys: ReadonlySet<string>): string | null {
-  const match = findTrailingName(precedingText.replace(/\bat\s*$/i, ''), sourceKeys);
-  if (!match) return null;
+function findKeyBefore(gap: string, followsCite: boolean, sourceKeys: ReadonlySet<string>): string | null {
+  const match = findTrailingName(gap.replace(/\bat\s*$/i, ''), sourceKeys);
+  if (!match || CLOSED_NAME_PATTERN.test(match.name)) return null;
+  // In "45:3 Lee Dep., 9:2" the name can belong to either cite.
+  if (followsCite && match.previousWord === '' && !/^[,;.]/.test(match.name)) return null;
   const isPartOfLongerName =
     GIVEN_NAME_PATTERN.test(match.previousWord) && !LEAD_IN_PATTERN.test(match.previousWord);
   return isPartOfLongerName ? null : match.key;
 }
 
-/** "45:3 (Lee Dep.)", or the generated form "p.45:3: quoted text (Lee Dep.)" */
-function findKeyAfter(
-  text: string,
-  { start, end }: CiteMatch,
-  sourceKeys: ReadonlySet<string>,
-): string | null {
-  const followingText = text.slice(end);
-  const isGeneratedForm = start === 0 && followingText.startsWith(': ');
-  const match = findTrailingName(
-    isGeneratedForm ? followingText : (/^\s*\([^)]*\)/.exec(followingText)?.[0] ?? ''),
-    sourceKeys,
-  );
+/** "45:3 (Lee Dep.)" */
+function findKeyInParentheses(parenthesis: string, sourceKeys: ReadonlySet<string>): string | null {
+  const match = findTrailingName(parenthesis, sourceKeys);
   return match?.name.startsWith('(') ? match.key : null;
+}
+
+/** "p.45:3: quoted text (Lee Dep.)". A second source typed into the line makes it ambiguous. */
+function findKeyOfGeneratedLine(text: string, sourceKeys: ReadonlySet<string>): string | null {
+  const keys = [...text.matchAll(/\)/g)].flatMap(
+    ({ index }) => findKeyInParentheses(text.slice(0, index + 1), sourceKeys) ?? [],
+  );
+  return new Set(keys).size === 1 ? (keys[0] ?? null) : null;
 }
 
 /** Returns, for each of the `cites` in `text`, the key of the source that the text names for it, or null. */
@@ -57,17 +60,19 @@ export function findNamedSourceKeys(
   sourceKeys: ReadonlySet<string>,
 ): (string | null)[] {
   const keys: (string | null)[] = [];
-  for (const [index, cite] of cites.entries()) {
-    // A name in parentheses directly after a cite belongs to that cite, not to the next one.
-    const gap = text.slice(cites[index - 1]?.end ?? 0, cite.start);
-    const precedingText = index === 0 ? gap : gap.replace(/^\s*\([^)]*\)/, '');
-    const inheritedKey = CITE_SEPARATOR_PATTERN.test(gap) ? keys.at(-1) : null;
-    keys.push(
-      findKeyBefore(precedingText, sourceKeys) ??
-        findKeyAfter(text, cite, sourceKeys) ??
-        inheritedKey ??
-        null,
+
+  function findKey({ start, end }: CiteMatch, previousCite: CiteMatch | undefined): string | null {
+    const gap = text.slice(previousCite?.end ?? 0, start);
+    const followingText = text.slice(end);
+    if (start === 0 && followingText.startsWith(': ')) return findKeyOfGeneratedLine(text, sourceKeys);
+    const parenthesis = /^\s*\([^)]*\)/.exec(followingText)?.[0] ?? '';
+    if (parenthesis === '' && CITE_SEPARATOR_PATTERN.test(gap)) return keys.at(-1) ?? null;
+    return (
+      findKeyInParentheses(parenthesis, sourceKeys) ??
+      findKeyBefore(gap, previousCite !== undefined, sourceKeys)
     );
   }
+
+  for (const [index, cite] of cites.entries()) keys.push(findKey(cite, cites[index - 1]));
   return keys;
 }
