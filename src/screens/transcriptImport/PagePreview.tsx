@@ -1,0 +1,46 @@
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { Inline } from '../../components/Inline';
+import { LabeledField } from '../../components/inputs/LabeledField';
+import { defineStyles } from '../../components/theme';
+import { RADIUS, SPACE } from '../../constants/scales';
+import { listCitedLines } from '../../rules/transcriptLines';
+import type { TranscriptPage } from '../../types/transcript';
+import { TestimonyLine } from '../clips/TestimonyLine';
+
+interface PagePreviewProps {
+  pages: TranscriptPage[];
+  startsOpen: boolean;
+}
+
+export const PagePreview = memo(function PagePreview({ pages, startsOpen }: PagePreviewProps) {
+  const styles = useStyles();
+  const [openPage, setOpenPage] = useState(startsOpen ? pages[0] : undefined);
+  return (
+    <LabeledField label="Preview, to compare with the reporter’s copy">
+      <Inline style={styles.chips}>
+        {pages.map((page) => (
+          <Chip
+            key={page.page}
+            label={`Page ${page.page}`}
+            isSelected={page === openPage}
+            onPress={() => setOpenPage(page === openPage ? undefined : page)}
+          />
+        ))}
+      </Inline>
+      {openPage && (
+        <View style={styles.page}>
+          {listCitedLines([openPage]).map((line) => (
+            <TestimonyLine key={line.line} line={line} />
+          ))}
+        </View>
+      )}
+    </LabeledField>
+  );
+});
+
+const useStyles = defineStyles((palette) => ({
+  chips: { rowGap: 0 },
+  page: { padding: SPACE.sm, borderWidth: 1, borderColor: palette.border, borderRadius: RADIUS.control },
+}));

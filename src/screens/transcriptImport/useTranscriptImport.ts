@@ -1,0 +1,68 @@
+import { useCallback, useState } from 'react';
+import { useDevice } from '../../components/DeviceContext';
+import { useLongTask } from '../../components/LongTaskProvider';
+import { showErrorToast } from '../../components/toast';
+import { addTranscripts } from '../../rules/transcriptImport/addTranscripts';
+import type { PendingImport } from '../../rules/transcriptImport/pendingImport';
+import { readTranscriptFiles, type RefusedFile } from '../../services/transcriptImport';
+import { useCaseStore } from '../../stores/StoreProvider';
+import { useCaseEdits } from '../../stores/useCaseEdits';
+import type { PickedFile } from '../../types/files';
+import { formatCount } from '../../utils/text';
+
+/** The files under review. Nothing enters the case before `saveImports`, which is one edit. */
+export function useTranscriptImport() {
+  const device = useDevice();
+  const caseStore = useCaseStore();
+  const runLongTask = useLongTask();
+  const { tryEditCase } = useCaseEdits();
+  const [imports, setImports] = useState<PendingImport[]>([]);
+  const [refusedFiles, setRefusedFiles] = useState<RefusedFile[]>([]);
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function addFiles(files: PickedFile[]) {
+    if (files.length === 0 || isBusy) return;
+    setIsBusy(true);
+    try {
+      const request = { files, caseData: caseStore.getState().caseData, pendingImports: imports };
+      const result = await runLongTask(`Reading ${formatCount(files.length, 'file')}`, (reportProgress) =>
+        readTranscriptFiles(device, request, reportProgress),
+      );
+      setImports(result.imports);
+      setRefusedFiles(result.refusedFiles);
+    } catch (error) {
+      showErrorToast(error, 'Couldn’t read the files. Try again.');
+    }
+    setIsBusy(false);
+  }
+
+  function chooseFiles() {
+    device
+      .pickFiles({ multiple: true })
+      .then(addFiles, (error: unknown) => showErrorToast(error, 'Couldn’t open the file picker.'));
+  }
+
+  const updateImport = useCallback((next: PendingImport) => {
+    setImports((current) =>
+      current.map((other) => (other.transcript.id === next.transcript.id ? next : other)),
+    );
+  }, []);
+
+  const removeImport = useCallback((transcriptId: string) => {
+    setImports((current) => current.filter(({ transcript }) => transcript.id !== transcriptId));
+  }, []);
+
+  async function saveImports(): Promise<boolean> {
+    setIsBusy(true);
+    const isSaved = await tryEditCase({
+      label: `Imported ${formatCount(imports.length, 'transcript')}`,
+      rule: (caseData, context) => addTranscripts(caseData, imports, context),
+      offersUndo: true,
+    });
+    // After a save the screen closes, and must not take a second tap meanwhile.
+    if (!isSaved) setIsBusy(false);
+    return isSaved;
+  }
+
+  return { imports, refusedFiles, isBusy, addFiles, chooseFiles, updateImport, removeImport, saveImports };
+}
