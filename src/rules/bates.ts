@@ -21,13 +21,17 @@ const MAX_BATES_LENGTH = 100;
 
 // "ABC000100.002", "ABC000100_0002". The number must be longer than its sub-number, unlike in "ABC.2024.000100".
 const SUB_NUMBERED_PATTERN = /^(.*?)(\d{3,})[._](\d{1,4})\D*$/;
+// "ABC_2024_001"
+const YEAR_PREFIX_PATTERN = /[\s._-](19|20)\d\d[._]\d+\D*$/;
 // "ABC0100", "ABC-2024-000100-CONF"
 const PLAIN_PATTERN = /^(.*?)(\d+)\D*$/;
 
 export function parseBatesNumber(text: string): BatesNumber | null {
   if (text.length > MAX_BATES_LENGTH) return null;
   const subNumberedMatch = SUB_NUMBERED_PATTERN.exec(text);
-  const hasSubNumber = (subNumberedMatch?.[2]?.length ?? 0) > (subNumberedMatch?.[3]?.length ?? 0);
+  const hasSubNumber =
+    !YEAR_PREFIX_PATTERN.test(text) &&
+    (subNumberedMatch?.[2]?.length ?? 0) > (subNumberedMatch?.[3]?.length ?? 0);
   const [, prefix = '', digits, subDigits = '0'] =
     (hasSubNumber ? subNumberedMatch : PLAIN_PATTERN.exec(text)) ?? [];
   if (!digits) return null;

@@ -44,6 +44,14 @@ const RANGE_SEPARATOR_PATTERN = new RegExp(` ?${DASH} ?| through | thru | to (?=
 const QUANTITY_PATTERN =
   /:\d|%|\/\d+\/|,\d{3}|[ -](?:(?:page|line|minute|min|hour|day|week|month|year|other)s?|copies|more|percent|[ap]\.?m|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may \d+|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)\b/iy;
 
+const OTHER_PAPER_PATTERN = /\b(dep|depo|deposition|decl|declaration|aff|affidavit|compl|complaint)\.?,?\s$/i;
+const OTHER_PAPER_LOOKBEHIND_LENGTH = 20;
+
+/** "Lee Dep. Ex. 4" and "Complaint, Exhibit 2" are numbered by that paper, not by the trial list. */
+export function isOtherPaperExhibit(text: string, { start }: ExhibitMention): boolean {
+  return OTHER_PAPER_PATTERN.test(text.slice(Math.max(0, start - OTHER_PAPER_LOOKBEHIND_LENGTH), start));
+}
+
 function matchAt(pattern: RegExp, text: string, offset: number): RegExpExecArray | null {
   pattern.lastIndex = offset;
   return pattern.exec(text);

@@ -23,7 +23,8 @@ const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 // "Exhibit 12", "Trial Ex. 12", "PX No. 12", "#12". With a hyphen, as in "EX-12", the word is a prefix.
 const NUMBER_WORD_PATTERN = /^ ?(TRIAL )?(EXHIBIT|EXH?)(\.| |(?=\d))|\bNO(\.| )(?= ?\d)|#/g;
 // "PX-12", "PX 012A", "12(A)", "PX-12.1"
-const NUMBERED_PATTERN = /^([A-Z]{1,10})?[\s._-]*(\d{1,7})(?:[\s-]*\(?([A-Z]{1,2})\)?|\.0*([1-9]\d{0,3}))?$/;
+const NUMBERED_PATTERN =
+  /^(?:([A-Z]{1,10})[\s._-]*)?(\d{1,7})(?:[\s-]*\(?([A-Z]{1,2})\)?|\.0*([1-9]\d{0,3}))?$/;
 // "DX-A", "AA", "DX-B.2"
 const LETTERED_PATTERN = /^(?:([A-Z]{1,10})[\s._-]+)?([A-Z]+)(?:\.0*([1-9]\d{0,3}))?$/;
 

@@ -22,8 +22,8 @@ export interface ListRow {
   skipReason?: string;
   /** Why the row's cells cannot be trusted. */
   rejectReason?: string;
-  /** The text of the nearest section heading above the row. */
-  section?: string;
+  /** The party of the nearest section heading that names one: "Defendant's Exhibits". */
+  sectionParty?: Exhibit['offeringParty'];
 }
 
 /** One sheet or table, with its header found and its columns guessed. */

@@ -1,4 +1,5 @@
 import { MAX_LIST_ROWS } from '../../constants/exhibitList';
+import { getSectionParty } from '../../rules/importing/listNumbers';
 import type { ListColumn, ListRow, ListTable } from '../../types/exhibitList';
 import { classifyRows, isTotalRow } from './classifyRows';
 import { findHeader, readLaterHeader, type Header } from './findHeader';
@@ -77,6 +78,17 @@ function moveCells(
   return movedCells;
 }
 
+/** The text above the header and its repeats count as a section only in a list that goes on to another party. */
+function assignSectionParties(rows: ListRow[], caption: string | undefined): void {
+  const captionParty = getSectionParty(caption);
+  const hasOtherParty = rows.some(({ sectionParty }) => sectionParty && sectionParty !== captionParty);
+  let party = captionParty;
+  for (const row of rows) {
+    party = row.sectionParty ?? party;
+    row.sectionParty = hasOtherParty ? party : null;
+  }
+}
+
 /** Finds the header, guesses the columns, and accounts for every row that is not empty or a header. */
 export function buildListTable(source: SourceTable): ListTable {
   const sourceRows = cleanRows(source.rows);
@@ -97,6 +109,6 @@ export function buildListTable(source: SourceTable): ListTable {
   if (rows.filter(({ skipReason }) => !skipReason).length > MAX_LIST_ROWS) throw createRowLimitError();
 
   rows.sort((first, second) => first.rowNumber - second.rowNumber);
-  rows.forEach((row, index) => (row.section ??= rows[index - 1]?.section));
+  assignSectionParties(rows, sourceRows[(header?.startIndex ?? 0) - 1]?.cells.join('') ?? source.caption);
   return { name: source.name, columns, rows };
 }

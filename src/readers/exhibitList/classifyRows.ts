@@ -1,4 +1,5 @@
 import { isNumberField } from '../../rules/importing/listColumns';
+import { getSectionParty } from '../../rules/importing/listNumbers';
 import type { ListColumn, ListRow } from '../../types/exhibitList';
 import { isBatesCell, isNumberCell } from './cellKinds';
 import { listFilledCells, type SourceRow, type SourceTable } from './sourceTable';
@@ -14,11 +15,11 @@ export function isTotalRow({ cells }: SourceRow): boolean {
 }
 
 /** One cell of text, where an exhibit could not stand alone. */
-function isSectionRow({ cells }: SourceRow, columns: readonly ListColumn[]): boolean {
+function isSectionRow({ cells, widestSpan = 1 }: SourceRow, columns: readonly ListColumn[]): boolean {
   const [text, ...otherCells] = listFilledCells(cells);
   if (text === undefined || otherCells.length > 0) return false;
   const field = columns[cells.indexOf(text)]?.field ?? null;
-  if (field === 'title') return SECTION_PATTERN.test(text);
+  if (field === 'title') return SECTION_PATTERN.test(text) || widestSpan >= Math.max(2, columns.length);
   const isKeyColumn = isNumberField(field) || field === 'batesStart';
   return !isKeyColumn || !(isNumberCell(text) || isBatesCell(text) || /^\S*\d\S*$/.test(text));
 }
@@ -64,7 +65,12 @@ export function classifyRows(
     const { rowNumber, cells } = row;
     if (isTotalRow(row)) return { rowNumber, cells, skipReason: 'A total or page footer.' };
     if (isSectionRow(row, columns)) {
-      return { rowNumber, cells, skipReason: 'A heading or note.', section: cells.join('') };
+      return {
+        rowNumber,
+        cells,
+        skipReason: 'A heading or note.',
+        sectionParty: getSectionParty(cells.join('')),
+      };
     }
     return { rowNumber, cells, rejectReason: getCellCountError(row, columns.length, cellCountRule) };
   });

@@ -35,7 +35,7 @@ const HEADING_RULES = [
   defineRule(null, '.*(attach|\\b(parent|family|response|reply|former|old|prior|previous|anticipated)).*'),
   defineRule(null, '(case|civil action|docket|ecf|matter)( no| number| name| title)?|(trial|hearing) dates?'),
   defineRule('depositionNumbers', `(dep|depo|deposition) ?${EXHIBIT_NUMBER}`),
-  defineRule('batesEnd', `${createBatesSource(END)}|end ?${NUMBER}`),
+  defineRule('batesEnd', `(?!.*\\b${START}\\b)(.* )?(${createBatesSource(END)})|end ?${NUMBER}`),
   defineRule('batesStart', `${createBatesSource(START)}|(beg|begin) ?${NUMBER}`),
   defineRule('neutralDescription', '(neutral|court|public) (description|title)'),
   defineRule('description', '(?!.*objection).*\\bdescription\\b.*|(doc )?(desc|descr)|identification of .*'),

@@ -6,12 +6,16 @@ export interface SourceRow {
   cells: string[];
   /** The indexes of cells that are merged with the cell above, and repeat its text. */
   mergedColumns?: number[];
+  /** The number of columns that the row's widest merged cell spans. */
+  widestSpan?: number;
 }
 
 /** A grid of text as the file holds it, before any header is found. */
 export interface SourceTable {
   name: string;
   rows: SourceRow[];
+  /** The paragraph above a Word table. */
+  caption?: string;
   /** In text, a stray or missing separator shifts cells, so a row's cell count is checked against the header. */
   cellCountRule?: 'atMostHeader' | 'exactlyHeader';
 }

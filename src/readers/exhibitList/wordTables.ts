@@ -64,6 +64,7 @@ function readText(node: XmlNode): string {
 function readRow(row: XmlNode, previousRow: SourceRow | undefined, readParagraph: ReadParagraph): SourceRow {
   const cells: string[] = [];
   const mergedColumns: number[] = [];
+  let widestSpan = 1;
   function appendEmptyCells(count: number) {
     assertColumnLimit(cells.length + count);
     for (let index = 0; index < count; index += 1) cells.push('');
@@ -78,9 +79,11 @@ function readRow(row: XmlNode, previousRow: SourceRow | undefined, readParagraph
     } else {
       cells.push(findElements(cell, 'w:p').map(readParagraph).join('\n'));
     }
-    appendEmptyCells(Number(getProperty(properties, 'w:gridSpan') ?? 1) - 1);
+    const span = Number(getProperty(properties, 'w:gridSpan') ?? 1);
+    appendEmptyCells(span - 1);
+    widestSpan = Math.max(widestSpan, span);
   }
-  return { rowNumber: (previousRow?.rowNumber ?? 0) + 1, cells, mergedColumns };
+  return { rowNumber: (previousRow?.rowNumber ?? 0) + 1, cells, mergedColumns, widestSpan };
 }
 
 /** Paragraphs and tables in document order. A one-cell table only frames its content. */
@@ -129,7 +132,7 @@ export function readWordTables(bytes: Uint8Array): SourceTable[] | null {
         previousRows.push({ ...row, rowNumber: previousRows.length + 1 });
       }
     } else {
-      tables.push({ name: `Table ${tables.length + 1}`, rows });
+      tables.push({ name: `Table ${tables.length + 1}`, rows, caption: heading });
     }
     heading = '';
   }

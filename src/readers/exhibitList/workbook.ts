@@ -46,7 +46,10 @@ function formatCell(cell: CellObject | undefined, date1904: boolean): string {
 
 function fillMergedCells(rows: SourceRow[], sheet: WorkSheet): void {
   for (const { s: start, e: end } of sheet['!merges'] ?? []) {
-    const text = rows[start.r]?.cells[start.c] ?? '';
+    const firstRow = rows[start.r];
+    if (!firstRow) continue;
+    firstRow.widestSpan = Math.max(firstRow.widestSpan ?? 1, end.c - start.c + 1);
+    const text = firstRow.cells[start.c] ?? '';
     for (const row of rows.slice(start.r + 1, end.r + 1)) {
       while (row.cells.length < start.c) row.cells.push('');
       row.cells[start.c] = text;

@@ -3,7 +3,7 @@ import type { ExhibitNumber } from '../../types/numberSeries';
 import { foldText } from '../../utils/foldText';
 import { groupItems } from '../../utils/groupItems';
 import { getBatesKey } from '../bates';
-import { createMentionFinder } from '../exhibitMentions';
+import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from '../exhibitMentions';
 import {
   createExhibitNumber,
   findExhibitByNumber,
@@ -17,13 +17,17 @@ export interface NameMatch {
   candidates: Exhibit[];
   /** The exhibit number in the name, whether or not an exhibit has it. */
   number: ExhibitNumber | null;
+  /** The exhibit that had the name's number before a renumbering, unless a Bates start confirms the match. */
+  formerHolder: Exhibit | undefined;
   /** True when the name gave `number` no prefix. */
   isBare: boolean;
 }
 
-// "012", "12A Invoice", "12-a Invoice", "12.1 - Photo". A leading date or Bates number is no exhibit number.
-const LEADING_DIGITS_PATTERN =
-  /^(?!\d{1,4}[-. ]\d{1,2}[-. ]\d{1,4})(\d{1,4}(?:-?[a-z]|\.\d{1,3})?)(?=$|[ )]|\. |-[a-z]{2})/i;
+// "012", "12A Invoice", "12-a Invoice", "12.1 - Photo".
+const LEADING_DIGITS_PATTERN = /^(\d{1,4}(?:-?[a-z]|\.\d{1,3})?)(?=$|[ )]|\. |-[a-z]{2})/i;
+// "2023-03-04", "3.4.23", "4 March 2023"
+const LEADING_DATE_PATTERN =
+  /^\d{1,4}([-. ])(\d{1,2}|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*)\1\d{2}/i;
 // "B", "AA - Invoice", but not "A letter"
 const LEADING_LETTERS_PATTERN = /^([A-Z]{1,2})(?=$| - )/;
 const MAX_BATES_PREFIX_WORDS = 5;
@@ -67,34 +71,42 @@ export function createFileNameMatcher({ exhibits, numberSeries }: NumberedCase, 
     ({ key }) => key,
   );
 
+  /** In a name, "PX-12-B" is a sub-exhibit and not a pin cite, and only an unspaced dash makes a range. */
+  function readMention(text: string, { start, end, numberKeys }: ExhibitMention): ExhibitNumber[] {
+    const toNumber = (key = '') => createExhibitNumber(parseLabel(key, numberSeries), numberSeries);
+    const [, letter = ''] = /^[-(]([a-z])(?![a-z\d-])/i.exec(text.slice(end)) ?? [];
+    const first = toNumber(numberKeys[0] + letter.toUpperCase());
+    const last = toNumber(numberKeys.at(-1));
+    const isRange =
+      numberKeys.length > 1 && !text.slice(start, end).includes(' - ') && findExhibitByNumber(exhibits, last);
+    return isRange ? [first, last] : [first];
+  }
+
   /** A number that starts the name is the file's own. Later ones count only when none does. */
   function readNumbers(stem: string): { numbers: ExhibitNumber[]; isBare: boolean } {
     const text = stem.replaceAll('_', ' ');
-    const [, leadingText] = LEADING_DIGITS_PATTERN.exec(text) ?? LEADING_LETTERS_PATTERN.exec(text) ?? [];
-    const leadingNumber = leadingText && parseExhibitNumber(leadingText, settings);
-    const allMentions = findMentions(text);
-    const [firstMention] = allMentions;
-    const mentions =
-      firstMention?.start === 0
-        ? [firstMention]
-        : allMentions.filter(({ hasTypedPrefix }) => hasTypedPrefix || !leadingNumber);
-    const numbers = mentions
-      .flatMap(({ numberKeys }) => numberKeys.slice(0, 2))
-      .map((key) => createExhibitNumber(parseLabel(key, numberSeries), numberSeries));
-    const keepsLeadingNumber =
-      leadingNumber && (numbers.length === 0 || findExhibitByNumber(exhibits, leadingNumber));
-    if (keepsLeadingNumber) return { numbers: [leadingNumber, ...numbers], isBare: true };
-    return { numbers, isBare: firstMention?.hasTypedPrefix === false };
+    const [, leadingText = ''] =
+      LEADING_DIGITS_PATTERN.exec(text) ?? LEADING_LETTERS_PATTERN.exec(text) ?? [];
+    const leadingNumber = LEADING_DATE_PATTERN.test(text) ? null : parseExhibitNumber(leadingText, settings);
+    const allMentions = findMentions(text).filter(
+      (mention) => mention.hasTypedPrefix || (!leadingNumber && !isOtherPaperExhibit(text, mention)),
+    );
+    const mentions = allMentions[0]?.start === 0 ? allMentions.slice(0, 1) : allMentions;
+    const numbers = mentions.flatMap((mention) => readMention(text, mention));
+    if (leadingNumber && (numbers.length === 0 || findExhibitByNumber(exhibits, leadingNumber))) {
+      return { numbers: [leadingNumber, ...numbers], isBare: true };
+    }
+    return { numbers, isBare: mentions[0]?.hasTypedPrefix === false };
   }
+
+  const listFormerHolders = (number: ExhibitNumber) =>
+    formerHolders.get(getNumberKey(number))?.map(({ exhibit }) => exhibit) ?? [];
 
   return function matchFileName(fileName: string): NameMatch {
     const stem = removeExtension(fileName);
     const { numbers, isBare } = readNumbers(stem);
     const byNumber = numbers.flatMap(
-      (number) =>
-        findExhibitByNumber(exhibits, number) ??
-        formerHolders.get(getNumberKey(number))?.map(({ exhibit }) => exhibit) ??
-        [],
+      (number) => findExhibitByNumber(exhibits, number) ?? listFormerHolders(number),
     );
     const batesKey = listBatesKeys(stem).find((key) => exhibitsByBatesKey.has(key));
     const byBates = (batesKey && exhibitsByBatesKey.get(batesKey)) || [];
@@ -108,6 +120,7 @@ export function createFileNameMatcher({ exhibits, numberSeries }: NumberedCase, 
     return {
       candidates: candidates.size > 0 ? [...candidates] : (exhibitsByTitle.get(foldText(stem)) ?? []),
       number: numbers[0] ?? null,
+      formerHolder: isConfirmed ? undefined : numbers.flatMap(listFormerHolders)[0],
       isBare,
     };
   };

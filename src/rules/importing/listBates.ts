@@ -19,7 +19,8 @@ function isShortEnd(start: string, separator: string, end: string): boolean {
   const [startDigits] = /\d+$/.exec(start) ?? [];
   if (!startDigits || !/^\d+$/.test(end) || separator === ' ') return false;
   if (separator !== '-') return true;
-  if (/(^|\W|_)(19|20)\d\d$/.test(start) && end.length >= 4) return false;
+  const isAfterYear = /(^|\W|_)(19|20)\d\d$/.test(start);
+  if (isAfterYear && /^0\d\d/.test(end)) return false;
   const isUnpaddedCarry = end.length === startDigits.length + 1 && !/^0/.test(startDigits) && !/^0/.test(end);
   return end.length <= startDigits.length || isUnpaddedCarry;
 }

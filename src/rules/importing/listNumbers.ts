@@ -50,7 +50,7 @@ export function splitListNumber(text: string): (TypedNumber & { party: OfferingP
 }
 
 /** "Defendant's Exhibits" names one party. "Exhibits to Defendant's motion" names none. */
-function getSectionParty(section = ''): OfferingParty | null {
+export function getSectionParty(section = ''): OfferingParty | null {
   const [, partyText] = /^(?:\w{1,3}[.)] )?(\S+)(?: \S+){0,3} exhibits?\b/i.exec(section) ?? [];
   return partyText ? parseParty(partyText) : null;
 }
@@ -89,7 +89,7 @@ export function readNumberCells(
     const prefix =
       typedNumber?.prefix ??
       /^[PDJGT]T?X\b/i.exec(cell.heading)?.[0].toUpperCase() ??
-      getPartyPrefix(typedNumber?.party ?? PARTY_BY_FIELD[cell.field] ?? getSectionParty(row.section));
+      getPartyPrefix(typedNumber?.party ?? PARTY_BY_FIELD[cell.field] ?? row.sectionParty ?? null);
     numberCells.set(row, {
       text: cell.text,
       typedNumber: typedNumber && { ...typedNumber, prefix: prefix ?? barePrefix },

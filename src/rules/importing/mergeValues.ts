@@ -12,7 +12,12 @@ export function lowersConfidentiality(previous: Exhibit, { confidentiality }: Pa
   );
 }
 
-/** Applies a row to an existing exhibit. It removes no issue, clears no ruling, and lowers no level unasked. */
+function mergeNotes(previousNote: string, listNote = ''): string {
+  if (previousNote.includes(listNote)) return previousNote;
+  return listNote.includes(previousNote) ? listNote : `${previousNote}\n${listNote}`;
+}
+
+/** Applies a row to an existing exhibit. It loses no note or issue, clears no ruling, and lowers no level unasked. */
 export function mergeValues(
   previous: Exhibit,
   values: Partial<Exhibit>,
@@ -22,6 +27,8 @@ export function mergeValues(
   const exhibit = {
     ...previous,
     ...values,
+    authNotes: mergeNotes(previous.authNotes, values.authNotes),
+    foundationNotes: mergeNotes(previous.foundationNotes, values.foundationNotes),
     issueIds: [...new Set([...previous.issueIds, ...(values.issueIds ?? [])])],
   };
 

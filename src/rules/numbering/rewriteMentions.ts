@@ -1,5 +1,5 @@
 import type { ExhibitNumber } from '../../types/numberSeries';
-import { createMentionFinder, type ExhibitMention } from '../exhibitMentions';
+import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from '../exhibitMentions';
 import { compareExhibitNumbers, getNumberKey } from '../exhibitNumbers';
 import type { NumberedCase } from './numberIndex';
 
@@ -11,10 +11,6 @@ export interface RewriteOptions {
 }
 
 export type RewriteText = (text: string, options?: RewriteOptions) => string;
-
-// "Lee Dep. Ex. 4" and "Complaint, Exhibit 2" are numbered by that paper, not by the trial list.
-const OTHER_PAPER_PATTERN = /\b(dep|depo|deposition|decl|declaration|aff|affidavit|compl|complaint)\.?,?\s$/i;
-const OTHER_PAPER_LOOKBEHIND_LENGTH = 20;
 
 function findQuotedSpans(text: string, quotations: readonly string[]): { start: number; end: number }[] {
   return quotations.flatMap((quotation) => {
@@ -81,13 +77,9 @@ export function createMentionRewriter(
     let isListSkipped = false;
     for (const mention of mentions) {
       if (mention.form !== 'continued') {
-        const precedingText = text.slice(
-          Math.max(0, mention.start - OTHER_PAPER_LOOKBEHIND_LENGTH),
-          mention.start,
-        );
         isListSkipped =
           quotedSpans.some(({ start, end }) => mention.start >= start && mention.end <= end) ||
-          (mention.form === 'worded' && (requiresPrefix || OTHER_PAPER_PATTERN.test(precedingText)));
+          (mention.form === 'worded' && (requiresPrefix || isOtherPaperExhibit(text, mention)));
       }
       const formatted = isListSkipped ? null : formatMention(mention, listPrefix);
       listPrefix = formatted?.prefix;

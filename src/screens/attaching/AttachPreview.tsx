@@ -30,6 +30,12 @@ interface AttachPreviewProps {
   onDone: () => void;
 }
 
+function describeRenumberedMatch({ file, exhibit, number, formerHolder }: PlannedFile): string[] {
+  return formerHolder
+    ? [`${file.name} goes to ${exhibit?.label}. The former ${number?.label} is now ${formerHolder.label}.`]
+    : [];
+}
+
 export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: AttachPreviewProps) {
   const device = useDevice();
   const runLongTask = useLongTask();
@@ -120,6 +126,10 @@ export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: Atta
         }
       >
         {failureNotice}
+        <ListNotice
+          message="These names hold a number that a renumbering changed. Check that each file has the right exhibit:"
+          items={plan.matchedFiles.flatMap(describeRenumberedMatch)}
+        />
         <AttachOptionsCard {...planState} />
       </PreviewLayout>
       <ActionBar>
