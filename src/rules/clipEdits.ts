@@ -12,9 +12,13 @@ import { findClipTranscript, requireTranscript } from './transcriptLookup';
 import { getRangeText } from './transcriptLines';
 
 /** Moves each clip whose speaker has changed from the previous speaker's linked clips to the new one's. */
-function linkClipsToSpeakers(caseData: CaseData, clips: readonly Clip[]): CaseData {
+function linkClipsToSpeakers(
+  caseData: CaseData,
+  clips: readonly Clip[],
+  previousClips: readonly Clip[],
+): CaseData {
   const changes = clips
-    .map(({ id, witnessId }) => ({ id, witnessId, previousId: findRecord(caseData.clips, id)?.witnessId }))
+    .map(({ id, witnessId }) => ({ id, witnessId, previousId: findRecord(previousClips, id)?.witnessId }))
     .filter(({ witnessId, previousId }) => witnessId !== previousId);
   const changedWitnesses = caseData.witnesses.flatMap((witness) => {
     const ownChanges = changes.filter(({ witnessId, previousId }) =>
@@ -40,7 +44,7 @@ export function upsertClips(caseData: CaseData, clips: readonly Clip[]): CaseDat
     );
     return { ...clip, confidentiality: getHigherConfidentiality(clip.confidentiality, minimumLevel) };
   });
-  return upsertRecords(linkClipsToSpeakers(caseData, clips), 'clips', protectedClips);
+  return linkClipsToSpeakers(upsertRecords(caseData, 'clips', protectedClips), clips, caseData.clips);
 }
 
 /** The fields that a clip takes from its transcript. */

@@ -35,7 +35,7 @@ export function EventDateField({ precision, value, onChange, error }: EventDateF
     <View style={styles.fields}>
       {precision === 'month' && (
         <ChoiceField
-          label="Month"
+          label="Month of event"
           labels={MONTH_LABELS}
           error={isMonthMissing ? error : undefined}
           value={String(Number(month))}
@@ -43,7 +43,7 @@ export function EventDateField({ precision, value, onChange, error }: EventDateF
         />
       )}
       <TextField
-        label="Year"
+        label="Year of event"
         inputMode="numeric"
         maxLength={4}
         error={isMonthMissing ? undefined : error}
