@@ -1,10 +1,7 @@
 import { MAX_ATTACHMENT_BYTES, MAX_DIRECT_PNG_PIXELS, MIME_TYPES } from '../constants/attachments';
 import { detectFileFormat, type ImageFormat } from '../readers/attachments/fileFormat';
-import {
-  countPngPixels,
-  declaresTransparency,
-  isImageTruncated,
-} from '../readers/attachments/imageStructure';
+import { declaresTransparency, isImageTruncated } from '../readers/attachments/imageStructure';
+import { canEmbedPng, readPngStructure } from '../readers/attachments/pngStructure';
 import type { Device } from '../types/device';
 import type { Attachment } from '../types/exhibit';
 import type { PickedFile } from '../types/files';
@@ -55,7 +52,10 @@ async function storeRendition(
 
 function shouldConvertImage(device: Device, bytes: Uint8Array, format: ImageFormat): boolean {
   if (format === 'jpg') return false;
-  if (format === 'png' && countPngPixels(bytes) <= MAX_DIRECT_PNG_PIXELS) return false;
+  if (format === 'png') {
+    const png = readPngStructure(bytes);
+    if (png.width * png.height <= MAX_DIRECT_PNG_PIXELS && canEmbedPng(png)) return false;
+  }
   return device.media.canFlattenTransparency || !declaresTransparency(bytes, format);
 }
 

@@ -15,9 +15,9 @@ function buildPngChunk(type, data) {
   return chunk;
 }
 
-/** A square greyscale PNG: black, or fully transparent with `hasAlpha`. */
-export function buildPng({ size = 2, hasAlpha = false } = {}) {
-  const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, hasAlpha ? 4 : 0, 0, 0, 0]);
+/** A square greyscale PNG: black, or fully transparent with `hasAlpha`. `isInterlaced` needs a `size` of 1. */
+export function buildPng({ size = 2, hasAlpha = false, isInterlaced = false } = {}) {
+  const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, hasAlpha ? 4 : 0, 0, 0, Number(isInterlaced)]);
   header.writeUInt32BE(size, 0);
   header.writeUInt32BE(size, 4);
   const rowLength = 1 + size * (hasAlpha ? 2 : 1);

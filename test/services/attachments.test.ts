@@ -58,6 +58,7 @@ describe('storeAttachment', () => {
       String(buildBlankPdf(3)).replace('/Page /Parent', '/Junk /Parent'),
     ],
     ['a truncated JPEG', 'a.jpg', JPEG_BYTES.subarray(0, -2)],
+    ['a PNG signature alone', 'a.png', buildPng().subarray(0, 8)],
     ['a truncated PNG', 'a.png', buildPng().subarray(0, -14)],
   ])('refuses %s by name and stores nothing', async (_description, name, content) => {
     const device = createTestDevice();
@@ -94,6 +95,7 @@ describe('renditions', () => {
     ['WebP', OPAQUE_WEBP_BYTES, true],
     ['GIF', TRANSPARENT_GIF_BYTES, true],
     ['a large PNG', buildPng({ size: 1300, hasAlpha: true }), true],
+    ['an interlaced PNG', buildPng({ size: 1, isInterlaced: true }), true],
     ['a small PNG', buildPng(), false],
     ['JPEG', JPEG_BYTES, false],
   ])('converts %s only if it cannot be used directly', async (_description, content, hasRendition) => {

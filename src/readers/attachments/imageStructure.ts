@@ -1,13 +1,12 @@
 import { toBinaryString, type ImageFormat } from './fileFormat';
+import { readPngStructure } from './pngStructure';
 
 const JPEG_MARKER_PREFIX = 0xff;
 const JPEG_START_OF_SCAN = 0xda;
 const JPEG_END_OF_IMAGE = 0xd9;
 
-const PNG_OFFSETS = { firstChunk: 8, width: 16, height: 20, colorType: 25 };
-/** The length, type and CRC fields around a chunk's data. */
-const PNG_CHUNK_OVERHEAD = 12;
-const PNG_ALPHA_COLOR_TYPES = [4, 6];
+/** The signature and the IHDR chunk. */
+const PNG_HEADER_LENGTH = 33;
 
 /** The byte that holds the alpha flag, by the type of the first chunk. */
 const WEBP_FLAG_OFFSETS: Record<string, number> = { VP8X: 20, VP8L: 24 };
@@ -18,13 +17,9 @@ const GIF_HEADER_LENGTH = 4096;
 const GIF_CONTROL_BLOCK = '\x21\xf9\x04';
 const GIF_TRANSPARENCY_FLAG = 0x01;
 
-function createDataView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
-
 /** Skips whole segments, because the EXIF segment holds a thumbnail with markers of its own. */
 function findJpegScanOffset(bytes: Uint8Array): number | null {
-  const view = createDataView(bytes);
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   let offset = 2;
   while (offset + 4 <= bytes.length) {
     const isMarker = bytes[offset] === JPEG_MARKER_PREFIX && bytes[offset + 1] !== JPEG_MARKER_PREFIX;
@@ -43,25 +38,16 @@ function hasJpegEndMarker(bytes: Uint8Array): boolean {
   return false;
 }
 
-function hasPngChunk(bytes: Uint8Array, chunkType: string): boolean {
-  const view = createDataView(bytes);
-  let offset = PNG_OFFSETS.firstChunk;
-  while (offset + PNG_CHUNK_OVERHEAD <= bytes.length) {
-    if (toBinaryString(bytes.subarray(offset + 4, offset + 8)) === chunkType) return true;
-    offset += PNG_CHUNK_OVERHEAD + view.getUint32(offset);
-  }
-  return false;
+function hasPngEndChunk(bytes: Uint8Array): boolean {
+  return (
+    bytes.length > PNG_HEADER_LENGTH && readPngStructure(bytes).chunks.some(({ type }) => type === 'IEND')
+  );
 }
 
 /** Checks JPEG and PNG, which are stored without being decoded. */
 export function isImageTruncated(bytes: Uint8Array, format: ImageFormat): boolean {
   if (format === 'jpg') return !hasJpegEndMarker(bytes);
-  return format === 'png' && !(hasPngChunk(bytes, 'IHDR') && hasPngChunk(bytes, 'IEND'));
-}
-
-export function countPngPixels(bytes: Uint8Array): number {
-  const view = createDataView(bytes);
-  return view.getUint32(PNG_OFFSETS.width) * view.getUint32(PNG_OFFSETS.height);
+  return format === 'png' && !hasPngEndChunk(bytes);
 }
 
 /** Reads the header only, so it is also true of an image whose alpha channel is fully opaque. */
@@ -69,7 +55,7 @@ export function declaresTransparency(bytes: Uint8Array, format: ImageFormat): bo
   const hasFlag = (offset: number, flag: number) => ((bytes[offset] ?? 0) & flag) !== 0;
   switch (format) {
     case 'png':
-      return PNG_ALPHA_COLOR_TYPES.includes(bytes[PNG_OFFSETS.colorType] ?? 0) || hasPngChunk(bytes, 'tRNS');
+      return readPngStructure(bytes).hasTransparency;
     case 'webp': {
       const flagOffset = WEBP_FLAG_OFFSETS[toBinaryString(bytes.subarray(12, 16))];
       return flagOffset !== undefined && hasFlag(flagOffset, WEBP_ALPHA_FLAG);

@@ -76,7 +76,7 @@ export function BinderList({ pane }: BinderListProps) {
   return (
     <>
       <ListHeader
-        title="Exhibit Binder"
+        title={selection.isSelecting ? `${selection.selectedIds.length} selected` : 'Exhibit Binder'}
         subtitle={hasExhibits ? formatShownCount(shownExhibits.length, exhibits.length) : undefined}
         actions={
           <BinderActions selection={selection} hasExhibits={hasExhibits} isNarrow={pane.detail !== null} />
