@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { VirtualList } from './VirtualList';
-import { SPACE } from '../constants/scales';
+import { MAX_FORM_WIDTH, SPACE } from '../constants/scales';
 
 type ListEntry<Item> = { id: string; heading: string } | { id: string; item: Item };
 
@@ -28,22 +28,27 @@ export function SectionedList<Item extends { id: string }>({
       ...items.map((item) => ({ id: `${title}:${item.id}`, item })),
     ]);
   return (
-    <VirtualList
-      data={entries}
-      getItemType={(entry) => ('heading' in entry ? 'heading' : 'item')}
-      renderItem={({ item: entry }) =>
-        'heading' in entry ? (
-          <AppText role="heading" aria-level={2} variant="cardTitle" style={styles.heading}>
-            {entry.heading}
-          </AppText>
-        ) : (
-          renderItem(entry.item)
-        )
-      }
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-    />
+    <View style={styles.column}>
+      <VirtualList
+        data={entries}
+        getItemType={(entry) => ('heading' in entry ? 'heading' : 'item')}
+        renderItem={({ item: entry }) =>
+          'heading' in entry ? (
+            <AppText role="heading" aria-level={2} variant="cardTitle" style={styles.heading}>
+              {entry.heading}
+            </AppText>
+          ) : (
+            renderItem(entry.item)
+          )
+        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: SPACE.md } });
+const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH },
+  heading: { paddingTop: SPACE.md },
+});

@@ -1,4 +1,5 @@
 import type { Exhibit } from '../types/exhibit';
+import { groupItems } from '../utils/groupItems';
 import { memoizeByReference } from '../utils/memoize';
 import { formatCount } from '../utils/text';
 import { parseBatesNumber, type BatesNumber } from './bates';
@@ -10,6 +11,11 @@ interface BatesBounds {
   end: BatesNumber;
   /** Null when the range does not determine a page count. */
   pageSpan: number | null;
+}
+
+interface BatesOverlap {
+  exhibitId: string;
+  otherExhibit: Exhibit;
 }
 
 /** A warning names at most this many other exhibits. */
@@ -67,50 +73,42 @@ export function listExhibitWarnings(exhibit: CheckedExhibit, candidates: readonl
 
 const listOwnWarnings = memoizeByReference((exhibit: Exhibit) => listExhibitWarnings(exhibit, []));
 
-function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}
-
-/** Finds at least one partner for every overlapping exhibit, in one sweep over the sorted ranges. */
-function indexBatesOverlaps(exhibits: readonly Exhibit[]): Map<string, Exhibit[]> {
-  const rangesByPrefix = new Map<string, { exhibit: Exhibit; bounds: BatesBounds }[]>();
-  for (const exhibit of exhibits) {
+/** Finds at least one overlap for every overlapping exhibit, in one sweep over the sorted ranges. */
+function listBatesOverlaps(exhibits: readonly Exhibit[]): BatesOverlap[] {
+  const allRanges = exhibits.flatMap((exhibit) => {
     const bounds = getBatesBounds(exhibit);
-    if (bounds) appendToGroup(rangesByPrefix, bounds.start.prefix, { exhibit, bounds });
-  }
+    return bounds ? { exhibit, bounds } : [];
+  });
 
-  const overlapsById = new Map<string, Exhibit[]>();
-  for (const ranges of rangesByPrefix.values()) {
+  const overlaps: BatesOverlap[] = [];
+  for (const ranges of groupItems(allRanges, ({ bounds }) => bounds.start.prefix).values()) {
     ranges.sort((first, second) => compareBatesNumbers(first.bounds.start, second.bounds.start));
     let highestRange: (typeof ranges)[number] | undefined;
     for (const range of ranges) {
       if (highestRange && hasBatesOverlap(range.bounds, highestRange.bounds)) {
-        appendToGroup(overlapsById, range.exhibit.id, highestRange.exhibit);
-        appendToGroup(overlapsById, highestRange.exhibit.id, range.exhibit);
+        overlaps.push(
+          { exhibitId: range.exhibit.id, otherExhibit: highestRange.exhibit },
+          { exhibitId: highestRange.exhibit.id, otherExhibit: range.exhibit },
+        );
       }
       if (!highestRange || compareBatesNumbers(range.bounds.end, highestRange.bounds.end) > 0) {
         highestRange = range;
       }
     }
   }
-  return overlapsById;
+  return overlaps;
 }
 
 /** Maps the id of each exhibit that has warnings to those warnings. */
 export const indexExhibitWarnings = memoizeByReference(
   (exhibits: readonly Exhibit[]): ReadonlyMap<string, string[]> => {
-    const overlapsById = indexBatesOverlaps(exhibits);
-    const exhibitsByHash = new Map<string, Exhibit[]>();
-    for (const exhibit of exhibits) {
-      if (exhibit.attachment) appendToGroup(exhibitsByHash, exhibit.attachment.sha256, exhibit);
-    }
+    const overlapsById = groupItems(listBatesOverlaps(exhibits), ({ exhibitId }) => exhibitId);
+    const exhibitsByHash = groupItems(exhibits, ({ attachment }) => attachment?.sha256);
 
     const warningsById = new Map<string, string[]>();
     for (const exhibit of exhibits) {
       const sameFileExhibits = (exhibit.attachment && exhibitsByHash.get(exhibit.attachment.sha256)) ?? [];
-      const overlaps = overlapsById.get(exhibit.id);
+      const overlaps = overlapsById.get(exhibit.id)?.map(({ otherExhibit }) => otherExhibit);
       // The group includes `exhibit`, and one more than the named count is needed for "and others".
       const warnings =
         overlaps || sameFileExhibits.length > 1

@@ -4,20 +4,17 @@ import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
-import { useLayoutSize } from '../../components/useLayoutSize';
 import type { AppNavigation } from '../../types/routes/navigation';
 import type { ExhibitSelection } from './useExhibitSelection';
 
 interface BinderActionsProps {
   selection: ExhibitSelection;
   hasExhibits: boolean;
-  /** True while a detail pane takes most of the width. */
-  isNarrow: boolean;
+  isWide: boolean;
 }
 
-export function BinderActions({ selection, hasExhibits, isNarrow }: BinderActionsProps) {
+export function BinderActions({ selection, hasExhibits, isWide }: BinderActionsProps) {
   const navigation = useNavigation<AppNavigation>();
-  const layoutSize = useLayoutSize();
   const { fontScale } = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -46,7 +43,7 @@ export function BinderActions({ selection, hasExhibits, isNarrow }: BinderAction
       onPress: () => navigation.navigate('FileCheck'),
     },
   ];
-  const showsImportButtons = hasExhibits && layoutSize !== 'phone' && !isNarrow && fontScale <= 1;
+  const showsImportButtons = hasExhibits && isWide && fontScale <= 1;
 
   return (
     <>

@@ -9,6 +9,7 @@ import { ListHeader } from '../../components/ListHeader';
 import { Notice } from '../../components/Notice';
 import type { DetailPane } from '../../components/useDetailPane';
 import { useFileDrop } from '../../components/useFileDrop';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import { VirtualList } from '../../components/VirtualList';
 import { SPACE } from '../../constants/scales';
 import { EMPTY_EXHIBIT_FILTER, filterExhibits, type ExhibitFilter } from '../../rules/exhibitSearch';
@@ -46,6 +47,7 @@ export function BinderList({ pane }: BinderListProps) {
   const warningsById = indexExhibitWarnings(useDeferredValue(exhibits, []));
   const selection = useExhibitSelection(exhibits);
   const hasExhibits = exhibits.length > 0;
+  const isWide = useLayoutSize() !== 'phone' && pane.detail === null;
   useFileDrop(useImportDroppedFiles());
 
   function changeFilter(nextFilter: ExhibitFilter) {
@@ -78,9 +80,7 @@ export function BinderList({ pane }: BinderListProps) {
       <ListHeader
         title={selection.isSelecting ? `${selection.selectedIds.length} selected` : 'Exhibit Binder'}
         subtitle={hasExhibits ? formatShownCount(shownExhibits.length, exhibits.length) : undefined}
-        actions={
-          <BinderActions selection={selection} hasExhibits={hasExhibits} isNarrow={pane.detail !== null} />
-        }
+        actions={<BinderActions selection={selection} hasExhibits={hasExhibits} isWide={isWide} />}
       >
         {hasExhibits && <BinderFilters filter={filter} onChange={changeFilter} />}
       </ListHeader>
@@ -91,6 +91,7 @@ export function BinderList({ pane }: BinderListProps) {
         renderItem={({ item }) => (
           <ExhibitRow
             exhibit={item}
+            isWide={isWide}
             hasWarning={warningsById.has(item.id)}
             isActive={pane.detail?.recordId === item.id}
             isChecked={selection.isSelecting ? selection.isSelected(item.id) : undefined}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
 import { ConfidentialityBadge } from '../../components/ConfidentialityBadge';
 import { Inline } from '../../components/Inline';
 import { Row } from '../../components/Row';
@@ -16,6 +16,8 @@ import { formatCount, joinFacts } from '../../utils/text';
 
 interface ExhibitRowProps {
   exhibit: Exhibit;
+  /** A wide row has more facts, with its badges beside them. */
+  isWide: boolean;
   onPress: () => void;
   onLongPress?: () => void;
   hasWarning?: boolean;
@@ -23,37 +25,57 @@ interface ExhibitRowProps {
   isActive?: boolean;
 }
 
-function formatFacts(exhibit: Exhibit): string {
-  const { attachment, custodian, date } = exhibit;
-  return joinFacts([
-    formatBatesRange(exhibit),
-    attachment && (attachment.pageCount === null ? 'File' : formatCount(attachment.pageCount, 'p.', 'pp.')),
-    custodian,
-    date && formatCalendarDate(date),
-  ]);
+function formatFileFact({ attachment }: Exhibit): string | null {
+  if (!attachment) return null;
+  return attachment.pageCount === null ? 'File' : formatCount(attachment.pageCount, 'p.', 'pp.');
 }
 
-export function ExhibitRow({ exhibit, hasWarning, ...rowProps }: ExhibitRowProps) {
-  const facts = formatFacts(exhibit);
+export function ExhibitRow({ exhibit, isWide, hasWarning, ...rowProps }: ExhibitRowProps) {
+  const { title, label, status, batesStart, custodian, date } = exhibit;
+  const tile = <Tile text={label} tone={isConfidential(exhibit) ? 'confidential' : 'teal'} />;
+  const badges = (
+    <>
+      <Badge label={EXHIBIT_STATUS_LABELS[status]} tone={EXHIBIT_STATUS_TONES[status]} />
+      <ConfidentialityBadge level={exhibit.confidentiality} />
+      {exhibit.flag.open && <Badge label="Flagged" tone="warning" icon="flag" />}
+      {hasWarning && <Badge label="Warning" tone="warning" icon="alert-circle" />}
+    </>
+  );
+
+  if (isWide) {
+    return (
+      <Row
+        {...rowProps}
+        title={title}
+        facts={joinFacts([
+          formatBatesRange(exhibit),
+          formatFileFact(exhibit),
+          custodian,
+          date && formatCalendarDate(date),
+        ])}
+        leading={tile}
+        trailing={<Inline style={[styles.badges, styles.trailingBadges]}>{badges}</Inline>}
+      />
+    );
+  }
+
+  const shortFacts = joinFacts([batesStart, formatFileFact(exhibit)]);
   return (
-    <Row
-      {...rowProps}
-      title={exhibit.title}
-      leading={<Tile text={exhibit.label} tone={isConfidential(exhibit) ? 'confidential' : 'teal'} />}
-    >
-      {facts !== '' && (
-        <AppText variant="caption" color="muted" numberOfLines={1}>
-          {facts}
-        </AppText>
-      )}
+    <Row {...rowProps} title={title} leading={tile}>
       <Inline style={styles.badges}>
-        <Badge label={EXHIBIT_STATUS_LABELS[exhibit.status]} tone={EXHIBIT_STATUS_TONES[exhibit.status]} />
-        <ConfidentialityBadge level={exhibit.confidentiality} />
-        {exhibit.flag.open && <Badge label="Flagged" tone="warning" icon="flag" />}
-        {hasWarning && <Badge label="Warning" tone="warning" icon="alert-circle" />}
+        {badges}
+        {shortFacts !== '' && (
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {shortFacts}
+          </AppText>
+        )}
       </Inline>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ badges: { gap: SPACE.xs } });
+const styles = StyleSheet.create({
+  badges: { gap: SPACE.xs },
+  // Reversed, so that the statuses form a column at the right edge.
+  trailingBadges: { flexDirection: 'row-reverse', maxWidth: '45%' },
+});

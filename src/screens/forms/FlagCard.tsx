@@ -21,12 +21,11 @@ export function FlagCard({ value: { open, text }, onChange }: FlagCardProps) {
 
   if (!open && isBlank(text)) {
     return (
-      <Card
-        title="Flag"
-        action={
+      <Card title="Flag">
+        <Inline>
           <Button label="Add flag" icon="flag-outline" variant="outline" size="small" onPress={toggleOpen} />
-        }
-      />
+        </Inline>
+      </Card>
     );
   }
 

@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
 import { Tile } from '../../components/Tile';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import { filterItemsByIssue, listWitnessItems, OTHER_ISSUE } from '../../rules/linkedItems';
 import { findRecord } from '../../rules/records';
 import { useCaseData } from '../../stores/StoreProvider';
@@ -17,6 +18,7 @@ import { CLIP_SOURCE } from '../forms/pickerSources';
 
 export function LinkedItemsScreen({ navigation, route }: ScreenProps<'LinkedItems'>) {
   const { issueId, witnessId } = route.params;
+  const isWide = useLayoutSize() !== 'phone';
   const issue = useCaseData(({ issues }) =>
     issueId === OTHER_ISSUE.id ? OTHER_ISSUE : findRecord(issues, issueId),
   );
@@ -33,6 +35,7 @@ export function LinkedItemsScreen({ navigation, route }: ScreenProps<'LinkedItem
       return (
         <ExhibitRow
           exhibit={item}
+          isWide={isWide}
           onPress={() => navigation.navigate('ExhibitForm', { exhibitId: item.id })}
         />
       );

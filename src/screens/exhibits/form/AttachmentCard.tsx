@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useDevice } from '../../../components/DeviceContext';
 import { Inline } from '../../../components/Inline';
+import { LabeledField } from '../../../components/inputs/LabeledField';
 import { useFileDrop } from '../../../components/useFileDrop';
 import { MAX_ATTACHMENT_BYTES } from '../../../constants/attachments';
 import { getHigherConfidentiality } from '../../../rules/confidentiality';
@@ -37,9 +38,32 @@ export function AttachmentCard({ form, savedExhibit }: AttachmentCardProps) {
 
   const pickFile = async () => (await device.pickFiles({ multiple: false }))[0];
   const isSaved = savedExhibit?.attachment?.storedName === attachment?.storedName;
+  const pickButtons = (
+    <Inline>
+      <Button label="Choose file" variant="outline" size="small" onPress={() => attachFile(pickFile)} />
+      <Button
+        label="Choose photo"
+        variant="outline"
+        size="small"
+        onPress={() => attachFile(device.media.pickPhoto)}
+      />
+    </Inline>
+  );
 
   return (
-    <Card title="File">
+    <Card
+      title="File"
+      action={
+        attachment && (
+          <Button
+            label="Remove file"
+            variant="ghostRed"
+            size="small"
+            onPress={() => form.setValue('attachment', null)}
+          />
+        )
+      }
+    >
       {attachment ? (
         <AttachmentDetails
           attachment={attachment}
@@ -51,23 +75,7 @@ export function AttachmentCard({ form, savedExhibit }: AttachmentCardProps) {
           A PDF, an image or any other file of up to {formatByteSize(MAX_ATTACHMENT_BYTES)}.{DROP_HINT}
         </AppText>
       )}
-      <Inline>
-        <Button label="Choose file" variant="outline" size="small" onPress={() => attachFile(pickFile)} />
-        <Button
-          label="Choose photo"
-          variant="outline"
-          size="small"
-          onPress={() => attachFile(device.media.pickPhoto)}
-        />
-        {attachment && (
-          <Button
-            label="Remove file"
-            variant="ghostRed"
-            size="small"
-            onPress={() => form.setValue('attachment', null)}
-          />
-        )}
-      </Inline>
+      {attachment ? <LabeledField label="Replace this file">{pickButtons}</LabeledField> : pickButtons}
     </Card>
   );
 }

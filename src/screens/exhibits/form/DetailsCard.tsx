@@ -2,7 +2,6 @@ import { useWatch, type Control } from 'react-hook-form';
 import { Card } from '../../../components/Card';
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { DateField } from '../../../components/inputs/DateField';
-import { FieldPair } from '../../../components/inputs/FieldPair';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../../constants/labels';
 import { suggestNumberForLabel, type ExhibitFormValues } from '../../../rules/exhibitForm';
 import { useCaseData } from '../../../stores/StoreProvider';
@@ -37,12 +36,7 @@ function NumberField({ control, savedLabel }: DetailsCardProps) {
 export function DetailsCard({ control, savedLabel }: DetailsCardProps) {
   return (
     <Card title="Details">
-      <FieldPair minFieldWidth={170}>
-        <NumberField control={control} savedLabel={savedLabel} />
-        <FormField control={control} name="date">
-          {(field) => <DateField label="Document date" {...field} />}
-        </FormField>
-      </FieldPair>
+      <NumberField control={control} savedLabel={savedLabel} />
       <FormTextField control={control} name="title" label="Title" />
       <FormTextField
         control={control}
@@ -51,6 +45,9 @@ export function DetailsCard({ control, savedLabel }: DetailsCardProps) {
         hint="Shown on the Courtroom Board."
         multiline
       />
+      <FormField control={control} name="date">
+        {(field) => <DateField label="Document date" {...field} />}
+      </FormField>
       <FormField control={control} name="status">
         {(field) => <ChoiceField label="Status" labels={EXHIBIT_STATUS_LABELS} {...field} />}
       </FormField>

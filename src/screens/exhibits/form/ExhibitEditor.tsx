@@ -1,14 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { IconButton } from '../../../components/IconButton';
 import {
   createExhibitFormValues,
   saveExhibitForm,
   toExhibitFormValues,
   type ExhibitFormValues,
 } from '../../../rules/exhibitForm';
-import { suggestExhibitNumber } from '../../../rules/exhibitNumbers';
-import { useCaseData } from '../../../stores/StoreProvider';
+import { parseExhibitNumber, suggestExhibitNumber } from '../../../rules/exhibitNumbers';
+import { useCaseData, useCaseStore } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
+import type { CaseData } from '../../../types/caseData';
 import type { Exhibit } from '../../../types/exhibit';
+import type { AppNavigation } from '../../../types/routes/navigation';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
 import { FlagCard } from '../../forms/FlagCard';
 import { FormField } from '../../forms/FormField';
@@ -30,9 +34,12 @@ interface ExhibitEditorProps {
 }
 
 /** A save that rewrites other records or drops a file offers Undo. */
-function describeSave(exhibit: Exhibit | undefined, values: ExhibitFormValues) {
+function describeSave(caseData: CaseData, exhibit: Exhibit | undefined, values: ExhibitFormValues) {
   if (!exhibit) return { label: 'Added exhibit' };
-  if (values.label !== exhibit.label) return { label: `Renumbered ${exhibit.label}`, offersUndo: true };
+  const newLabel = parseExhibitNumber(values.label, caseData)?.label ?? exhibit.label;
+  if (newLabel !== exhibit.label) {
+    return { label: `Renumbered ${exhibit.label} to ${newLabel}`, offersUndo: true };
+  }
   if (exhibit.attachment && exhibit.attachment.storedName !== values.attachment?.storedName) {
     return {
       label: `${values.attachment ? 'Replaced' : 'Removed'} the file of ${exhibit.label}`,
@@ -43,6 +50,8 @@ function describeSave(exhibit: Exhibit | undefined, values: ExhibitFormValues) {
 }
 
 export function ExhibitEditor({ recordId, onClose }: ExhibitEditorProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const caseStore = useCaseStore();
   const { editCase } = useCaseEdits();
   const exhibits = useCaseData((caseData) => caseData.exhibits);
   const numberSeries = useCaseData((caseData) => caseData.numberSeries);
@@ -60,7 +69,7 @@ export function ExhibitEditor({ recordId, onClose }: ExhibitEditorProps) {
     savedValues,
     saveValues: (values) =>
       editCase({
-        ...describeSave(exhibit, values),
+        ...describeSave(caseStore.getState().caseData, exhibit, values),
         rule: (caseData, context) =>
           saveExhibitForm(caseData, exhibit?.id ?? context.createId(), values, context),
       }),
@@ -69,7 +78,21 @@ export function ExhibitEditor({ recordId, onClose }: ExhibitEditorProps) {
   const { control } = form;
 
   return (
-    <FormScreen form={form} title={exhibit?.label ?? 'New exhibit'} subtitle={exhibit?.title}>
+    <FormScreen
+      form={form}
+      title={exhibit?.label ?? 'New exhibit'}
+      subtitle={exhibit?.title}
+      headerActions={
+        exhibit?.attachment && (
+          <IconButton
+            icon="eye-outline"
+            label="Open in viewer"
+            variant="well"
+            onPress={() => navigation.navigate('ExhibitViewer', { exhibitId: exhibit.id })}
+          />
+        )
+      }
+    >
       <DetailsCard control={control} savedLabel={savedValues.label} />
       <AttachmentCard form={form} savedExhibit={exhibit} />
       <FoundationCard control={control} exhibitId={exhibit?.id} />
