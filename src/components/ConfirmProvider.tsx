@@ -8,7 +8,8 @@ interface ConfirmOptions {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null makes a one-button dialog, for a message that must stay until it is read. */
+  cancelLabel?: string | null;
   isDestructive?: boolean;
 }
 
@@ -57,11 +58,13 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
                 variant={request.isDestructive ? 'red' : 'teal'}
                 onPress={() => setAnswer(true)}
               />
-              <Button
-                label={request.cancelLabel ?? 'Cancel'}
-                variant="ghost"
-                onPress={() => setAnswer(false)}
-              />
+              {request.cancelLabel !== null && (
+                <Button
+                  label={request.cancelLabel ?? 'Cancel'}
+                  variant="ghost"
+                  onPress={() => setAnswer(false)}
+                />
+              )}
             </>
           }
         >

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReportProgress } from '../types/progress';
 import { CancelledError } from '../utils/errors';
 import { useRequiredContext } from '../utils/useRequiredContext';
+import { yieldToUi } from '../utils/yieldToUi';
 import { ProgressOverlay, type ProgressOverlayProps } from './ProgressOverlay';
 
 const YIELD_INTERVAL_MS = 80;
@@ -18,10 +19,6 @@ const LongTaskContext = createContext<RunLongTask | null>(null);
 /** Runs a task under a progress bar with Cancel. Close any sheet first, because a sheet would cover it. */
 export function useLongTask(): RunLongTask {
   return useRequiredContext(LongTaskContext, 'LongTaskProvider');
-}
-
-function yieldToUi(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
 }
 
 export function LongTaskProvider({ children }: PropsWithChildren) {

@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { App } from '../../App';
 import { hideToast } from '../../src/components/toast';
 import { addCase } from '../../src/services/caseStorage/caseLifecycle';
@@ -6,6 +7,9 @@ import { loadCase } from '../../src/services/caseStorage/loadCase';
 import { createTestDevice } from '../standIns/testDevice';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// jest-expo mocks the native getSize with a callback, but React Native 0.86 calls it as a promise.
+jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(320, 240));
 
 export function renderApp(device = createTestDevice()) {
   hideToast();

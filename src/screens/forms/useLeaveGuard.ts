@@ -2,7 +2,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { DetailPaneContext } from '../../components/useDetailPane';
-import type { DraftState } from './useDraft';
+
+interface GuardedWork {
+  isChanged: boolean;
+  removeDraft?: () => Promise<void>;
+}
 
 export interface LeaveGuard {
   /** Asks first if the form has changes. */
@@ -12,7 +16,7 @@ export interface LeaveGuard {
 }
 
 /** Asks before a changed form is left by Back, a gesture, or opening another record beside the list. */
-export function useLeaveGuard({ isChanged, removeDraft }: DraftState, onClose: () => void): LeaveGuard {
+export function useLeaveGuard({ isChanged, removeDraft }: GuardedWork, onClose: () => void): LeaveGuard {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const setPaneLeaveGuard = use(DetailPaneContext);
@@ -27,7 +31,7 @@ export function useLeaveGuard({ isChanged, removeDraft }: DraftState, onClose: (
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
-    if (isConfirmed) await removeDraft();
+    if (isConfirmed) await removeDraft?.();
     isClosingRef.current = isConfirmed;
     return isConfirmed;
   }
@@ -47,7 +51,7 @@ export function useLeaveGuard({ isChanged, removeDraft }: DraftState, onClose: (
     },
     closeForm: async (leaveScreen = onClose) => {
       isClosingRef.current = true;
-      await removeDraft();
+      await removeDraft?.();
       leaveScreen();
     },
   };
