@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useKeyPress } from '../components/useKeyPress';
+import { useMirrorState } from '../stores/mirrorStore';
 import { useCaseEdits } from '../stores/useCaseEdits';
 import type { AppNavigation } from '../types/routes/navigation';
 
@@ -7,9 +8,11 @@ import type { AppNavigation } from '../types/routes/navigation';
 export function CaseShortcuts() {
   const navigation = useNavigation<AppNavigation>();
   const { undoEdit } = useCaseEdits();
+  // The screen under the neutral cover is still focused.
+  const isCovered = useMirrorState((state) => state.isCovered);
 
   useKeyPress(({ key, hasCommandModifier, hasShiftModifier, isInTextField, preventDefault }) => {
-    if (!hasCommandModifier || hasShiftModifier) return;
+    if (isCovered || !hasCommandModifier || hasShiftModifier) return;
     if (key.toLowerCase() === 'k') {
       preventDefault();
       navigation.navigate('Find', undefined, { pop: true });
