@@ -1,0 +1,51 @@
+import { buildCase, buildStep } from '../builders/caseRecords';
+import { buildTrialCase } from '../builders/trialCase';
+import { getButton, getText, openTab } from './support/actions';
+import { restoreCase } from './support/backup';
+import { dragWithMouse, dragWithTouch } from './support/board';
+import { expect, test } from './support/fixtures';
+import { readStoredEntries } from './support/indexedDb';
+
+test.use({ hasTouch: true });
+
+async function openLongRun(page) {
+  const steps = Array.from({ length: 800 }, (_, index) => buildStep({ title: `Step ${index + 1}` }));
+  await restoreCase(page, buildCase({ steps }));
+  await openTab(page, 'Trial Run');
+}
+
+for (const [pointerName, drag] of Object.entries({ mouse: dragWithMouse, touch: dragWithTouch })) {
+  test(`drags a step by ${pointerName}`, async ({ page }) => {
+    await openLongRun(page);
+    await drag(page.getByTestId('drag-handle-1'), { x: 0.5, y: 0.5 }, { x: 0.5, y: 2.8 });
+    await expect(getText(page, '3. Step 1')).toBeVisible();
+  });
+}
+
+test('a step held at the edge scrolls the list past the mounted rows', async ({ page }) => {
+  await openLongRun(page);
+  await page.getByTestId('drag-handle-1').hover();
+  await page.mouse.down();
+  await page.mouse.move(340, page.viewportSize().height - 20, { steps: 10 });
+  await expect(page.getByText(/^\d{3}\. Step 1$/)).toBeVisible();
+  await page.mouse.up();
+  await expect(page.getByText(/^Moved step 1 to \d{3}$/)).toBeVisible();
+});
+
+test('the outline reopens where it was scrolled to', async ({ page }) => {
+  const { caseData, files } = buildTrialCase();
+  await restoreCase(page, { ...caseData, steps: caseData.steps.slice(1) }, files);
+  await openTab(page, 'Trial Run');
+  await getButton(page, 'Run mode').click();
+  await page.getByRole('checkbox', { name: /^You signed/ }).hover();
+  await page.mouse.wheel(0, 2_000);
+  await expect
+    .poll(async () => JSON.stringify(await readStoredEntries(page)))
+    .toMatch(/positionKeys\\":\[\\"/);
+  const lineText = await page.evaluate(
+    () => document.elementFromPoint(200, 400).closest('[role=checkbox]').innerText,
+  );
+
+  await page.reload();
+  await expect(getText(page, /Privileged question \d+/.exec(lineText)[0])).toBeInViewport();
+});
