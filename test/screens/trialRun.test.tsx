@@ -35,7 +35,7 @@ describe('Steps', () => {
     await fillField('Title', 'Opening');
     await fillField('Planned minutes', '10');
     await pressControl('Save');
-    expect(await screen.findByText('10 min planned · 0 done')).toBeOnTheScreen();
+    expect(await screen.findByText('10 min planned · 0 min done')).toBeOnTheScreen();
   });
 
   test('moves a step with its button', async () => {

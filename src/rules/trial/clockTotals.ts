@@ -32,7 +32,7 @@ export function getRunningInterval(clockEntries: readonly ClockEntry[]): ClockIn
   );
 }
 
-export function getIntervalMs({ startedAt, endedAt }: ClockInterval, now: string): number {
+function getIntervalMs({ startedAt, endedAt }: ClockInterval, now: string): number {
   return getElapsedMs(startedAt, endedAt ?? now);
 }
 
@@ -50,6 +50,18 @@ export function getUsedMs(clockEntries: readonly ClockEntry[], side: ChargedSide
     if (entry.kind === 'adjustment') usedMs += entry.minutes * millisecondsInMinute;
   }
   return usedMs;
+}
+
+/** "6:10 left" or "0:05 over". Undefined when `side` has no budget. */
+export function formatTimeLeft(
+  clockEntries: readonly ClockEntry[],
+  side: ClockSide,
+  now: string,
+): string | undefined {
+  const budgetMin = getBudgetMin(clockEntries, side);
+  if (budgetMin === null) return undefined;
+  const leftMin = budgetMin - roundToMinutes(getUsedMs(clockEntries, side, now));
+  return `${formatHoursAndMinutes(leftMin)} ${leftMin < 0 ? 'over' : 'left'}`;
 }
 
 function sumClockMsByStep(clockEntries: readonly ClockEntry[], sides: ChargedSide[], now: string) {

@@ -1,25 +1,35 @@
 import type { CaseData } from '../../types/caseData';
 import type { OutlineProgress, TrialStep } from '../../types/trialStep';
+import { findRecord, updateRecord } from '../records';
 import type { OutlineLine } from './outlineLines';
 
 const EMPTY_PROGRESS: OutlineProgress = { tickKeys: [], positionKeys: [] };
 
-/** The steps of one witness share their progress, so an examination resumes after a break. */
-export function getOutlineProgress(steps: readonly TrialStep[], witnessId: string | null): OutlineProgress {
-  const step = steps.find((candidate) => candidate.witnessId === witnessId && candidate.outlineProgress);
+export function getOutlineProgress(step: TrialStep | undefined): OutlineProgress {
   return step?.outlineProgress ?? EMPTY_PROGRESS;
 }
 
-export function updateOutlineProgress(
-  caseData: CaseData,
-  witnessId: string,
-  changes: Partial<OutlineProgress>,
-): CaseData {
-  const outlineProgress = { ...getOutlineProgress(caseData.steps, witnessId), ...changes };
+/** The steps of one witness share their ticks, so an examination resumes after a break. */
+export function getTickKeys(steps: readonly TrialStep[], witnessId: string | null): string[] {
+  const tickedStep = steps.find(
+    (step) => step.witnessId === witnessId && getOutlineProgress(step).tickKeys.length > 0,
+  );
+  return getOutlineProgress(tickedStep).tickKeys;
+}
+
+export function setTickKeys(caseData: CaseData, witnessId: string, tickKeys: string[]): CaseData {
   const steps = caseData.steps.map((step) =>
-    step.witnessId === witnessId ? { ...step, outlineProgress } : step,
+    step.witnessId === witnessId
+      ? { ...step, outlineProgress: { ...getOutlineProgress(step), tickKeys } }
+      : step,
   );
   return { ...caseData, steps };
+}
+
+/** Each step has its own position, so that a new step opens on its title and cue. */
+export function setPositionKeys(caseData: CaseData, stepId: string, positionKeys: string[]): CaseData {
+  const outlineProgress = { ...getOutlineProgress(findRecord(caseData.steps, stepId)), positionKeys };
+  return updateRecord(caseData, 'steps', stepId, { outlineProgress });
 }
 
 export function matchesLine(keys: readonly string[], line: OutlineLine): boolean {
@@ -27,12 +37,13 @@ export function matchesLine(keys: readonly string[], line: OutlineLine): boolean
 }
 
 export function toggleOutlineTick(caseData: CaseData, witnessId: string, line: OutlineLine): CaseData {
-  const { tickKeys } = getOutlineProgress(caseData.steps, witnessId);
-  return updateOutlineProgress(caseData, witnessId, {
-    tickKeys: matchesLine(tickKeys, line)
-      ? tickKeys.filter((key) => !line.keys.includes(key))
-      : [...tickKeys, ...line.keys],
-  });
+  const tickKeys = getTickKeys(caseData.steps, witnessId);
+  const otherKeys = tickKeys.filter((key) => !line.keys.includes(key));
+  return setTickKeys(
+    caseData,
+    witnessId,
+    matchesLine(tickKeys, line) ? otherKeys : [...otherKeys, ...line.keys],
+  );
 }
 
 /** The first unticked line after the most recent tick. */
@@ -48,7 +59,8 @@ export function findNextLine(
 /** The line to scroll to, or undefined for the top. If the stored line was edited, the next line stands in. */
 export function findPositionIndex(
   lines: readonly OutlineLine[],
-  { tickKeys, positionKeys }: OutlineProgress,
+  positionKeys: readonly string[],
+  tickKeys: readonly string[],
 ): number | undefined {
   if (positionKeys.length === 0) return undefined;
   const line =

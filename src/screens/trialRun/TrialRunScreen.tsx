@@ -34,7 +34,7 @@ export function TrialRunScreen({ navigation }: TrialRunScreenProps) {
       <Screen>
         <ListHeader
           title="Trial Run"
-          subtitle={`${plannedMin} min planned · ${doneMin} done`}
+          subtitle={`${plannedMin} min planned · ${doneMin} min done`}
           actions={<TrialRunActions />}
         >
           <TabStrip labels={SECTION_LABELS} value={section} onChange={setSection} />

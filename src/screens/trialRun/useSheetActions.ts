@@ -10,7 +10,7 @@ export function useSheetActions(onHidden: () => void) {
   useEffect(() => hideToast({ onlyWithAction: true }), []);
 
   function closeSheet(actionAfterClose?: () => void) {
-    pendingActionRef.current = actionAfterClose;
+    pendingActionRef.current ??= actionAfterClose;
     setIsOpen(false);
   }
 

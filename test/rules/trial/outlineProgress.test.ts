@@ -2,7 +2,7 @@ import { parseOutlineLines } from '../../../src/rules/trial/outlineLines';
 import {
   findNextLine,
   findPositionIndex,
-  getOutlineProgress,
+  getTickKeys,
   matchesLine,
   toggleOutlineTick,
 } from '../../../src/rules/trial/outlineProgress';
@@ -16,7 +16,7 @@ function toggleLines(outline, indexes) {
   return indexes.reduce((caseData, index) => toggleOutlineTick(caseData, 'lee', lines[index]), baseCase);
 }
 
-const getTickKeys = ({ steps }) => getOutlineProgress(steps, 'lee').tickKeys;
+const readTickKeys = ({ steps }) => getTickKeys(steps, 'lee');
 
 test.each([
   ['a line is inserted above', 'A|B|C', 1, 'N|A|B|C', [2]],
@@ -33,7 +33,7 @@ test.each([
 ])(
   'a tick stays on its own line when %s',
   (_description, outline, tickedIndex, editedOutline, expectedIndexes) => {
-    const tickKeys = getTickKeys(toggleLines(outline, [tickedIndex]));
+    const tickKeys = readTickKeys(toggleLines(outline, [tickedIndex]));
     const tickedIndexes = parseLines(editedOutline).flatMap((line, index) =>
       matchesLine(tickKeys, line) ? index : [],
     );
@@ -42,12 +42,12 @@ test.each([
 );
 
 test('a second toggle clears the tick', () => {
-  expect(getTickKeys(toggleLines('A|B', [1, 1]))).toEqual([]);
+  expect(readTickKeys(toggleLines('A|B', [1, 1]))).toEqual([]);
 });
 
 test('a later step of the same witness has the same ticks', () => {
   const ticked = toggleLines('A|B', [0]);
-  expect(getTickKeys({ steps: ticked.steps.slice(1) })).toEqual(parseLines('A|B')[0].keys);
+  expect(readTickKeys({ steps: ticked.steps.slice(1) })).toEqual(parseLines('A|B')[0].keys);
 });
 
 test('a step stores no outline text', () => {
@@ -56,10 +56,10 @@ test('a step stores no outline text', () => {
 
 test('the next line follows the latest tick and skips headings', () => {
   const outline = 'Breach|A|B|Damages|C';
-  expect(findNextLine(parseLines(outline), getTickKeys(toggleLines(outline, [2]))).text).toBe('C');
+  expect(findNextLine(parseLines(outline), readTickKeys(toggleLines(outline, [2]))).text).toBe('C');
 });
 
 test('the position follows its line through an edit', () => {
-  const progress = { tickKeys: [], positionKeys: parseLines('A|B|C')[2].keys };
-  expect(findPositionIndex(parseLines('N|A|B|M|C'), progress)).toBe(4);
+  const positionKeys = parseLines('A|B|C')[2].keys;
+  expect(findPositionIndex(parseLines('N|A|B|M|C'), positionKeys, [])).toBe(4);
 });

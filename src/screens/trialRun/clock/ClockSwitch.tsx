@@ -6,10 +6,11 @@ import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SPACE } from '../../../constants/scales';
 import { CHARGED_SIDE_LABELS } from '../../../constants/trialLabels';
 import { startClock, stopClock } from '../../../rules/trial/clockEdits';
-import { getRunningInterval } from '../../../rules/trial/clockTotals';
+import { formatTimeLeft, getRunningInterval } from '../../../rules/trial/clockTotals';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { listKeys } from '../../../utils/collections';
+import { useCurrentTime } from '../useCurrentTime';
 
 const STATE_LABELS = { ...CHARGED_SIDE_LABELS, off: 'Off' };
 
@@ -18,7 +19,9 @@ export function ClockSwitch() {
   const styles = useStyles();
   const { playHapticFeedback } = useDevice();
   const { tryEditCase } = useCaseEdits();
-  const currentState = useCaseData((caseData) => getRunningInterval(caseData.clockEntries)?.side ?? 'off');
+  const now = useCurrentTime();
+  const clockEntries = useCaseData((caseData) => caseData.clockEntries);
+  const currentState = getRunningInterval(clockEntries)?.side ?? 'off';
 
   function switchClock(state: keyof typeof STATE_LABELS) {
     if (state === currentState) return;
@@ -33,19 +36,32 @@ export function ClockSwitch() {
 
   return (
     <View role="radiogroup" aria-label="Clock" style={styles.track}>
-      {listKeys(STATE_LABELS).map((state) => (
-        <Touchable
-          key={state}
-          role="radio"
-          aria-checked={state === currentState}
-          onPress={() => switchClock(state)}
-          style={[styles.segment, state === currentState && styles.selected]}
-        >
-          <AppText variant="button" color={state === currentState ? 'onBand' : 'teal'}>
-            {STATE_LABELS[state]}
-          </AppText>
-        </Touchable>
-      ))}
+      {listKeys(STATE_LABELS).map((state) => {
+        const isSelected = state === currentState;
+        const color = isSelected ? 'onBand' : 'teal';
+        const timeLeft =
+          state === 'us' || state === 'them' ? formatTimeLeft(clockEntries, state, now) : undefined;
+        return (
+          <Touchable
+            key={state}
+            role="radio"
+            label={STATE_LABELS[state]}
+            accessibilityHint={timeLeft}
+            aria-checked={isSelected}
+            onPress={() => switchClock(state)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText variant="button" color={color}>
+              {STATE_LABELS[state]}
+            </AppText>
+            {timeLeft !== undefined && (
+              <AppText isFigure variant="caption" color={color}>
+                {timeLeft}
+              </AppText>
+            )}
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
@@ -65,7 +81,7 @@ const useStyles = defineStyles((palette) => ({
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.control,
   },
   selected: { backgroundColor: palette.tealFill },

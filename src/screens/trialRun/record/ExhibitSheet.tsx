@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ConfidentialityBadge } from '../../../components/ConfidentialityBadge';
 import { useDevice } from '../../../components/DeviceContext';
@@ -54,13 +55,14 @@ export function ExhibitSheet({ exhibitId, variant, witnessId, onHidden }: Exhibi
   // Read once, so that no button changes under a finger while the sheet closes.
   const [footerKinds] = useState(variant === 'examination' && record.isAwaitingRuling ? USUAL_RULINGS : []);
   const [note, setNote] = useState('');
-  const [status, setStatus] = useState<'ready' | 'logging' | 'confirmingDiscard'>('ready');
+  const [isLogging, setIsLogging] = useState(false);
+  const [blockedExit, setBlockedExit] = useState<{ actionAfterClose?: () => void }>();
   const { closeSheet, sheetProps } = useSheetActions(onHidden);
   if (!exhibit) return null;
 
   const logEntry = async (kind: RecordEntry['kind']) => {
-    if (status === 'logging') return;
-    setStatus('logging');
+    if (isLogging) return;
+    setIsLogging(true);
     playHapticFeedback();
     const isLogged = await tryEditCase({
       label: `Logged ${exhibit.label} as ${RECORD_ENTRY_LABELS[kind]}`,
@@ -69,23 +71,28 @@ export function ExhibitSheet({ exhibitId, variant, witnessId, onHidden }: Exhibi
         logRecordEntry(caseData, { exhibitId, kind, witnessId, note: note.trim() }, context),
     });
     if (isLogged) closeSheet();
-    else setStatus('ready');
+    else setIsLogging(false);
   };
 
-  const showOnBoard = () => closeSheet(() => navigation.navigate('Board', { exhibitId }));
+  function leaveSheet(actionAfterClose?: () => void) {
+    if (isBlank(note)) closeSheet(actionAfterClose);
+    else setBlockedExit({ actionAfterClose });
+  }
+
+  const showOnBoard = () => leaveSheet(() => navigation.navigate('Board', { exhibitId }));
   const canOffer = variant === 'examination' && footerKinds.length === 0 && exhibit.status !== 'admitted';
 
   return (
     <Sheet
       {...sheetProps}
-      title={`${exhibit.label} ${exhibit.title}`}
-      onClose={() => (isBlank(note) ? closeSheet() : setStatus('confirmingDiscard'))}
+      title={exhibit.label}
+      onClose={() => leaveSheet()}
       footer={
         <>
-          {status === 'confirmingDiscard' && (
+          {blockedExit && (
             <Notice
               message="The note is saved only with an entry."
-              actions={[{ label: 'Discard note', onPress: closeSheet }]}
+              actions={[{ label: 'Discard note', onPress: () => closeSheet(blockedExit.actionAfterClose) }]}
             />
           )}
           {footerKinds.length > 0 && <EntryButtons kinds={footerKinds} onPress={logEntry} />}
@@ -113,6 +120,9 @@ export function ExhibitSheet({ exhibitId, variant, witnessId, onHidden }: Exhibi
       }
     >
       <Inline>
+        <AppText variant="cardTitle" numberOfLines={3} style={styles.title}>
+          {exhibit.title}
+        </AppText>
         <RecordStateBadge exhibitId={exhibitId} />
         <ConfidentialityBadge level={exhibit.confidentiality} />
       </Inline>
@@ -128,7 +138,7 @@ export function ExhibitSheet({ exhibitId, variant, witnessId, onHidden }: Exhibi
             key={entry.id}
             entry={entry}
             variant="flat"
-            onPress={() => closeSheet(() => navigation.navigate('RecordEntryForm', { entryId: entry.id }))}
+            onPress={() => leaveSheet(() => navigation.navigate('RecordEntryForm', { entryId: entry.id }))}
           />
         )}
       />
@@ -136,4 +146,4 @@ export function ExhibitSheet({ exhibitId, variant, witnessId, onHidden }: Exhibi
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ title: { flexShrink: 1 }, action: { flexGrow: 1 } });

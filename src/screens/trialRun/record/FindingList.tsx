@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Tile } from '../../../components/Tile';
 import { VirtualList } from '../../../components/VirtualList';
-import { SPACE } from '../../../constants/scales';
+import { MAX_FORM_WIDTH, SPACE } from '../../../constants/scales';
 import type { Exhibit } from '../../../types/exhibit';
 import { ExhibitSheet } from './ExhibitSheet';
 import { RecordExhibitRow } from './RecordExhibitRow';
@@ -68,7 +68,7 @@ export function FindingList({ groups, header }: FindingListProps) {
   }
 
   return (
-    <>
+    <View style={styles.column}>
       <VirtualList
         data={items}
         getItemType={getItemType}
@@ -78,11 +78,12 @@ export function FindingList({ groups, header }: FindingListProps) {
       {openExhibitId !== null && (
         <ExhibitSheet variant="record" exhibitId={openExhibitId} onHidden={() => setOpenExhibitId(null)} />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg },
   headingText: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Inline } from '../../../components/Inline';
 import { Sheet } from '../../../components/Sheet';
 import { formatCite, formatCiteRange } from '../../../rules/cites';
 import { getSourceName, isTranscript, type CiteLink } from '../../../rules/trial/citeLinks';
@@ -33,14 +34,19 @@ export function CiteSheet({ link, onHidden }: CiteSheetProps) {
       variant={transcript ? 'list' : 'content'}
       footer={
         source && (
-          <>
+          <Inline>
             {transcript && (
-              <Button label="Open transcript" variant="outline" onPress={() => openReader(transcript.id)} />
+              <Button
+                label="Open transcript"
+                variant="outline"
+                size="small"
+                onPress={() => openReader(transcript.id)}
+              />
             )}
             {!link.source && (
-              <Button label="Choose another transcript" variant="ghost" onPress={() => setSource(null)} />
+              <Button label="Choose another" variant="ghost" size="small" onPress={() => setSource(null)} />
             )}
-          </>
+          </Inline>
         )
       }
     >

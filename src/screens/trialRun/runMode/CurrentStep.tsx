@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { VirtualList } from '../../../components/VirtualList';
 import { SPACE } from '../../../constants/scales';
 import { listNextSteps } from '../../../rules/cues';
+import type { OutlineLine } from '../../../rules/trial/outlineLines';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { TrialStep } from '../../../types/trialStep';
 import { ExhibitSheet } from '../record/ExhibitSheet';
@@ -21,15 +23,21 @@ interface CurrentStepProps {
 }
 
 export function CurrentStep({ step }: CurrentStepProps) {
-  const outline = useOutline(step.witnessId);
+  const outline = useOutline(step);
+  const listRef = useRef<FlashListRef<OutlineLine>>(null);
+  // Read once, so that the first tick doesn't add a button and shift the lines.
+  const [isResumed] = useState(outline.resumeIndex !== undefined);
   const findLinks = useEvidenceFinder(step.witnessId);
   const nextStepTitle = useCaseData((caseData) => listNextSteps(caseData.steps)[1]?.title);
   const [openTarget, setOpenTarget] = useState<EvidenceTarget | null>(null);
   const clearTarget = () => setOpenTarget(null);
+  const scrollToNextLine = () =>
+    listRef.current?.scrollToIndex({ index: outline.resumeIndex ?? 0, animated: true });
 
   return (
     <View style={styles.column}>
       <VirtualList
+        ref={listRef}
         data={outline.lines}
         initialScrollIndex={outline.initialIndex}
         onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
@@ -45,7 +53,13 @@ export function CurrentStep({ step }: CurrentStepProps) {
             onOpenEvidence={setOpenTarget}
           />
         )}
-        ListHeaderComponent={<StepHeading step={step} onOpenEvidence={setOpenTarget} />}
+        ListHeaderComponent={
+          <StepHeading
+            step={step}
+            onResume={isResumed ? scrollToNextLine : undefined}
+            onOpenEvidence={setOpenTarget}
+          />
+        }
         ListFooterComponent={
           <AppText variant="heading" color="secondary" style={styles.nextStep}>
             {nextStepTitle === undefined ? 'This is the last step.' : `Next: ${nextStepTitle}`}

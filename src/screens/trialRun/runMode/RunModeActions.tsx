@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import { getCurrentStep } from '../../../rules/cues';
-import { updateOutlineProgress } from '../../../rules/trial/outlineProgress';
+import { setTickKeys } from '../../../rules/trial/outlineProgress';
 import { setStepDone } from '../../../rules/trial/stepEdits';
 import { resetStopwatch } from '../../../rules/trial/stopwatch';
 import { useCaseData } from '../../../stores/StoreProvider';
@@ -14,7 +14,7 @@ import { StepPicker } from './StepPicker';
 
 export function RunModeActions() {
   const navigation = useNavigation<AppNavigation>();
-  const { tryEditCase } = useCaseEdits();
+  const { tryEditCase, undoEdit } = useCaseEdits();
   const steps = useCaseData((caseData) => caseData.steps);
   const [openSheet, setOpenSheet] = useState<'menu' | 'stepPicker' | null>(null);
   const step = getCurrentStep(steps);
@@ -24,6 +24,7 @@ export function RunModeActions() {
 
   const items: MenuItem[] = [
     { label: 'Courtroom Board', icon: 'easel-outline', onPress: () => navigation.navigate('BoardSetup') },
+    { label: 'Undo the last change', icon: 'arrow-undo-outline', onPress: undoEdit },
   ];
   if (previousStep) {
     items.push({
@@ -54,10 +55,7 @@ export function RunModeActions() {
     items.push({
       label: 'Clear outline ticks',
       icon: 'square-outline',
-      onPress: () =>
-        applyEdit('Cleared the ticks', (caseData) =>
-          updateOutlineProgress(caseData, witnessId, { tickKeys: [] }),
-        ),
+      onPress: () => applyEdit('Cleared the ticks', (caseData) => setTickKeys(caseData, witnessId, [])),
     });
   }
 

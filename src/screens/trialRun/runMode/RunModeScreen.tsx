@@ -34,7 +34,7 @@ export function RunModeScreen({ navigation }: ScreenProps<'RunMode'>) {
       <OvernightNotice />
       {step ? (
         <>
-          <CurrentStep key={step.id} step={step} />
+          <CurrentStep key={`${step.id}:${step.witnessId}`} step={step} />
           <RunControls step={step} />
         </>
       ) : (

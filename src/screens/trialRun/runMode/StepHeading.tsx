@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { defineStyles } from '../../../components/theme';
 import { STEP_TYPE_LABELS } from '../../../constants/labels';
@@ -16,10 +17,12 @@ import { EvidenceButtons, type EvidenceTarget } from './EvidenceButtons';
 
 interface StepHeadingProps {
   step: TrialStep;
+  /** Given when the witness's outline already has ticks. */
+  onResume?: () => void;
   onOpenEvidence: (target: EvidenceTarget) => void;
 }
 
-export function StepHeading({ step, onOpenEvidence }: StepHeadingProps) {
+export function StepHeading({ step, onResume, onOpenEvidence }: StepHeadingProps) {
   const styles = useStyles();
   const navigation = useNavigation<AppNavigation>();
   const witness = useCaseData((caseData) => findRecord(caseData.witnesses, step.witnessId));
@@ -44,6 +47,9 @@ export function StepHeading({ step, onOpenEvidence }: StepHeadingProps) {
           </AppText>
           <AppText variant="large">{step.hotCue}</AppText>
         </View>
+      )}
+      {onResume && (
+        <Button label="Go to where you left off" icon="arrow-down" variant="outline" onPress={onResume} />
       )}
       {step.exhibitIds.length + step.clipIds.length > 0 && (
         <EvidenceButtons

@@ -7,8 +7,9 @@ import { SPACE } from '../../../constants/scales';
 import { compareRanges, containsPosition, formatCitePosition } from '../../../rules/cites';
 import {
   expandToQuestionAndAnswer,
+  findRangeIndexes,
   getMissingRangeError,
-  listRangeLines,
+  listCitedLines,
 } from '../../../rules/transcriptLines';
 import { formatSpokenRange } from '../../../rules/trial/citeLinks';
 import { useTranscriptPages } from '../../../stores/useTranscriptPages';
@@ -16,9 +17,9 @@ import type { CiteRange } from '../../../types/cite';
 import type { Transcript } from '../../../types/transcript';
 import { SpokenCite } from './SpokenCite';
 
-const CONTEXT_LINE_COUNT = 12;
-/** The context lines in view above the question when the sheet opens. */
-const LEADING_LINE_COUNT = 2;
+/** Few enough that the question is in view when the sheet opens. */
+const LEADING_LINE_COUNT = 3;
+const TRAILING_LINE_COUNT = 12;
 
 interface TranscriptPassageProps {
   transcript: Transcript;
@@ -35,15 +36,19 @@ export function TranscriptPassage({ transcript, range }: TranscriptPassageProps)
   if (!pages) return <ActivityIndicator aria-label="Loading the transcript" color={palette.tealText} />;
 
   const exchange = expandToQuestionAndAnswer(pages, range);
-  const lines = listRangeLines(pages, exchange, CONTEXT_LINE_COUNT).map((line) => ({
-    ...line,
-    id: formatCitePosition(line),
-  }));
-  const questionIndex = lines.findIndex((line) => containsPosition(exchange, line));
+  const allLines = listCitedLines(pages);
+  const { startIndex, endIndex } = findRangeIndexes(allLines, exchange);
+  const lines = allLines
+    .slice(Math.max(0, startIndex - LEADING_LINE_COUNT), endIndex + TRAILING_LINE_COUNT)
+    .map((line) => ({ ...line, id: formatCitePosition(line) }));
 
   return (
-    <>
-      <View style={styles.spokenCite}>
+    <VirtualList
+      spacing="none"
+      tabIndex={0}
+      data={lines}
+      ListHeaderComponentStyle={styles.spokenCite}
+      ListHeaderComponent={
         <SpokenCite source={transcript} range={range}>
           {compareRanges(exchange, range) !== 0 && (
             <AppText variant="detail" color="teal">
@@ -51,37 +56,31 @@ export function TranscriptPassage({ transcript, range }: TranscriptPassageProps)
             </AppText>
           )}
         </SpokenCite>
-      </View>
-      <VirtualList
-        spacing="none"
-        tabIndex={0}
-        data={lines}
-        initialScrollIndex={Math.max(0, questionIndex - LEADING_LINE_COUNT)}
-        renderItem={({ item }) => {
-          const isInExchange = containsPosition(exchange, item);
-          const isCited = containsPosition(range, item);
-          return (
-            <View style={[styles.line, isCited && styles.cited]}>
-              <AppText isFigure variant="caption" color={isCited ? 'text' : 'muted'} style={styles.position}>
-                {item.id}
-              </AppText>
-              <AppText
-                variant={isInExchange ? 'heading' : 'body'}
-                color={isInExchange ? 'text' : 'secondary'}
-                style={styles.text}
-              >
-                {item.text}
-              </AppText>
-            </View>
-          );
-        }}
-      />
-    </>
+      }
+      renderItem={({ item }) => {
+        const isInExchange = containsPosition(exchange, item);
+        const isCited = containsPosition(range, item);
+        return (
+          <View style={[styles.line, isCited && styles.cited]}>
+            <AppText isFigure variant="caption" color={isCited ? 'text' : 'muted'} style={styles.position}>
+              {item.id}
+            </AppText>
+            <AppText
+              variant={isInExchange ? 'heading' : 'body'}
+              color={isInExchange ? 'text' : 'secondary'}
+              style={styles.text}
+            >
+              {item.text}
+            </AppText>
+          </View>
+        );
+      }}
+    />
   );
 }
 
 const useStyles = defineStyles((palette) => ({
-  spokenCite: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm },
+  spokenCite: { paddingBottom: SPACE.sm },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm, padding: SPACE.xs },
   cited: { backgroundColor: palette.tones.warning.fill },
   position: { minWidth: 44 },

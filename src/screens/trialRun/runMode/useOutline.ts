@@ -6,22 +6,26 @@ import {
   findNextLine,
   findPositionIndex,
   getOutlineProgress,
+  getTickKeys,
   matchesLine,
+  setPositionKeys,
   toggleOutlineTick,
-  updateOutlineProgress,
 } from '../../../rules/trial/outlineProgress';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
+import type { TrialStep } from '../../../types/trialStep';
 
 const POSITION_SAVE_DELAY_MS = 300;
 
 /** The outline of a step's witness, with its stored ticks and scroll position. It is empty with no witness. */
-export function useOutline(witnessId: string | null) {
+export function useOutline(step: TrialStep) {
+  const { id: stepId, witnessId } = step;
+  const { positionKeys } = getOutlineProgress(step);
   const { playHapticFeedback } = useDevice();
   const { tryEditCase } = useCaseEdits();
   const issues = useCaseData((caseData) => caseData.issues);
   const outline = useCaseData((caseData) => findRecord(caseData.witnesses, witnessId)?.outline ?? '');
-  const { tickKeys, positionKeys } = useCaseData((caseData) => getOutlineProgress(caseData.steps, witnessId));
+  const tickKeys = useCaseData((caseData) => getTickKeys(caseData.steps, witnessId));
   const lines = useMemo(
     () =>
       parseOutlineLines(
@@ -31,21 +35,21 @@ export function useOutline(witnessId: string | null) {
     [outline, issues],
   );
   const nextLine = useMemo(() => findNextLine(lines, tickKeys), [lines, tickKeys]);
-  const [initialIndex] = useState(() => findPositionIndex(lines, { tickKeys, positionKeys }));
+  const [initialIndex] = useState(() => findPositionIndex(lines, positionKeys, tickKeys));
   const [visibleKeys, setVisibleKeys] = useState(positionKeys);
   const isPositionStored = visibleKeys[0] === positionKeys[0];
 
   useEffect(() => {
-    if (isPositionStored || witnessId === null) return;
+    if (isPositionStored) return;
     const savePosition = () =>
       tryEditCase({
         label: 'Scrolled the outline',
         isBookkeeping: true,
-        rule: (caseData) => updateOutlineProgress(caseData, witnessId, { positionKeys: visibleKeys }),
+        rule: (caseData) => setPositionKeys(caseData, stepId, visibleKeys),
       });
     const timeout = setTimeout(savePosition, POSITION_SAVE_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [isPositionStored, visibleKeys, witnessId, tryEditCase]);
+  }, [isPositionStored, visibleKeys, stepId, tryEditCase]);
 
   const toggleTick = useCallback(
     (line: OutlineLine) => {
@@ -63,6 +67,8 @@ export function useOutline(witnessId: string | null) {
     lines,
     nextLine,
     initialIndex,
+    /** Undefined until the examination has begun. */
+    resumeIndex: nextLine && tickKeys.length > 0 ? lines.indexOf(nextLine) : undefined,
     isTicked: (line: OutlineLine) => matchesLine(tickKeys, line),
     toggleTick,
     /** The first line stands for the top of the list, which includes the step's title and cue. */

@@ -5,9 +5,6 @@ import { Icon } from '../../../components/Icon';
 import { MIN_TARGET_SIZE } from '../../../constants/scales';
 import type { DragHandlers } from './useRowDrag';
 
-/** Below the scroll view's own threshold, so that the drag claims the touch first. */
-const ACTIVATION_DISTANCE = 2;
-
 interface DragHandleProps extends DragHandlers {
   index: number;
 }
@@ -17,7 +14,8 @@ export function DragHandle({ index, startDrag, updateDrag, endDrag }: DragHandle
   const { playHapticFeedback } = useDevice();
   const panGesture = Gesture.Pan()
     .runOnJS(true)
-    .minDistance(ACTIVATION_DISTANCE)
+    // The drag must claim the touch before the list starts to scroll.
+    .minDistance(0)
     .activeCursor('grabbing')
     .onStart(() => {
       playHapticFeedback();

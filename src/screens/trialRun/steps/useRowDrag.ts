@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } 
 import { useSharedValue } from 'react-native-reanimated';
 
 /** The list scrolls while the dragged row's centre is within this distance of its edge. */
-const AUTO_SCROLL_MARGIN = 56;
+const AUTO_SCROLL_MARGIN = 80;
 /** The distance scrolled in one frame, for each point that the row is inside the margin. */
 const AUTO_SCROLL_RATE = 0.25;
 
