@@ -2,13 +2,14 @@ import type { CaseData } from '../types/caseData';
 import type { CiteRange } from '../types/cite';
 import { CLIP_DEFAULTS, type Clip } from '../types/clip';
 import type { EditContext } from '../types/edit';
-import type { Transcript, TranscriptPage } from '../types/transcript';
+import type { Confidentiality } from '../types/fields';
+import type { TranscriptPage } from '../types/transcript';
 import { UserError } from '../utils/errors';
 import { compareRanges } from './cites';
 import { getHigherConfidentiality } from './confidentiality';
 import { upsertRecords } from './links';
 import { findRecord } from './records';
-import { findClipTranscript, requireTranscript } from './transcriptLookup';
+import { getMinimumClipLevel, requireTranscript } from './transcriptLookup';
 import { getRangeText } from './transcriptLines';
 
 /** Moves each clip whose speaker has changed from the previous speaker's linked clips to the new one's. */
@@ -35,21 +36,25 @@ function linkClipsToSpeakers(
   return upsertRecords(caseData, 'witnesses', changedWitnesses);
 }
 
+function getProtectedLevel({ transcripts }: CaseData, clip: Clip): Confidentiality {
+  return getHigherConfidentiality(clip.confidentiality, getMinimumClipLevel(transcripts, clip));
+}
+
 /** Every clip is written through this, so that it is linked to its speaker and never below its transcript. */
 export function upsertClips(caseData: CaseData, clips: readonly Clip[]): CaseData {
-  const protectedClips = clips.map((clip) => {
-    const minimumLevel = getHigherConfidentiality(
-      findRecord(caseData.transcripts, clip.transcriptId)?.confidentiality ?? 'none',
-      findClipTranscript(caseData.transcripts, clip)?.confidentiality ?? 'none',
-    );
-    return { ...clip, confidentiality: getHigherConfidentiality(clip.confidentiality, minimumLevel) };
-  });
+  const protectedClips = clips.map((clip) => ({
+    ...clip,
+    confidentiality: getProtectedLevel(caseData, clip),
+  }));
   return linkClipsToSpeakers(upsertRecords(caseData, 'clips', protectedClips), clips, caseData.clips);
 }
 
-/** The fields that a clip takes from its transcript. */
-function getInheritedClipFields({ id, name, date, witnessId }: Transcript) {
-  return { transcriptId: id, source: name, date, witnessId };
+/** Call it after changing a transcript. It also raises typed clips whose source is that transcript's name. */
+export function raiseClipsToTranscriptLevels(caseData: CaseData): CaseData {
+  return upsertClips(
+    caseData,
+    caseData.clips.filter((clip) => getProtectedLevel(caseData, clip) !== clip.confidentiality),
+  );
 }
 
 interface TranscriptClipRequest {
@@ -65,13 +70,17 @@ export function clipTranscriptRange(
   { transcriptId, pages, range, issueIds }: TranscriptClipRequest,
   context: EditContext,
 ): CaseData {
+  const { name, date, witnessId } = requireTranscript(caseData, transcriptId);
   const clip = caseData.clips.find(
     (other) => other.transcriptId === transcriptId && compareRanges(other, range) === 0,
   ) ?? {
     ...CLIP_DEFAULTS,
-    ...getInheritedClipFields(requireTranscript(caseData, transcriptId)),
     ...range,
     id: context.createId(),
+    transcriptId,
+    source: name,
+    date,
+    witnessId,
     text: getRangeText(pages, range),
   };
   if (clip.text === '') throw new UserError('These lines are blank.');

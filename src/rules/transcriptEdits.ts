@@ -3,21 +3,19 @@ import type { CaseData } from '../types/caseData';
 import type { Clip } from '../types/clip';
 import type { Transcript } from '../types/transcript';
 import { ValidationError } from '../utils/errors';
-import { upsertClips } from './clipEdits';
-import { getHigherConfidentiality } from './confidentiality';
+import { raiseClipsToTranscriptLevels, upsertClips } from './clipEdits';
 import { upsertRecord } from './links';
-import { findClipTranscript, requireTranscript } from './transcriptLookup';
+import { findClipTranscript, listTranscriptsNamed, requireTranscript } from './transcriptLookup';
 
 export type TranscriptFormValues = Pick<Transcript, 'name' | 'date' | 'witnessId' | 'confidentiality'>;
 
-/** A field follows the transcript unless the user gave the clip its own value. The level only rises. */
+/** A field follows the transcript unless the user gave the clip its own value. */
 function applyTranscriptChanges(clip: Clip, previous: Transcript, next: Transcript): Clip {
   return {
     ...clip,
     source: clip.source === previous.name ? next.name : clip.source,
     date: clip.date === previous.date ? next.date : clip.date,
     witnessId: clip.witnessId === previous.witnessId ? next.witnessId : clip.witnessId,
-    confidentiality: getHigherConfidentiality(clip.confidentiality, next.confidentiality),
   };
 }
 
@@ -26,7 +24,10 @@ export function saveTranscriptForm(caseData: CaseData, id: string, values: Trans
   const previous = requireTranscript(caseData, id);
   const next = { ...previous, ...values, name: values.name.trim() };
   if (next.name === '') throw new ValidationError({ name: 'Name is required.' });
-  if (findClipTranscript(caseData.transcripts, { source: next.name, transcriptId: id }) !== previous)
+  if (
+    next.name !== previous.name &&
+    listTranscriptsNamed(caseData.transcripts, next.name).some((other) => other !== previous)
+  )
     throw new ValidationError({ name: 'Another transcript has this name, so cites would be ambiguous.' });
 
   const nextCase = upsertRecord(caseData, 'transcripts', next);
@@ -36,5 +37,5 @@ export function saveTranscriptForm(caseData: CaseData, id: string, values: Trans
       const nextClip = applyTranscriptChanges(clip, previous, next);
       return isEqual(nextClip, clip) ? [] : nextClip;
     });
-  return upsertClips(nextCase, changedClips);
+  return raiseClipsToTranscriptLevels(upsertClips(nextCase, changedClips));
 }

@@ -1,10 +1,12 @@
 import type { CaseData } from '../types/caseData';
 import type { Clip } from '../types/clip';
+import type { Confidentiality } from '../types/fields';
 import type { Transcript } from '../types/transcript';
 import { UserError } from '../utils/errors';
 import { foldText } from '../utils/foldText';
 import { memoizeByReference } from '../utils/memoize';
 import { createTextSearch } from '../utils/textSearch';
+import { getHigherConfidentiality } from './confidentiality';
 import { findRecord } from './records';
 
 /** Equal for "Lee Dep." and "lee dep". */
@@ -12,22 +14,38 @@ function getNameKey(name: string): string {
   return foldText(name).replace(/[\s.,]/g, '');
 }
 
-/** A name that two transcripts share maps to undefined. */
+type ClipOrigin = Pick<Clip, 'source' | 'transcriptId'>;
+
 const indexTranscriptsByName = memoizeByReference((transcripts: readonly Transcript[]) => {
-  const index = new Map<string, Transcript | undefined>();
+  const index = new Map<string, Transcript[]>();
   for (const transcript of transcripts) {
     const key = getNameKey(transcript.name);
-    index.set(key, index.has(key) ? undefined : transcript);
+    index.set(key, [...(index.get(key) ?? []), transcript]);
   }
   return index;
 });
 
+export function listTranscriptsNamed(transcripts: readonly Transcript[], name: string): Transcript[] {
+  return indexTranscriptsByName(transcripts).get(getNameKey(name)) ?? [];
+}
+
 /** Returns the one transcript that `source` names, or else the one with `transcriptId`. */
 export function findClipTranscript(
   transcripts: readonly Transcript[],
-  { source, transcriptId }: Pick<Clip, 'source' | 'transcriptId'>,
+  { source, transcriptId }: ClipOrigin,
 ): Transcript | undefined {
-  return indexTranscriptsByName(transcripts).get(getNameKey(source)) ?? findRecord(transcripts, transcriptId);
+  const namedTranscripts = listTranscriptsNamed(transcripts, source);
+  return namedTranscripts.length === 1 ? namedTranscripts[0] : findRecord(transcripts, transcriptId);
+}
+
+/** The highest level among the transcripts that a clip links or names. */
+export function getMinimumClipLevel(
+  transcripts: readonly Transcript[],
+  { source, transcriptId }: ClipOrigin,
+): Confidentiality {
+  return listTranscriptsNamed(transcripts, source)
+    .map(({ confidentiality }) => confidentiality)
+    .reduce(getHigherConfidentiality, findRecord(transcripts, transcriptId)?.confidentiality ?? 'none');
 }
 
 export function requireTranscript(caseData: CaseData, transcriptId: string): Transcript {

@@ -41,6 +41,8 @@ test.each([
   ['45:3\t46:2\tHearsay', '45:3–46:2'],
   ['7\t45:3\t-\t46:2', '45:3–46:2'],
   ['45\t3\t46\t2\tHearsay', '45:3–46:2'],
+  ['Start,End,Objection\n45:3,46:2,"402, 403"', '45:3–46:2'],
+  ['Acme 30(b)(6) Dep. (Mar. 3, 2024) 45:3-8', '45:3–8'],
   ['| 45:3 | 46:2 |', '45:3–46:2'],
   ['Start Page\tEnd Page\tStart Line\tEnd Line\n5\t6\t7\t8', '5:7–6:8'],
   ['No.\tPage\tLine\tPage\tLine\tObjection\n1\t45\t3\t46\t2\t802', '45:3–46:2'],
@@ -73,6 +75,8 @@ test.each([
   '4S:3-46:2',
   '5:3-6;2',
   '45:3 46:2',
+  '145:3 146:2',
+  '45:3-20, except for lines 9-10',
   '45:3-8 10-11',
   '45:3\t46',
   '45:03:00\t46:02:00',
@@ -101,6 +105,7 @@ test.each([
 
 test.each([
   ['45:3-8 Hearsay, 802; foundation', 'Hearsay, 802; foundation'],
+  ['45:3-8, hearsay', 'hearsay'],
   ['45:3-8 (FRE 402, 403)', 'FRE 402, 403'],
   ['45:3-8 - vague and ambiguous', 'vague and ambiguous'],
   ['45:3-8\t402, 403', '402, 403'],

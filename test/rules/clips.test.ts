@@ -123,6 +123,11 @@ describe('editing a transcript', () => {
     expect(clips.map(({ confidentiality }) => confidentiality)).toEqual(['attorneysEyesOnly', 'none']);
   });
 
+  test('raises typed clips that have its new name', () => {
+    const caseData = { ...baseCase, clips: [buildClip({ source: 'Lee Hearing' })] };
+    expect(editTranscript(caseData, { name: 'Lee Hearing' }).clips[0].confidentiality).toBe('confidential');
+  });
+
   test('renames the source of its clips', () => {
     expect(editTranscript(clipLines(baseCase), { name: 'Lee Dep. I' }).clips[0].source).toBe('Lee Dep. I');
   });

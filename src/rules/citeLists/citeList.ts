@@ -1,7 +1,7 @@
 import type { CiteList } from '../../types/cite';
 import { findCites } from '../citeParsing';
 import { readChartRow, type ChartRow } from './chartRow';
-import { parseCiteRow, UNREADABLE_REASON } from './citeRow';
+import { hasCiteNumbers, parseCiteRow, UNREADABLE_REASON } from './citeRow';
 
 const MAX_LIST_LENGTH = 200_000;
 const MAX_ROW_LENGTH = 10_000;
@@ -9,18 +9,24 @@ const EXCERPT_LENGTH = 40;
 
 // A spreadsheet quotes a cell that holds a line break.
 const QUOTED_CELL_PATTERN = /(?<=^|\t)"((?:[^"\t]|"")*)"(?=\t|$)/gm;
-// "March 3, 2024", "3/3/24", "Vol. 2", "No. 3:24-cv-101"
-const TITLE_NUMBER_PATTERN =
-  /[a-z]\.? \d\d?, \d{4}|\d\d?\/\d\d?\/\d{2,4}|\d{4}-\d\d-\d\d|vol(?:ume)?\.? ?\d+|\d:\d\d-[a-z]{2}-\d+/gi;
+// The header of a chart saved as CSV: "Start,End,Objection"
+const CSV_HEADER_PATTERN = /^[^\d\t\n]{0,80}(?:start|begin|from)[a-z :/]{0,20}([,;]) ?(?:end|stop|to\b)/im;
 
 export interface ParsedCiteList extends CiteList {
   /** Titles and header rows, which hold no cite. */
   skippedRows: string[];
 }
 
+/** Replaces a CSV chart's delimiter with tabs, so that "45:3,46:2" is one range and not two lines. */
+function convertCsvToTabs(text: string): string {
+  const delimiter = CSV_HEADER_PATTERN.exec(text)?.[1];
+  if (!delimiter) return text;
+  return text.replace(/"[^"]*"|[,;]/g, (match) => (match === delimiter ? '\t' : match));
+}
+
 function splitIntoRows(text: string): string[][] {
   return (
-    text
+    convertCsvToTabs(text)
       .normalize('NFKC')
       .replace(/[\u200b-\u200f\ufeff]/g, '')
       .replace(/[\u00ad\u2010-\u2015\u2212]/g, '-')
@@ -81,9 +87,8 @@ export function parseCiteList(text: string): ParsedCiteList {
       continue;
     }
 
-    const hasNumbers = /\d/.test(rowText.replace(TITLE_NUMBER_PATTERN, ''));
     const isAboveList = list.entries.length + list.rejected.length === 0;
-    if (!hasNumbers && (isAboveList || cells.join() === headings.join())) {
+    if (!hasCiteNumbers(rowText) && (isAboveList || cells.join() === headings.join())) {
       if (cells.length > 1) headings = cells;
       list.skippedRows.push(rowText);
       continue;

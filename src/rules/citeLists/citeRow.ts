@@ -3,17 +3,49 @@ import { findCites, getCiteRangeError, matchCites } from '../citeParsing';
 
 export const UNREADABLE_REASON = 'This can’t be read as page:line.';
 
-// "Lee Dep. at ", "Vol. 2, ", "3. ", "(a) ", "• "
-const LABEL_PATTERN = /^(?:\(?\d{1,3}[.)] )?(?:\D|vol(?:ume)?\.? ?\d|\d\d?\/\d\d?\/\d{2,4})*$/i;
+// The numbers in a title: "March 3, 2024", "3/3/24", "Vol. 2", "No. 3:24-cv-101", "30(b)(6)"
+const TITLE_NUMBER_PATTERN =
+  /[a-z]\.? \d\d?, \d{4}\b|\d\d?\/\d\d?\/\d{2,4}|\d{4}-\d\d-\d\d|vol(?:ume)?\.? ?\d+|\d:\d\d-[a-z]{2}-\d+|30\(b\)\(6\)/gi;
+// "3. ", "(3) "
+const ITEM_NUMBER_PATTERN = /^\(?\d{1,3}[.)] /;
 // "start to 45:3", "-17:3", "all except 45:3", "before 45:3"
 const QUALIFYING_LABEL_PATTERN = /-$|\b(?:to|through|thru|except|excluding|not|before|after|withdrawn?)\W*$/i;
-// A comma, semicolon or "and" outside parentheses. The semicolon in "5:3-6;2" may be a mistyped colon.
-const SEPARATOR_PATTERN = /( ?(?:(?:,|;(?!\d+\b(?!:))) ?(?:and |& )?|\band |& ))(?![^(]*\))/i;
 // "10-11", "25", "lines 10 to 11", "25-23:2"
 const LINES_ONLY_PATTERN = /^(?:(?:lines?|ll?\.) ?)?(?=\d+\b(?! ?:))/i;
-// "45:3-", "45:3-46:", "45:3 to end", "45:3 et seq.", "45:3-8 10-11", "45:3-20 (except line 9)"
-const OPEN_ENDED_REMARK_PATTERN =
-  /^ ?(?:-+ ?$|-+[^\s-]|\W*(?:to|through|thru|end|et seq|ff|onwards?|forward)\b|\d\d?\b(?!\()|:(?! \D)|[+?]|\.\.)|\b(?:except|excluding|omit(?:ting)?|skip(?:ping)?|but not|minus)\W*(?:lines?|ll?\.)? ?\d/i;
+// "46:1" or "10-11", but not the rule numbers "802" and "32(a)"
+const CITE_START_PATTERN = /^(?:\d+:|\d\d?\b(?!\())/;
+
+const SEPARATORS = [
+  // The comma in "45:3-8, hearsay" starts a remark instead.
+  String.raw`,(?= ?(?:\d|and |& |(?:lines?|ll?\.) ?\d|$))`,
+  // The semicolon in "5:3-6;2" may be a mistyped colon.
+  String.raw`;(?!\d+\b(?!:))`,
+  String.raw`\band\b|&`,
+];
+const OUTSIDE_PARENTHESES = String.raw`(?![^(]*\))`;
+const SEPARATOR_PATTERN = new RegExp(
+  `( ?(?:${SEPARATORS.join('|')}) ?(?:and |& )?)${OUTSIDE_PARENTHESES}`,
+  'i',
+);
+
+/** Text after a cite that changes which lines it covers. */
+const QUALIFYING_REMARK_PATTERNS = [
+  // "45:3-", "45:3-end", "45:3-46:"
+  /^ ?(?:-+ ?$|-+[^\s-]|:(?! \D))/,
+  // "45:3 to end", "45:3 et seq."
+  /^\W*(?:to|through|thru|end|et seq|ff|onwards?|forward)\b/i,
+  // "45:3+", "45:3-8?", "45:3..."
+  /^ ?(?:[+?]|\.\.)/,
+  // "45:3-8 10-11", "45:3 146:2", "45:3 / 46:2"
+  /^[ /]*(?:\d+:\d|\d\d?\b(?!\())/,
+  // "45:3-20 (except line 9)"
+  /\b(?:except|excluding|omit(?:ting)?|skip(?:ping)?|but not|minus)(?: for)?\W*(?:lines?|ll?\.)? ?\d/i,
+];
+
+/** False for a title, heading or witness name, whose only numbers are dates and the like. */
+export function hasCiteNumbers(text: string): boolean {
+  return /\d/.test(text.replace(TITLE_NUMBER_PATTERN, ''));
+}
 
 /** Splits `text` at separators and between adjacent ranges. Each piece keeps the separator before it. */
 function splitIntoPieces(text: string) {
@@ -41,9 +73,11 @@ function normalizeCites(text: string): string {
   return result + text.slice(offset);
 }
 
+/** Removes what precedes the first cite: "Lee Dep. at ", "Vol. 2, ", "3. ", "• ". */
 function removeLabel(text: string): string {
   const label = text.slice(0, matchCites(text)[0]?.start ?? 0);
-  if (!LABEL_PATTERN.test(label) || QUALIFYING_LABEL_PATTERN.test(label)) return text;
+  if (hasCiteNumbers(label.replace(ITEM_NUMBER_PATTERN, '')) || QUALIFYING_LABEL_PATTERN.test(label))
+    return text;
   const citeText = text.slice(label.length);
   const opensBracket = /[([][^)\]]*$/.test(label);
   return opensBracket ? citeText.replace(/[)\]]/, '') : citeText;
@@ -54,8 +88,9 @@ function parsePiece(text: string): CiteListEntry | string {
   const [match] = matchCites(text);
   if (match?.start !== 0) return UNREADABLE_REASON;
   const trailingText = text.slice(match.end);
-  if (OPEN_ENDED_REMARK_PATTERN.test(trailingText)) return 'It isn’t clear which lines this covers.';
-  const remark = trailingText.replace(/^[\s.:-]+/, '').replace(/^\((.*)\)\.?$|^\[(.*)\]$/, '$1$2');
+  if (QUALIFYING_REMARK_PATTERNS.some((pattern) => pattern.test(trailingText)))
+    return 'It isn’t clear which lines this covers.';
+  const remark = trailingText.replace(/^[\s.,:-]+/, '').replace(/^\((.*)\)\.?$|^\[(.*)\]$/, '$1$2');
   return getCiteRangeError(match.range) ?? { range: match.range, remark };
 }
 
@@ -73,7 +108,7 @@ export function parseCiteRow(rowText: string): CiteList {
 
   for (const { text, separator } of splitIntoPieces(removeLabel(normalizeCites(rowText)))) {
     if (text === '') continue;
-    const startsWithCite = /^(?:\d+:|\d\d?\b(?!\())/.test(text);
+    const startsWithCite = CITE_START_PATTERN.test(text);
     // In "Incomplete, see 46:1-5, 47:2", the last cite is still part of the remark.
     if (
       previousEntry?.remark &&
