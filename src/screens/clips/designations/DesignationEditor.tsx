@@ -54,16 +54,7 @@ export function DesignationEditor({ designation, onClose }: DesignationEditorPro
       title={formatCite(transcript?.name ?? '', designation)}
       subtitle={formatDesignationKind(designation)}
     >
-      <DesignatedTestimonyCard transcript={transcript} designation={designation} />
-      <Card title="Objection and ruling">
-        <FormTextField control={control} name="objection" label="Objection" multiline />
-        <FormTextField
-          control={control}
-          name="response"
-          label="Response"
-          hint="The objection and response are printed on the designation chart."
-          multiline
-        />
+      <Card>
         <FormField control={control} name="ruling">
           {(field) => (
             <ChoiceField
@@ -84,6 +75,17 @@ export function DesignationEditor({ designation, onClose }: DesignationEditorPro
             {...CITE_INPUT_PROPS}
           />
         )}
+      </Card>
+      <DesignatedTestimonyCard transcript={transcript} designation={designation} />
+      <Card title="Objection and response">
+        <FormTextField control={control} name="objection" label="Objection" multiline />
+        <FormTextField
+          control={control}
+          name="response"
+          label="Response"
+          hint="The objection and response are printed on the designation chart."
+          multiline
+        />
       </Card>
       <Card title="Designation">
         <FormTextField control={control} name="cite" label="Page:line range" {...CITE_INPUT_PROPS} />

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Row';
 import { Tile } from '../../../components/Tile';
@@ -12,7 +13,7 @@ import {
   RULING_LABELS,
 } from '../../../rules/designationRulings';
 import type { Designation } from '../../../types/designation';
-import { joinFacts } from '../../../utils/text';
+import { isBlank, joinFacts } from '../../../utils/text';
 import { SIDE_TONES } from './sideTones';
 
 const RULING_TONES: Record<keyof typeof RULING_LABELS, Tone> = {
@@ -40,15 +41,17 @@ export const DesignationRow = memo(function DesignationRow({
   return (
     <Row
       title={formatCiteRange(designation)}
-      facts={joinFacts([
-        formatDesignationKind(designation),
-        isPartial && formatRuling(designation),
-        objection.trim(),
-      ])}
+      facts={joinFacts([formatDesignationKind(designation), isPartial && formatRuling(designation)])}
       leading={<Tile variant="round" text={PARTY_LABELS[party].charAt(0)} tone={SIDE_TONES[party]} />}
       trailing={isRulingPending(designation) ? <Badge label="Pending" tone="warning" /> : rulingBadge}
       isActive={isActive}
       onPress={() => onOpen(id)}
-    />
+    >
+      {!isBlank(objection) && (
+        <AppText variant="caption" color="secondary" numberOfLines={2}>
+          Objection: {objection}
+        </AppText>
+      )}
+    </Row>
   );
 });

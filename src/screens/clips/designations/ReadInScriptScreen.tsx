@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { DetailHeader } from '../../../components/DetailHeader';
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { Inline } from '../../../components/Inline';
 import { Screen } from '../../../components/Screen';
 import { VirtualList } from '../../../components/VirtualList';
@@ -47,6 +48,13 @@ function ReadInScriptView({ transcript, pages }: LoadedTranscript) {
         title={script.pendingRulingCount > 0 ? 'Read-in script (draft)' : 'Read-in script'}
         subtitle={transcript.name}
         onBack={navigation.goBack}
+        actions={
+          <IconButton
+            icon="share-outline"
+            label="Export read-in script"
+            onPress={() => navigation.navigate('ExportPaper', { paperKey: 'readInScript' })}
+          />
+        }
       />
       <VirtualList
         spacing="none"

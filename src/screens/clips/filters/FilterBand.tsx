@@ -15,7 +15,7 @@ const useStyles = defineStyles((palette) => ({
     marginTop: -SPACE.md,
     marginBottom: SPACE.md,
     paddingHorizontal: SPACE.gutter,
-    paddingBottom: SPACE.sm,
+    paddingBottom: SPACE.md,
     backgroundColor: palette.band,
   },
 }));

@@ -55,8 +55,8 @@ export const ReaderLine = memo(function ReaderLine({
   const stripeTones: Tone[] =
     marks.isClipped && issueTones.length === 0 ? ['neutral'] : [...new Set(issueTones)];
   const [fillTone] = stripeTones;
-  // The role colours lack contrast on some issue fills.
-  const unselectedColor = fillTone ? 'text' : LINE_ROLE_COLORS[line.role];
+  // Only the fill's own tone and the main text colour have enough contrast on an issue's fill.
+  const clippedColor = fillTone && (line.role === 'question' ? fillTone : 'text');
 
   return (
     <Touchable
@@ -69,7 +69,7 @@ export const ReaderLine = memo(function ReaderLine({
       <View style={[styles.margin, { width: layout.citeWidth }, isTarget && styles.target]}>
         <AppText
           variant={startsPage ? 'smallLabel' : 'caption'}
-          color={isTarget ? 'onAccent' : 'secondary'}
+          color={isTarget ? 'text' : 'secondary'}
           isFigure
         >
           {cite}
@@ -89,10 +89,9 @@ export const ReaderLine = memo(function ReaderLine({
       >
         <AppText
           variant="mono"
-          color={isSelected ? 'onBand' : unselectedColor}
+          color={isSelected ? 'onBand' : (clippedColor ?? LINE_ROLE_COLORS[line.role])}
           allowFontScaling={false}
           style={[
-            styles.text,
             { fontSize: layout.fontSize, lineHeight: layout.lineHeight },
             marks.isStruck && styles.struck,
           ]}
@@ -109,7 +108,7 @@ export const ReaderLine = memo(function ReaderLine({
           </View>
         ))}
       </View>
-      {startsPage && <View style={styles.pageRule} />}
+      <View style={[styles.divider, startsPage && styles.pageDivider]} />
     </Touchable>
   );
 });
@@ -122,21 +121,25 @@ const useStyles = defineStyles((palette) => ({
     paddingRight: SPACE.xs,
     backgroundColor: palette.well,
   },
-  target: { backgroundColor: palette.accent },
+  target: {
+    borderLeftWidth: 3,
+    borderLeftColor: palette.accent,
+    backgroundColor: palette.tones.warning.fill,
+  },
   stripes: { width: ISSUE_STRIPE_WIDTH },
   parties: { width: PARTY_MARK_WIDTH },
   segment: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, justifyContent: 'center', paddingLeft: SPACE.sm },
   selected: { backgroundColor: palette.tealFill },
-  // The font's programming ligatures would join the reporter's "--" into one dash.
-  text: { fontVariant: ['no-contextual'] },
   struck: { textDecorationLine: 'line-through' },
-  pageRule: {
+  divider: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
     height: 1,
+    opacity: 0.15,
     backgroundColor: palette.inputEdge,
   },
+  pageDivider: { opacity: 1 },
 }));

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ActionBar } from '../../../components/ActionBar';
 import { AppText } from '../../../components/AppText';
 import { Screen } from '../../../components/Screen';
@@ -18,6 +19,8 @@ import { useLineSelection } from './useLineSelection';
 import { useReadingPosition } from './useReadingPosition';
 
 const CONTEXT_LINE_COUNT = 1;
+/** A shorter window has no room for the jump box, the selection's actions and the lines together. */
+const MIN_TALL_WINDOW_HEIGHT = 480;
 
 interface TranscriptReaderProps extends LoadedTranscript {
   /** Null opens at the remembered position. */
@@ -56,6 +59,9 @@ export function TranscriptReader({ transcript, pages, initialTarget }: Transcrip
     createScrollRequest(lines, initialTarget, transcript.readingPosition),
   );
 
+  const { height, fontScale } = useWindowDimensions();
+  const showsJumpBox = selection === null || height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+
   useKeyPress(({ key }) => {
     if (key === 'Escape') clearSelection();
   });
@@ -63,11 +69,13 @@ export function TranscriptReader({ transcript, pages, initialTarget }: Transcrip
   return (
     <Screen>
       <ReaderHeader transcript={transcript} />
-      <JumpBox
-        pages={pages}
-        initialError={initialTarget && getMissingRangeError(pages, initialTarget)}
-        onJump={(target) => setScrollRequest(createScrollRequest(lines, target))}
-      />
+      {showsJumpBox && (
+        <JumpBox
+          pages={pages}
+          initialError={initialTarget && getMissingRangeError(pages, initialTarget)}
+          onJump={(target) => setScrollRequest(createScrollRequest(lines, target))}
+        />
+      )}
       <ReaderLineList
         lines={lines}
         markSources={markSources}

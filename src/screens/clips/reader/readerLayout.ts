@@ -1,5 +1,5 @@
 import { PixelRatio } from 'react-native';
-import { MIN_TARGET_SIZE, SPACE, TEXT_STYLES } from '../../../constants/scales';
+import { MAX_FORM_WIDTH, MIN_TARGET_SIZE, SPACE, TEXT_STYLES } from '../../../constants/scales';
 import type { CitedLine } from '../../../types/cite';
 import { wrapText } from '../../../utils/wrapText';
 
@@ -7,7 +7,6 @@ import { wrapText } from '../../../utils/wrapText';
 const GLYPH_WIDTH_RATIO = 0.6;
 const CITE_DIGIT_WIDTH = 8;
 const MIN_COLUMN_COUNT = 6;
-const MAX_ROW_WIDTH = 820;
 /** Above this width the text is drawn at body size. */
 const WIDE_ROW_WIDTH = 700;
 
@@ -33,11 +32,11 @@ export function computeReaderLayout(
   listWidth: number,
   fontScale: number,
 ): ReaderLayout {
-  const rowWidth = Math.min(listWidth, MAX_ROW_WIDTH);
+  const rowWidth = Math.min(listWidth, MAX_FORM_WIDTH);
   const textStyle = rowWidth > WIDE_ROW_WIDTH ? TEXT_STYLES.body : TEXT_STYLES.mono;
   const fontSize = Math.round(textStyle.fontSize * fontScale);
   const lineHeight = Math.round(textStyle.lineHeight * fontScale);
-  const citeWidth = `${lines.at(-1)?.page}:00`.length * CITE_DIGIT_WIDTH * fontScale + SPACE.xs;
+  const citeWidth = `${lines.at(-1)?.page}:00`.length * CITE_DIGIT_WIDTH * fontScale + SPACE.sm;
   const textWidth = rowWidth - ISSUE_STRIPE_WIDTH - citeWidth - SPACE.sm - PARTY_MARK_WIDTH;
   // Some platforms round each glyph up to a whole pixel.
   const glyphWidth = Math.max(
@@ -49,7 +48,7 @@ export function computeReaderLayout(
   const offsets = [0];
   let totalHeight = 0;
   for (const { text } of lines) {
-    totalHeight += Math.max(MIN_TARGET_SIZE, wrapText(text, columnCount).length * lineHeight + SPACE.xs);
+    totalHeight += Math.max(MIN_TARGET_SIZE, wrapText(text, columnCount).length * lineHeight + SPACE.sm);
     offsets.push(totalHeight);
   }
   return { rowWidth, citeWidth, fontSize, lineHeight, columnCount, offsets };
