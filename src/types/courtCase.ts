@@ -76,6 +76,8 @@ export interface CourtTranscript extends Pick<
 > {
   /** The testimony, objections and responses of a withheld transcript read "[withheld]". */
   isWithheld: boolean;
+  /** The ranges of withheld clips, whose testimony reads "[withheld]" although the transcript does not. */
+  withheldRanges: CiteRange[];
   designations: CourtDesignation[];
 }
 

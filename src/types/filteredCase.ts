@@ -1,4 +1,5 @@
 import type { CaseData } from './caseData';
+import type { CiteRange } from './cite';
 import type { CourtExhibit, CourtTranscript } from './courtCase';
 
 export type WithheldRecordKind = 'exhibit' | 'clip' | 'transcript' | 'event' | 'step' | 'outline';
@@ -15,7 +16,6 @@ export type NoteKind =
   | 'custody entry'
   | 'flag'
   | 'file name'
-  | 'deposition numbers'
   | 'neutral description'
   | 'served objection'
   | 'clip note'
@@ -51,6 +51,7 @@ export interface FilteredCase {
 export interface CourtStubs {
   exhibits: { exhibit: CourtExhibit; isUnofferedImpeachment: boolean }[];
   transcripts: CourtTranscript[];
+  clipRanges: { transcriptId: string; range: CiteRange }[];
 }
 
 export interface Withholding {

@@ -101,8 +101,9 @@ export const READ_IN_SCRIPT: CourtPaperDefinition = {
   subjects: { label: 'Transcript', listSubjects: listTranscriptSubjects },
   optionNames: ['includesConfidential'],
   withheld: {
-    kinds: ['transcript'],
-    explanation: 'Each passage of a confidential transcript prints as its cite and “[withheld]”.',
+    kinds: ['transcript', 'clip'],
+    explanation:
+      'Each passage of a confidential transcript prints as its cite and “[withheld]”. The lines of a confidential clip read “[withheld]” too.',
   },
   async buildPaper({ caption, transcripts, paperLayouts }, { paperKey, subjectId, loadScript }) {
     const buildBody = (items: CourtScript['passages']) =>
@@ -114,13 +115,13 @@ export const READ_IN_SCRIPT: CourtPaperDefinition = {
     const isDraft = pendingRulingCount > 0;
     return {
       caption,
-      title: `Read-In Script: ${formatTranscriptName(transcript)}`,
+      title: `Read-In Script: ${transcript.name}`,
       legends: [...(isDraft ? ['Draft'] : []), ...listTranscriptLegends([transcript])],
       notes: [
         ...(isDraft
           ? [`Draft: ${formatCount(pendingRulingCount, 'ruling is', 'rulings are')} pending.`]
           : []),
-        joinFacts(lineShares),
+        joinFacts([transcript.date && `Taken ${formatCalendarDate(transcript.date)}`, ...lineShares]),
       ],
       body: buildBody(passages),
     };

@@ -40,11 +40,14 @@ export function filterWithheldItems(
   items: readonly WithheldItem[],
   definition: PaperDefinition,
   subjectId: string,
-  { witnesses, transcripts }: Pick<CaseData, 'witnesses' | 'transcripts'>,
+  { witnesses, transcripts, clips }: Pick<CaseData, 'witnesses' | 'transcripts' | 'clips'>,
 ): WithheldItem[] {
   const paperItems = items.filter(({ kind }) => definition.withheld.kinds.includes(kind));
   const witness = findRecord(witnesses, subjectId);
   if (!witness && !findRecord(transcripts, subjectId)) return paperItems;
-  const recordIds = new Set([subjectId, ...(witness?.exhibitIds ?? []), ...(witness?.clipIds ?? [])]);
+  const sourceIds = witness
+    ? [...witness.exhibitIds, ...witness.clipIds]
+    : clips.filter(({ transcriptId }) => transcriptId === subjectId).map(({ id }) => id);
+  const recordIds = new Set([subjectId, ...sourceIds]);
   return paperItems.filter(({ kind, recordId }) => kind === 'issue code' || recordIds.has(recordId));
 }

@@ -8,6 +8,11 @@ interface BatesSpan {
   exhibit: Exhibit;
 }
 
+// "0–60" in "ABC0010–60"
+const ABBREVIATED_END_PATTERN = /\d(?= ?[-\u2010-\u2015] ?(\d+))/g;
+// "ABC0010", "ABC 0010", "ABC-2024-0010"
+const RANGE_START_PATTERN = /((?:[a-z]+ )?\S*?)(\d+)$/i;
+const MAX_RANGE_START_LENGTH = 40;
 const TRAILING_DIGITS_PATTERN = /(\d+)\D*$/;
 
 /** Returns the spans of each lower-case prefix, sorted so that both `first` and `last` ascend. */
@@ -43,6 +48,16 @@ function findSpan(spans: readonly BatesSpan[], number: number): BatesSpan | unde
 /** With no prefix, only the padding tells the Bates number 000120 from "120 days". */
 function hasStampedWidth(digits: string, { batesStart }: Exhibit): boolean {
   return digits.length >= (TRAILING_DIGITS_PATTERN.exec(batesStart)?.[1]?.length ?? 0);
+}
+
+/** Appends the full form of each abbreviated range end in `text`: "ABC0060" for "ABC0010–60". */
+export function appendBatesRangeEnds(text: string): string {
+  const rangeEnds = [...text.matchAll(ABBREVIATED_END_PATTERN)].map(({ index, 1: endDigits = '' }) => {
+    const rangeStart = text.slice(Math.max(0, index - MAX_RANGE_START_LENGTH), index + 1);
+    const [, prefix = '', startDigits = ''] = RANGE_START_PATTERN.exec(rangeStart) ?? [];
+    return prefix + startDigits.slice(0, -endDigits.length) + endDigits;
+  });
+  return [text, ...rangeEnds].join(' ');
 }
 
 /** Matches any number in an exhibit's Bates range, whatever its case, separators and padding. */

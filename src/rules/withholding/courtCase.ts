@@ -19,7 +19,10 @@ export function toCourtCase(
       .filter((stub) => includesImpeachment || !stub.isUnofferedImpeachment)
       .map((stub) => stub.exhibit),
   ];
-  const transcripts = [...toCourtTranscripts(caseData, { isWithheld: false }), ...courtStubs.transcripts];
+  const transcripts = [
+    ...toCourtTranscripts(caseData, { isWithheld: false, clipRanges: courtStubs.clipRanges }),
+    ...courtStubs.transcripts,
+  ];
   return {
     caseId,
     caption: { name, court, docketNumber, plaintiffs, defendants, judge, ourSide },

@@ -3,7 +3,7 @@ import type { Exhibit } from '../../types/exhibit';
 import { isConfidential } from '../confidentiality';
 import { createMentionFinder } from '../exhibitMentions';
 import { listNumberKeys } from '../numbering/numberIndex';
-import { createBatesMatcher } from './batesMatcher';
+import { appendBatesRangeEnds, createBatesMatcher } from './batesMatcher';
 import { createTitleMatcher } from './titleMatcher';
 import { listFoldedWords } from './words';
 
@@ -30,7 +30,7 @@ export function createNamedExhibitFinder(caseData: CaseData): (text: string) => 
       .flatMap(({ numberKeys, alternativeKeys }) => [...numberKeys, ...alternativeKeys])
       .find((key) => exhibitsByNumberKey.has(key));
     if (numberKey) return exhibitsByNumberKey.get(numberKey);
-    const words = listFoldedWords(text);
+    const words = listFoldedWords(appendBatesRangeEnds(text));
     return findExhibitByBatesNumber(words) ?? findExhibitByTitle(words);
   };
 }

@@ -48,7 +48,8 @@ export function filterExhibitNotes(exhibit: Exhibit, context: WithholdingContext
       ...attachment,
       originalName: filterNote('file name', attachment.originalName),
     },
-    depositionNumbers: filterNote('deposition numbers', exhibit.depositionNumbers),
+    // No export prints these, and "Lee Dep. Ex. 7" would be reported as naming trial exhibit 7.
+    depositionNumbers: '',
     neutralDescription: filterNote('neutral description', exhibit.neutralDescription),
     servedObjection: filterNote('served objection', exhibit.servedObjection),
   };

@@ -14,12 +14,17 @@ function countTitleWords(title: string): number {
   return title.split(/[ _]/).filter((word) => listFoldedWords(word).length > 0).length;
 }
 
+/** "price list drafts" holds the title "Price list draft". */
+function removeFinalS(word: string): string {
+  return word.length > 1 && word.endsWith('s') ? word.slice(0, -1) : word;
+}
+
 function buildTrie(exhibits: readonly Exhibit[]): TrieNode {
   const root: TrieNode = { children: new Map() };
   for (const exhibit of exhibits) {
     if (countTitleWords(exhibit.title) < MIN_TITLE_WORD_COUNT) continue;
     let node = root;
-    for (const word of listFoldedWords(exhibit.title)) {
+    for (const word of listFoldedWords(exhibit.title).map(removeFinalS)) {
       const child = node.children.get(word) ?? { children: new Map() };
       node.children.set(word, child);
       node = child;
@@ -36,7 +41,7 @@ export function createTitleMatcher(exhibits: readonly Exhibit[]) {
     for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
       let node: TrieNode | undefined = root;
       for (let index = startIndex; node && !node.exhibit; index += 1)
-        node = node.children.get(words[index] ?? '');
+        node = node.children.get(removeFinalS(words[index] ?? ''));
       if (node) return node.exhibit;
     }
     return undefined;

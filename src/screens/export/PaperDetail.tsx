@@ -40,6 +40,7 @@ export function PaperDetail({ definition, onClose }: PaperDetailProps) {
   const shareExport = useShareExport();
   const witnesses = useCaseData((caseData) => caseData.witnesses);
   const transcripts = useCaseData((caseData) => caseData.transcripts);
+  const clips = useCaseData((caseData) => caseData.clips);
   const [fileType, setFileType] = useState(fileTypes[0]);
   const [chosenSubjectId, setChosenSubjectId] = useState<string>();
   const { options, changeOptions } = useExportOptions();
@@ -57,7 +58,11 @@ export function PaperDetail({ definition, onClose }: PaperDetailProps) {
   ) as typeof FILE_TYPE_LABELS;
   const withheldItems =
     withholding && preview
-      ? filterWithheldItems(withholding.withheldItems, definition, subjectId, { witnesses, transcripts })
+      ? filterWithheldItems(withholding.withheldItems, definition, subjectId, {
+          witnesses,
+          transcripts,
+          clips,
+        })
       : undefined;
 
   return (
