@@ -50,11 +50,14 @@ function defineExhibitList({ selectContent, ...settings }: ExhibitListSettings):
 }
 
 function listPartySubjects({ caption: { ourSide } }: CourtCase): PaperSubject[] {
-  const subjects = [
-    { id: 'all', label: 'All parties' },
-    ...partySchema.options.map((id) => ({ id, label: PARTY_LABELS[id] })),
+  const allParties = { id: 'all', label: 'All parties' };
+  const sides = partySchema.options.map((id) => ({ id, label: PARTY_LABELS[id] }));
+  if (ourSide === null) return [allParties, ...sides];
+  return [
+    ...sides.filter(({ id }) => id === ourSide),
+    ...sides.filter(({ id }) => id !== ourSide),
+    allParties,
   ];
-  return subjects.sort((first, second) => Number(second.id === ourSide) - Number(first.id === ourSide));
 }
 
 /** Number order alone would put DX before PX. */

@@ -4,9 +4,10 @@ import type { Confidentiality } from '../../types/fields';
 import { toSafeFileName } from '../../utils/fileNames';
 import { getHigherConfidentiality } from '../confidentiality';
 
-const FILE_NAME_PART_LENGTH = 40;
+/** Keeps the longest name, in a script of 3 bytes a character, within the usual limit of 255 bytes. */
+const FILE_NAME_PART_LENGTH = 38;
 
-export const WITHHELD_NOTE = 'Confidential items are withheld from this copy.';
+export const WITHHELD_NOTE = 'Any confidential items are withheld from this copy.';
 export const REPLACED_OUTLINE_NOTE =
   'Generated outline. The edited outline is withheld because it draws on a confidential item.';
 

@@ -13,7 +13,12 @@ export function CaptionNotice() {
       tone="info"
       icon="information-circle-outline"
       message={`Missing from the caption: ${missingParts.join(', ')}.`}
-      actions={[{ label: 'Complete the caption', onPress: () => navigation.navigate('EditCase') }]}
+      actions={[
+        {
+          label: 'Complete the caption',
+          onPress: () => navigation.navigate('EditCase', { section: 'caption' }),
+        },
+      ]}
     />
   );
 }

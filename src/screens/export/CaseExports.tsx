@@ -27,7 +27,7 @@ const CASE_EXPORTS = [
 ] as const;
 
 const WITHHELD_EXPLANATION =
-  'Confidential exhibits and clips are left out, with the events that link or name them. Such a step or note reads “[withheld]”, and a generated outline stands in for such an edited one.';
+  'Confidential exhibits and clips are left out. So is an event that links or names one. A step or note that does reads “[withheld]”, and an edited outline is replaced by a generated one.';
 
 /** The manifest and the packet, which share one confidentiality switch. */
 export function CaseExports() {
@@ -38,6 +38,7 @@ export function CaseExports() {
     <>
       <Card>
         <ConfidentialSwitch
+          hint="In these two files, until you leave this screen."
           value={options.includesConfidential}
           onChange={(includesConfidential) => changeOptions({ includesConfidential })}
         />

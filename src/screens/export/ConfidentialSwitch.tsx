@@ -2,19 +2,19 @@ import { SwitchField } from '../../components/inputs/SwitchField';
 import { Notice } from '../../components/Notice';
 
 interface ConfidentialSwitchProps {
+  hint?: string;
   value: boolean;
   onChange: (includesConfidential: boolean) => void;
 }
 
-export function ConfidentialSwitch({ value, onChange }: ConfidentialSwitchProps) {
+export function ConfidentialSwitch({
+  hint = 'Turns off when you leave this screen.',
+  value,
+  onChange,
+}: ConfidentialSwitchProps) {
   return (
     <>
-      <SwitchField
-        label="Include confidential items"
-        hint="Turns off when you leave this screen."
-        value={value}
-        onChange={onChange}
-      />
+      <SwitchField label="Include confidential items" hint={hint} value={value} onChange={onChange} />
       {value && (
         <Notice
           tone="confidential"

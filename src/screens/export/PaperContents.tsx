@@ -15,6 +15,10 @@ import { formatCount, joinFacts } from '../../utils/text';
 /** More than three lines can hold, so that a long passage is not laid out in full. */
 const MAX_PREVIEW_LENGTH = 400;
 
+function formatPreviewText(cells: readonly string[]): string {
+  return joinFacts(cells).slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ');
+}
+
 interface PaperContentsProps {
   definition: PaperDefinition;
   paper: Paper;
@@ -60,11 +64,16 @@ export function PaperContents({ definition, paper, onEditColumns }: PaperContent
           )}
           <TruncatedList
             items={[...rows.entries()]}
-            renderItem={([index, cells]) => (
+            renderItem={([index, [firstCell = '', ...otherCells]]) => (
               <View key={index} style={styles.row}>
-                <AppText variant="detail" numberOfLines={3}>
-                  {joinFacts(cells).slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ')}
+                <AppText variant={otherCells.length > 0 ? 'label' : 'detail'} numberOfLines={3}>
+                  {formatPreviewText([firstCell])}
                 </AppText>
+                {otherCells.length > 0 && (
+                  <AppText variant="detail" color="secondary" numberOfLines={3}>
+                    {formatPreviewText(otherCells)}
+                  </AppText>
+                )}
               </View>
             )}
           />

@@ -1,6 +1,8 @@
+import { useConfirm } from '../../components/ConfirmProvider';
 import { useDevice } from '../../components/DeviceContext';
 import { useLongTask } from '../../components/LongTaskProvider';
 import { showErrorToast } from '../../components/toast';
+import { EXPORT_FORMATS } from '../../services/exports/exportFormats';
 import { runExport } from '../../services/exports/runExport';
 import { useCaseStore } from '../../stores/StoreProvider';
 import type { ExportFormat, ExportOptions } from '../../types/exportFormat';
@@ -12,6 +14,7 @@ const EXPORT_FAILED_MESSAGE =
 export function useShareExport() {
   const device = useDevice();
   const caseStore = useCaseStore();
+  const confirm = useConfirm();
   const runLongTask = useLongTask();
 
   return async function shareExport(
@@ -19,6 +22,11 @@ export function useShareExport() {
     format: ExportFormat,
     options: ExportOptions,
   ): Promise<boolean> {
+    if (!EXPORT_FORMATS.some(({ key }) => key === format.key)) {
+      throw new Error(
+        `Format "${format.key}" must be listed in EXPORT_FORMATS, so that the leak test covers it.`,
+      );
+    }
     const warnings: string[] = [];
     const reportWarning = (message: string) => warnings.push(message);
     try {
@@ -29,7 +37,14 @@ export function useShareExport() {
       showErrorToast(error, EXPORT_FAILED_MESSAGE);
       return false;
     }
-    if (warnings.length > 0) showErrorToast(null, warnings.join(' '));
+    if (warnings.length > 0) {
+      await confirm({
+        title: 'Check the file',
+        message: warnings.join('\n\n'),
+        confirmLabel: 'OK',
+        cancelLabel: null,
+      });
+    }
     return true;
   };
 }

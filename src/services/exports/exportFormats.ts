@@ -1,5 +1,6 @@
 import { PAPERS } from '../../rules/papers/papers';
 import type { ExportFormat } from '../../types/exportFormat';
+import { BINDER_FORMATS } from '../binder/binderFormats';
 import { MANIFEST_FORMAT, PACKET_FORMAT } from './caseFormats';
 import { createPaperFormat } from './paperFormats';
 
@@ -8,4 +9,5 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   MANIFEST_FORMAT,
   PACKET_FORMAT,
   ...PAPERS.flatMap((paper) => paper.fileTypes.map((fileType) => createPaperFormat(paper, fileType))),
+  ...BINDER_FORMATS,
 ];

@@ -3,7 +3,7 @@ import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/l
 import { formatBatesRange } from '../../rules/bates';
 import { isConfidential } from '../../rules/confidentiality';
 import { sortExhibits } from '../../rules/exhibitNumbers';
-import { formatIssueCodes, formatOptionalDate } from '../../rules/papers/cells';
+import { formatIssueCodes } from '../../rules/papers/cells';
 import type { CaseData } from '../../types/caseData';
 import type { Attachment, Exhibit } from '../../types/exhibit';
 import { formatCalendarDate } from '../../utils/calendarDates';
@@ -28,6 +28,7 @@ export function createExhibitTable(caseData: CaseData): PacketSection {
         : exhibit.label,
       [
         exhibit.title,
+        exhibit.date && renderHtml`<br><span class="muted">${formatCalendarDate(exhibit.date)}</span>`,
         isConfidential(exhibit) && renderHtml`<br><b>${CONFIDENTIALITY_LABELS[exhibit.confidentiality]}</b>`,
       ],
       EXHIBIT_STATUS_LABELS[exhibit.status],
@@ -40,7 +41,6 @@ export function createExhibitTable(caseData: CaseData): PacketSection {
 
 function listDetails(exhibit: Exhibit): Record<string, string> {
   return {
-    Date: formatOptionalDate(exhibit.date),
     Description: exhibit.description,
     Source: exhibit.source,
     Authentication: exhibit.authNotes,

@@ -19,7 +19,7 @@ h1 { margin: 0.6em 0 0.2em; font-size: 2em; line-height: 1.2; }
 h2 { margin-top: 2em; padding-bottom: 0.2em; border-bottom: 2px solid; }
 h3 { margin: 1.5em 0 0.3em; }
 h4 { margin: 1em 0 0.3em; }
-h2, h3, h4, h3 + .muted { break-after: avoid; }
+h2, h3, h4, h3 + .muted, figcaption { break-after: avoid; }
 p { margin: 0.35em 0; }
 p, td, dd { white-space: pre-wrap; }
 .muted, dt, figcaption { color: ${secondary}; }
@@ -33,7 +33,7 @@ dd { min-width: 0; margin: 0; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 0.92em; }
 th, td { padding: 0.4em 0.5em; border: 1px solid ${border}; text-align: left; vertical-align: top; }
 th { background: ${well}; }
-tr, figure, img { break-inside: avoid; }
+tr, img { break-inside: avoid; }
 img { display: block; max-width: 100%; max-height: 6in; margin: 0.6em 0; border: 1px solid ${border}; }
 figure { margin: 1em 0; padding-left: 1em; border-left: 3px solid ${border}; }
 blockquote { margin: 0; }

@@ -72,5 +72,5 @@ export function formatMissingCharacterWarning(missingCharacters: ReadonlySet<str
   const examples = [...missingCharacters].slice(0, 5);
   if (examples[0] === undefined) return null;
   const list = examples.join(' ') + (missingCharacters.size > examples.length ? ' and others' : '');
-  return `Check the PDF before you use it. Its font can’t print ${list}, so each appears as a code such as ${formatCodePoint(examples[0])}.`;
+  return `The PDF’s font can’t print ${list}, so each appears as a code such as ${formatCodePoint(examples[0])}.`;
 }
