@@ -1,17 +1,13 @@
 import { readExhibitList } from '../../src/readers/exhibitList/readExhibitList';
 import { applyImport } from '../../src/rules/importing/applyImport';
 import { getDefaultImportOptions, isAcceptedRow, planImport } from '../../src/rules/importing/planImport';
+import { createPickedFile } from '../standIns/memoryFiles';
 import { ignoreProgress } from '../standIns/testDevice';
 import { buildCase, buildEditContext } from './caseRecords';
 
-export function buildListFile(content, name = 'list.csv') {
-  const bytes = new Uint8Array(Buffer.from(content));
-  return { name, byteSize: bytes.length, readBytes: async () => bytes };
-}
-
 /** Reads text or bytes as a list file, and imports its first table into `caseData`. */
 export async function importList(content, { caseData = buildCase(), ...optionOverrides } = {}) {
-  const tables = await readExhibitList(buildListFile(content), ignoreProgress);
+  const tables = await readExhibitList(createPickedFile('list', content), ignoreProgress);
   const options = { ...getDefaultImportOptions(caseData), ...optionOverrides };
   const plan = planImport(caseData, tables[0], options, buildEditContext());
   const acceptedRows = plan.rows.filter(isAcceptedRow);

@@ -5,7 +5,7 @@ import { splitListNumber } from '../../rules/importing/listNumbers';
 const REFERENCE_YEAR = 2000;
 
 // "HM000100", "NYC-WTC_000138296", "ABC 0100-05"
-const BATES_PATTERN = /^[A-Z][\w.&-]{0,30}?([ _-]?0\d{3}|[_-]?\d{5})/i;
+const BATES_PATTERN = /^\d?[A-Z][\w.&-]{0,30}?([ _-]?0\d{3}|[_-]?\d{5})/i;
 const MAX_USUAL_PREFIX_LENGTH = 4;
 
 export function isDateCell(cell: string): boolean {

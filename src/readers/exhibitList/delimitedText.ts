@@ -27,7 +27,10 @@ const NUMBERED_LINE_PATTERN =
 const DIALECTS: Dialect[] = [
   { delimiter: '\u0014', quoteChar: CONCORDANCE_QUOTE },
   { delimiter: '¶', quoteChar: CONCORDANCE_QUOTE },
-  ...['\t', ',', ';', '|', '^', '~', '\u001f'].map((delimiter) => ({ delimiter, quoteChar: '"' })),
+  ...['\t', ',', ';', '|', '^', '~', '\u001f', CONCORDANCE_QUOTE].map((delimiter) => ({
+    delimiter,
+    quoteChar: '"',
+  })),
   {
     delimiter: '\t',
     quoteChar: NO_QUOTE,

@@ -1,4 +1,5 @@
-import { isNumberField } from '../../rules/importing/listColumns';
+import { parseConfidentiality, parseStatus } from '../../rules/importing/listChoices';
+import { isManifest, isNumberField } from '../../rules/importing/listColumns';
 import type { ListColumn, ListField, ListRow } from '../../types/exhibitList';
 import { isBatesCell, isDateCell, isNumberCell } from './cellKinds';
 import { hasWeakHeading } from './headings';
@@ -9,6 +10,11 @@ interface SampledColumn extends ListColumn {
 }
 
 const SAMPLE_SIZE = 50;
+const MIN_DISTINCT_NUMBER_SHARE = 0.6;
+const USUAL_PREFIX_PATTERN = /^[PDJG]T?X/i;
+/** Under a heading like "Number", six digits after an unusual prefix are a Bates number. */
+const LONG_NUMBER_PATTERN = /^(?![PDJG]T?X).*\d{6}/i;
+const QUANTITY_HEADING_PATTERN = /page|box|year|count|size|vol|folder|amount|day|dkt|docket|ecf/i;
 
 function sampleColumn(rows: readonly ListRow[], columnIndex: number): string[] {
   const samples: string[] = [];
@@ -25,7 +31,10 @@ function holdsMostly({ samples }: SampledColumn, isKind: (cell: string) => boole
 
 /** Exhibit numbers are distinct, unlike the marks in a "Plaintiff" column or the line numbers of a transcript. */
 function holdsNumbers(column: SampledColumn): boolean {
-  return holdsMostly(column, isNumberCell) && new Set(column.samples).size > column.samples.length * 0.6;
+  return (
+    holdsMostly(column, isNumberCell) &&
+    new Set(column.samples).size > column.samples.length * MIN_DISTINCT_NUMBER_SHARE
+  );
 }
 
 function holdsProse(column: SampledColumn): boolean {
@@ -40,11 +49,17 @@ function confirmField(column: SampledColumn): ListField | null {
   const { field, samples } = column;
   if (isNumberField(field)) {
     if (samples.length === 0) return null;
+    if (
+      holdsMostly(column, (cell) => isBatesCell(cell) && LONG_NUMBER_PATTERN.test(cell)) &&
+      !/ex/i.test(column.heading)
+    )
+      return 'batesStart';
     return hasWeakHeading(column) && !holdsNumbers(column) ? null : field;
   }
   if (field === 'title' && samples.length === 0) return null;
   const isBatesField = field === 'batesStart' || field === 'batesEnd';
-  return isBatesField && hasWeakHeading(column) && !holdsMostly(column, isBatesCell) ? null : field;
+  if (!isBatesField || !hasWeakHeading(column) || holdsMostly(column, isBatesCell)) return field;
+  return /^id$/i.test(column.heading) && holdsNumbers(column) ? 'number' : null;
 }
 
 /** A row counter beside the exhibit numbers must not stand in for a missing number. */
@@ -86,6 +101,7 @@ function mapTitleColumn(columns: SampledColumn[]): void {
 /** Checks each heading's field against the column's values, and guesses from the values where headings fail. */
 export function guessColumns(headerColumns: readonly ListColumn[], rows: readonly ListRow[]): ListColumn[] {
   const columns = headerColumns.map((column, index) => ({ ...column, samples: sampleColumn(rows, index) }));
+  if (isManifest(headerColumns)) return [...headerColumns];
   for (const column of columns) column.field = confirmField(column);
   unmapSpareNumberColumns(columns);
 
@@ -97,7 +113,7 @@ export function guessColumns(headerColumns: readonly ListColumn[], rows: readonl
     if (column && !isMapped) column.field = field;
   }
   const firstColumn = columns.find(({ samples }) => samples.length > 0);
-  const hasUsualPrefix = (cell: string) => /^[PDJG]T?X/i.test(cell);
+  const hasUsualPrefix = (cell: string) => USUAL_PREFIX_PATTERN.test(cell);
   const isUnheaded = (isKind: (cell: string) => boolean) => (column: SampledColumn) =>
     column.heading === '' && holdsMostly(column, isKind);
 
@@ -105,11 +121,23 @@ export function guessColumns(headerColumns: readonly ListColumn[], rows: readonl
     'number',
     (column) =>
       holdsNumbers(column) &&
-      (holdsMostly(column, hasUsualPrefix) || (column === firstColumn && column.heading === '')),
+      (holdsMostly(column, hasUsualPrefix) ||
+        (column === firstColumn && !QUANTITY_HEADING_PATTERN.test(column.heading))),
   );
   mapByValues('batesStart', isUnheaded(isBatesCell));
   mapByValues('batesEnd', isUnheaded(isBatesCell));
   mapByValues('date', isUnheaded(isDateCell));
+  mapByValues(
+    'status',
+    isUnheaded((cell) => parseStatus(cell) !== null),
+  );
+  // Whatever its heading, a column of designations must not be left out.
+  mapByValues(
+    'confidentiality',
+    (column) =>
+      column.samples.some((cell) => /conf|aeo|eyes/i.test(cell)) &&
+      holdsMostly(column, (cell) => parseConfidentiality(cell) !== null),
+  );
   mapTitleColumn(columns);
   return columns.map(({ heading, field, rank }) => ({ heading, field, rank }));
 }

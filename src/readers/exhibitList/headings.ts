@@ -3,6 +3,9 @@ import { foldText } from '../../utils/foldText';
 
 const MAX_HEADING_LENGTH = 120;
 
+// The 1 of "Description1"
+const FOOTNOTE_MARK_PATTERN = /(?<=[a-z]{5})\d$/;
+
 const NUMBER = '(no|nos|num|nbr|number|numbers|id|letter|ltr|label)';
 const EXHIBIT = '(exhibits?|exhs?|exs?|exhib)';
 // "Ex.", "Trial Exhibit No.", "No.", "Exhibit No. or Letter"
@@ -38,8 +41,14 @@ const HEADING_RULES = [
   defineRule('batesEnd', `(?!.*\\b${START}\\b)(.* )?(${createBatesSource(END)})|end ?${NUMBER}`),
   defineRule('batesStart', `${createBatesSource(START)}|(beg|begin) ?${NUMBER}`),
   defineRule('neutralDescription', '(neutral|court|public) (description|title)'),
-  defineRule('description', '(?!.*objection).*\\bdescription\\b.*|(doc )?(desc|descr)|identification of .*'),
-  defineRule('batesStart', `(?!.*(prefix|count)).*bates.*|(bate|prod|production) (${NUMBER}|range|stamp)`),
+  defineRule(
+    'description',
+    '(?!.*objection)\\D*\\bdescription\\b\\D*|(doc )?(desc|descr)|identification of .*',
+  ),
+  defineRule(
+    'batesStart',
+    `(?!.*(prefix|count))\\D*bates\\D*|(bate|prod|production) (${NUMBER}|range|stamp)`,
+  ),
   defineRule('batesStart', `control ?${NUMBER}`),
   defineRule('number', `((trial|court|hearing|proposed|new) ?)?${EXHIBIT}( ?(or )?${NUMBER}){0,2}|trial no`),
   defineRule('number', `([pdjgt]|[pdj]t)x( ${EXHIBIT_NUMBER})?`),
@@ -49,7 +58,7 @@ const HEADING_RULES = [
   defineRule('plaintiffNumber', PLAINTIFF, { isWeak: true }),
   defineRule('defendantNumber', DEFENDANT, { isWeak: true }),
   defineRule('number', 'no|num|nbr|number|letter'),
-  defineRule('number', `(tab|item)( ${NUMBER})?|.* ${EXHIBIT} ${NUMBER}`, { isWeak: true }),
+  defineRule('number', `(tab|item)( ${NUMBER})?|\\D* ${EXHIBIT}( ${NUMBER})?`, { isWeak: true }),
   defineRule('batesStart', `(doc|document) ?${NUMBER}|id|${START}`, { isWeak: true }),
   defineRule('batesEnd', END, { isWeak: true }),
   defineRule('prefix', `(${EXHIBIT} )?(prefix|series)`),
@@ -62,7 +71,7 @@ const HEADING_RULES = [
   defineRule('status', '(date )?(withdrawn|excluded|refused|rejected)'),
   defineRule(
     'status',
-    '(date )?(admitted|admit|adm|(received )?in evidence)( date| in(to)? evidence| y n| yes no)?',
+    '(date )?(admitted|admit|adm|evid|((received|recd) )?in evid(ence)?)( date| in(to)? evidence| y n| yes no)?',
   ),
   defineRule('status', `(${EXHIBIT} |admission |trial )?status|(courts? )?ruling|disposition`),
   defineRule('date', `(${DOCUMENT} ?)?dated?|dates|date of ${DOCUMENT}|(master|sort|primary) ?date`),
@@ -70,7 +79,7 @@ const HEADING_RULES = [
   defineRule('date', 'date ?(time )?created|(created?|creation) ?date'),
   defineRule(
     'confidentiality',
-    '.*confidential.*|conf|(conf |po |protective order )?designation|protective order',
+    '\\D*confidential\\D*|conf|(conf |po |protective order )?designation|protective order',
   ),
   defineRule('confidentiality', 'aeo|attorneys? eyes only|sealed|under seal|privileged?'),
   defineRule('custodian', `(${DOCUMENT} |all ?)?custodians?( name)?`),
@@ -79,7 +88,7 @@ const HEADING_RULES = [
   defineRule('servedObjection', '(?!.*(ruling|without|no obj)).*\\bobjections?\\b.*|objs?'),
   defineRule('authNotes', '(authentication|authenticity|auth) ?notes?|authentication'),
   defineRule('foundationNotes', 'foundation( ?notes?)?|(attorney )?(notes?|comments?|remarks)'),
-  defineRule('offeringParty', '(offering |sponsoring )?party|offered by|proponent|side'),
+  defineRule('offeringParty', '(offering |sponsoring )?party|(offered|presented) by|proponent|side'),
   defineRule(
     'plannedUse',
     '(planned|expected|intended) use|use|(expects?|will|may)\\b.*|impeachment( only)?',
@@ -94,6 +103,7 @@ export function normalizeHeading(heading: string): string {
     .replace(/\([^()]*\)|'/g, '')
     .replace(/#/g, ' no ')
     .replace(/[^a-z\d]+/g, ' ')
+    .replace(FOOTNOTE_MARK_PATTERN, '')
     .trim();
 }
 

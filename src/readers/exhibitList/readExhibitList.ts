@@ -38,9 +38,11 @@ function readSourceTables(bytes: Uint8Array): SourceTable[] {
 
   const text = ensureString(bytes);
   if (/^\s*<(\?xml|!doctype|html|table)/i.test(text)) return readWorkbook(bytes);
-  if (text.includes('\0') || text.startsWith('{\\rtf')) {
+  if (text.startsWith('{\\rtf'))
+    throw new UserError('An RTF file can’t be imported. Save it as .docx and try again.');
+  if (text.includes('\0')) {
     throw new UserError(
-      'This file isn’t a spreadsheet, a Word table or readable text. Save the list as .xlsx or as CSV UTF-8.',
+      'This file holds binary data, and isn’t a spreadsheet or a Word table. Save the list as .xlsx or as CSV UTF-8.',
     );
   }
   return [readDelimitedText(text)];

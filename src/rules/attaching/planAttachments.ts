@@ -1,15 +1,10 @@
 import type { Exhibit } from '../../types/exhibit';
-import type { PickedFile } from '../../types/files';
+
 import { groupItems } from '../../utils/groupItems';
 import { compareExhibitNumbers, sortExhibits } from '../exhibitNumbers';
 import { findRecord } from '../records';
 import type { AttachmentTarget } from './applyAttachments';
-import type { NameMatch } from './fileNameMatching';
-
-interface NamedFile extends NameMatch {
-  id: string;
-  file: PickedFile;
-}
+import type { NamedFile } from './matchFiles';
 
 export interface AttachOptions {
   /** The user's corrections, by file id: an exhibit's id, or null to match the file to none. */
@@ -26,7 +21,7 @@ export interface PlannedFile extends NamedFile, AttachmentTarget {
   reason?: string;
 }
 
-interface AttachmentPlan {
+export interface AttachmentPlan {
   /** In number order. */
   matchedFiles: PlannedFile[];
   unmatchedFiles: PlannedFile[];
@@ -40,7 +35,7 @@ interface AttachmentPlan {
 
 const MAX_NAMED_CANDIDATES = 3;
 
-function describeMismatch({ candidates, number }: NameMatch): string {
+function describeMismatch({ candidates, number }: NamedFile): string {
   if (candidates.length === 0) {
     return number
       ? `The binder has no ${number.label}.`

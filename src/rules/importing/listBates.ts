@@ -4,7 +4,7 @@ import { parseBatesNumber } from '../bates';
 type BatesFields = Pick<Exhibit, 'batesStart' | 'batesEnd'>;
 
 const MAX_RANGE_TEXT_LENGTH = 200;
-const RANGE_SEPARATOR_PATTERN = / (?:to|through|thru) | ?[\u2010-\u2015\u2212-]+ ?| /gi;
+const RANGE_SEPARATOR_PATTERN = / (?:to|through|thru) | ?[\u2010-\u2015\u2212/-]+ ?| /gi;
 const LIST_SEPARATOR_PATTERN = /;|,(?!\d{3}\b)| and | & |\n/;
 
 /** "05" after HM000100 is HM000105. Any other end is kept as typed. */
@@ -17,7 +17,7 @@ export function expandBatesEnd(batesStart: string, typedEnd: string): string {
 /** A plain hyphen also joins the parts of one number, as in "ABC-2024-0100" and "ABC-001-000123". */
 function isShortEnd(start: string, separator: string, end: string): boolean {
   const [startDigits] = /\d+$/.exec(start) ?? [];
-  if (!startDigits || !/^\d+$/.test(end) || separator === ' ') return false;
+  if (!startDigits || !/^\d+$/.test(end) || /^[ /]+$/.test(separator)) return false;
   if (separator !== '-') return true;
   const isAfterYear = /(^|\W|_)(19|20)\d\d$/.test(start);
   if (isAfterYear && /^0\d\d/.test(end)) return false;

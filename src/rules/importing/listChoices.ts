@@ -21,7 +21,7 @@ export function isAffirmative(text: string): boolean {
 }
 
 export function isNegative(text: string): boolean {
-  return /^(n|no|false|0|☐)$/i.test(text);
+  return /^(n|no|false|0|☐|not (admitted|offered))$/i.test(text);
 }
 
 export const parseConfidentiality = createChoiceParser<Confidentiality>([
@@ -37,7 +37,10 @@ export const parseStatus = createChoiceParser<ExhibitStatus>([
   ['draft', /^draft$/],
   ['needsFoundation', /^(needs? ?foundation|foundation needed)$/],
   ['ready', /^(trial )?ready( for trial)?$/],
-  ['admitted', /^(date |pre ?)?(admitted|admit|adm|in evidence|received in(to)? evidence)\b|^received$/],
+  [
+    'admitted',
+    /^(date |pre ?)?(admitted|admit|adm|evid|((received|recd) )?in(to)? evid(ence)?)\b|^received$/,
+  ],
   ['excluded', /^(date )?(excluded|refused|rejected|stricken)\b/],
   ['withdrawn', /^(date )?(withdrawn|withdrew|w d)\b/],
 ]);
@@ -51,6 +54,6 @@ export const parseParty = createChoiceParser<OfferingParty>([
 export const parsePlannedUse = createChoiceParser<NonNullable<Exhibit['plannedUse']> | null>([
   [null, /\bnot\b|^(will|expect).* may\b/],
   ['impeachmentOnly', /^(for )?impeach(ment)?\b/],
-  ['expect', /^(expect(s|ed)?|will)\b/],
-  ['may', /^(may(be)?|if (the )?need(ed)?)\b/],
+  ['expect', /^(expect(s|ed)?|will)\b|^[ew]$/],
+  ['may', /^(may(be)?|if (the )?need(ed)?)\b|^m$/],
 ]);

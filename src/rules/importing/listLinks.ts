@@ -13,9 +13,8 @@ function listNameWords(name: string): string[] {
 
 /** "Lee" and "D. Lee" are short for Dana Lee. */
 function isShortName(words: readonly string[], fullWords: readonly string[]): boolean {
-  return (
-    words.some((word) => word.length > 1) &&
-    words.every((word) => fullWords.some((fullWord) => word === fullWord || word === fullWord.charAt(0)))
+  return words.every((word) =>
+    fullWords.some((fullWord) => word === fullWord || word === fullWord.charAt(0)),
   );
 }
 
@@ -24,8 +23,19 @@ export function createLinkResolver({ issues, witnesses }: CaseData, createId: ()
   const newIssues: Issue[] = [];
   const newWitnesses: Witness[] = [];
   const issueIdsByCode = new Map(issues.map(({ id, code }) => [code.toLowerCase(), id]));
-  const knownNames = witnesses.map(({ id, name }) => ({ id, words: listNameWords(name) }));
-  const witnessIdsByName = new Map(knownNames.map(({ id, words }) => [words.join(' '), id]));
+  const witnessIdsByName = new Map<string, string>();
+  const namesByWord = new Map<string, { id: string; words: string[] }[]>();
+
+  function indexWitness({ id, name }: Witness) {
+    const words = listNameWords(name);
+    witnessIdsByName.set(words.join(' '), id);
+    for (const word of new Set(words)) {
+      const names = namesByWord.get(word) ?? [];
+      names.push({ id, words });
+      namesByWord.set(word, names);
+    }
+  }
+  witnesses.forEach(indexWitness);
 
   function resolveIssue(code: string): string {
     const existingId = issueIdsByCode.get(code.toLowerCase());
@@ -42,12 +52,17 @@ export function createLinkResolver({ issues, witnesses }: CaseData, createId: ()
     const existingId = witnessIdsByName.get(words.join(' '));
     if (existingId) return existingId;
 
-    const [match, otherMatch] = knownNames.filter((knownName) => isShortName(words, knownName.words));
+    const [rarestWordNames = []] = words
+      .filter((word) => word.length > 1)
+      .map((word) => namesByWord.get(word) ?? [])
+      .sort((first, second) => first.length - second.length);
+    const [match, otherMatch] = rarestWordNames.filter((knownName) => isShortName(words, knownName.words));
     if (otherMatch) return null;
-    const id = match?.id ?? createId();
-    if (!match) newWitnesses.push({ ...WITNESS_DEFAULTS, id, name });
-    witnessIdsByName.set(words.join(' '), id);
-    return id;
+    if (match) return match.id;
+    const witness = { ...WITNESS_DEFAULTS, id: createId(), name };
+    newWitnesses.push(witness);
+    indexWitness(witness);
+    return witness.id;
   }
 
   const hasIssue = (code: string) => issueIdsByCode.has(code.toLowerCase());

@@ -2,7 +2,7 @@ import { NUMBER_FIELDS } from '../../constants/exhibitList';
 import type { CaseData } from '../../types/caseData';
 import type { ListColumn, ListRow } from '../../types/exhibitList';
 import { splitExhibitNumber, type TypedNumber } from '../exhibitNumbers';
-import { listPrefixes } from '../numbering/series';
+import { getPartyPrefix, listPrefixes } from '../numbering/series';
 import { parseParty, type OfferingParty } from './listChoices';
 import { isPlaceholder, listCells } from './listColumns';
 
@@ -17,12 +17,6 @@ export interface NumberCell {
   otherText: string | undefined;
 }
 
-const USUAL_PREFIXES: Record<OfferingParty, string> = { plaintiff: 'PX', defendant: 'DX', joint: 'JX' };
-const PARTY_PREFIX_PATTERNS: Record<OfferingParty, RegExp> = {
-  plaintiff: /^(P|PT?X|PLT?F?|GX)$/,
-  defendant: /^(D|DT?X|DEF)$/,
-  joint: /^(J|JT?X)$/,
-};
 const PARTY_BY_FIELD = {
   number: null,
   plaintiffNumber: 'plaintiff',
@@ -33,7 +27,9 @@ const PARTY_BY_FIELD = {
 // "Plaintiff's Exhibit 4", "Def. Ex. B"
 const PARTY_NUMBER_PATTERN = /^(\S+) ((?:trial )?ex(?:h|hibit)?\b.*)$/i;
 // "12-1"
-const HYPHENATED_PATTERN = /^(.*\d)-(\d{1,3})$/;
+const HYPHENATED_PATTERN = /^(.+)-(\d{1,3})$/;
+// "DTX No."
+const PREFIX_HEADING_PATTERN = /^[PDJGT]T?X\b/i;
 
 /** Also reads what spreadsheets and lists do to a number: "12.0", "1,001", "(12)", "Def. Ex. 12". */
 export function splitListNumber(text: string): (TypedNumber & { party: OfferingParty | null }) | null {
@@ -55,6 +51,24 @@ export function getSectionParty(section = ''): OfferingParty | null {
   return partyText ? parseParty(partyText) : null;
 }
 
+/** Returns a function that splits off the suffix of a hyphenated sub-exhibit, going by the list's other numbers. */
+function createSubExhibitSplitter(texts: readonly string[]) {
+  // "12-2" is a sub-exhibit beside "12-1". Otherwise it could be a range, and stays unreadable.
+  const subdividedNumbers = new Set(texts.flatMap((text) => /^(.*\d)-0*1$/.exec(text)?.[1] ?? []));
+  // "B-1" is a sub-exhibit in a list of bare letters. Otherwise B is its prefix.
+  const hasBareLetters = texts.some((text) => /^[A-Z]{1,2}$/.test(text));
+  return (text: string) => {
+    const [, mainNumber = '', subNumber] = HYPHENATED_PATTERN.exec(text) ?? [];
+    const isSubExhibit =
+      subdividedNumbers.has(mainNumber) ||
+      /^[A-Z]+[ -][A-Z]$/.test(mainNumber) ||
+      (hasBareLetters && /^([A-Z])\1?$/.test(mainNumber));
+    return isSubExhibit && Number(subNumber) > 0
+      ? { numberText: mainNumber, suffix: `.${Number(subNumber)}` }
+      : { numberText: text, suffix: '' };
+  };
+}
+
 /** Reads the number cell of each row that has one. The prefix comes from the cell, its column or its section. */
 export function readNumberCells(
   caseData: CaseData,
@@ -63,39 +77,46 @@ export function readNumberCells(
   barePrefix: string,
 ): Map<ListRow, NumberCell> {
   const casePrefixes = listPrefixes(caseData);
-  const getPartyPrefix = (party: OfferingParty | null) =>
-    party &&
-    (casePrefixes.find((prefix) => PARTY_PREFIX_PATTERNS[party].test(prefix)) ?? USUAL_PREFIXES[party]);
 
-  // "12-2" is a sub-exhibit after "12-1". Otherwise it could be a range, and stays unreadable.
-  const subdividedNumbers = new Set<string>();
-  function normalizeSubExhibit(text: string): string {
-    const [, mainNumber, subNumber] = HYPHENATED_PATTERN.exec(text) ?? [];
-    if (mainNumber && Number(subNumber) === 1) subdividedNumbers.add(mainNumber);
-    return mainNumber && subdividedNumbers.has(mainNumber) ? `${mainNumber}.${subNumber}` : text;
-  }
-
-  const numberCells = new Map<ListRow, NumberCell>();
-  for (const row of rows) {
+  const numberedRows = rows.flatMap((row) => {
     const [cell, otherCell] = NUMBER_FIELDS.flatMap((field) =>
       listCells(columns, row, field).map((fieldCell) => ({ ...fieldCell, field })),
     ).filter(({ text }) => !isPlaceholder(text));
-    if (!cell) continue;
+    const [partyCell] = listCells(columns, row, 'offeringParty');
+    return cell
+      ? { row, cell, otherText: otherCell?.text, rowParty: partyCell && parseParty(partyCell.text) }
+      : [];
+  });
+  const splitSubExhibit = createSubExhibitSplitter(numberedRows.map(({ cell }) => cell.text));
+  // Where two parties of a party column both start at 1 or A, each has its own series.
+  const toOrdinal = (text: string) => (text === 'A' ? '1' : text);
+  const partiesByText = new Map(numberedRows.map(({ cell, rowParty }) => [toOrdinal(cell.text), rowParty]));
+  const hasPartySeries = numberedRows.some(
+    ({ cell, rowParty }) => rowParty && rowParty !== (partiesByText.get(toOrdinal(cell.text)) ?? rowParty),
+  );
 
-    const [prefixCell] = listCells(columns, row, 'prefix');
-    const numberText = normalizeSubExhibit(cell.text);
-    const typedNumber =
-      (prefixCell && splitListNumber(`${prefixCell.text}-${numberText}`)) ?? splitListNumber(numberText);
-    const prefix =
-      typedNumber?.prefix ??
-      /^[PDJGT]T?X\b/i.exec(cell.heading)?.[0].toUpperCase() ??
-      getPartyPrefix(typedNumber?.party ?? PARTY_BY_FIELD[cell.field] ?? row.sectionParty ?? null);
-    numberCells.set(row, {
-      text: cell.text,
-      typedNumber: typedNumber && { ...typedNumber, prefix: prefix ?? barePrefix },
-      isBare: typedNumber !== null && prefix === null,
-      otherText: otherCell?.text,
-    });
-  }
-  return numberCells;
+  return new Map(
+    numberedRows.map(({ row, cell, otherText, rowParty }) => {
+      const [prefixCell] = listCells(columns, row, 'prefix');
+      const { numberText, suffix } = splitSubExhibit(cell.text);
+      const typedNumber =
+        (prefixCell && splitListNumber(`${prefixCell.text}-${numberText}`)) ?? splitListNumber(numberText);
+      const party =
+        typedNumber?.party ?? PARTY_BY_FIELD[cell.field] ?? (hasPartySeries ? rowParty : row.sectionParty);
+      const prefix =
+        typedNumber?.prefix ??
+        PREFIX_HEADING_PATTERN.exec(cell.heading)?.[0].toUpperCase() ??
+        (party && getPartyPrefix(party, casePrefixes));
+      const numberCell: NumberCell = {
+        text: cell.text,
+        typedNumber:
+          typedNumber && !(suffix && typedNumber.suffix)
+            ? { ...typedNumber, prefix: prefix ?? barePrefix, suffix: suffix || typedNumber.suffix }
+            : null,
+        isBare: typedNumber !== null && !prefix,
+        otherText,
+      };
+      return [row, numberCell];
+    }),
+  );
 }

@@ -31,6 +31,8 @@ export interface ImportPlan {
   newSeries: NumberSeries[];
   newIssues: Issue[];
   newWitnesses: Witness[];
+  /** The list has no number column, so its new rows take the next numbers. */
+  assignsNumbers: boolean;
   /** The options that make a difference to this list. */
   relevantOptions: Record<keyof ImportOptions, boolean>;
 }
@@ -195,6 +197,7 @@ export function planImport(
     newSeries,
     newIssues: links.newIssues.filter(({ id }) => linkedIds.has(id)),
     newWitnesses: links.newWitnesses.filter(({ id }) => linkedIds.has(id)),
+    assignsNumbers: numberCells.size === 0 && newRows.length > 0,
     relevantOptions: {
       barePrefix: numberCells.size === 0 || [...numberCells.values()].some(({ isBare }) => isBare),
       dateOrder: dateOrders.includes('ambiguous'),

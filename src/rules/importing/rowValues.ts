@@ -39,6 +39,11 @@ interface RowContext extends ValueSettings {
   warnings: string[];
 }
 
+const NO_SPONSOR_PATTERN = /^(all|any|various|multiple|stip(ulat\w+)?\.?|self[- ]auth.*|[\d\s.]+)$/i;
+const NO_DATE_PATTERN = /^(undated|no date|n\.?\/?d\.?|[0/]+)$/i;
+/** A comma separates two full names, but not the halves of "Lee, Dana". */
+const NAME_SEPARATOR_PATTERN = /[;/&\n]| and | or |(?<=\w \w{2,30}),(?= \w+ \w\w)/;
+
 const LINE_FIELDS = ['title', 'source', 'custodian', 'depositionNumbers', 'neutralDescription'] as const;
 const NOTE_FIELDS = ['description', 'authNotes', 'foundationNotes', 'servedObjection'] as const;
 
@@ -69,9 +74,7 @@ function findDate(context: RowContext, cells: readonly ListCell[]): string | und
 }
 
 function readDate(context: RowContext): string | undefined {
-  const cells = listValueCells(context, 'date').filter(
-    ({ text }) => !/^(undated|no date|n\.?\/?d\.?|[0/]+)$/i.test(text),
-  );
+  const cells = listValueCells(context, 'date').filter(({ text }) => !NO_DATE_PATTERN.test(text));
   const date = findDate(context, cells);
   if (cells[0] && !date) context.warnings.push(`“${cells[0].text}” isn’t one whole date, so it is left out.`);
   return date;
@@ -144,10 +147,9 @@ function readIssueIds(context: RowContext): string[] | undefined {
 
 function readSponsorId(context: RowContext): string | undefined {
   const text = listValueCells(context, 'sponsorWitnessId')[0]?.text;
-  // A comma separates two full names, but not the halves of "Lee, Dana".
-  const [name, otherName] =
-    text?.split(/[;/&\n]| and | or |(?<=\w \w{2,30}),(?= \w+ \w\w)/).map((part) => part.trim()) ?? [];
-  if (!name) return undefined;
+
+  const [name, otherName] = text?.split(NAME_SEPARATOR_PATTERN).map((part) => part.trim()) ?? [];
+  if (!name || NO_SPONSOR_PATTERN.test(name)) return undefined;
   if (otherName) context.warnings.push(`Only the first witness of “${text}” is kept as the sponsor.`);
   const witnessId = context.links.resolveWitness(name);
   if (!witnessId)

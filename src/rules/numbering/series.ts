@@ -13,6 +13,7 @@ import {
   type NumberParts,
   type SeriesStyle,
 } from '../exhibitNumbers';
+import type { OfferingParty } from '../importing/listChoices';
 import { upsertRecord } from '../links';
 import type { NumberedCase } from './numberIndex';
 import { renumberExhibits, type NumberChange } from './renumberExhibits';
@@ -26,6 +27,12 @@ export interface SeriesFormValues {
   isDefault: boolean;
 }
 
+const USUAL_PREFIXES: Record<OfferingParty, string> = { plaintiff: 'PX', defendant: 'DX', joint: 'JX' };
+const PARTY_PREFIX_PATTERNS: Record<OfferingParty, RegExp> = {
+  plaintiff: /^(P|PT?X|PLT?F?|GX)$/,
+  defendant: /^(D|DT?X|DEF)$/,
+  joint: /^(J|JT?X)$/,
+};
 const MAX_PADDING = 7;
 const MAX_FIRST_NUMBER = 999_999;
 /** ZZ, or 27 repeated letters. */
@@ -35,6 +42,11 @@ const MAX_FIRST_LETTERED_NUMBER = 702;
 export function listPrefixes({ details, numberSeries, exhibits }: NumberedCase): string[] {
   const prefixes = new Set([...numberSeries, ...exhibits].map(({ prefix }) => prefix));
   return [...new Set([details.defaultPrefix, ...[...prefixes].sort()])];
+}
+
+/** The first of `casePrefixes` that is usual for `party`, or else PX, DX or JX. */
+export function getPartyPrefix(party: OfferingParty, casePrefixes: readonly string[]): string {
+  return casePrefixes.find((prefix) => PARTY_PREFIX_PATTERNS[party].test(prefix)) ?? USUAL_PREFIXES[party];
 }
 
 export function listSeriesExhibits(exhibits: readonly Exhibit[], prefix: string | undefined): Exhibit[] {
@@ -122,10 +134,10 @@ export function previewSeries(
   };
 }
 
-/** "PX-001, PX-002, PX-003 …" */
+/** "PX-001, PX-002 …" */
 export function formatSeriesExample(prefix: string, numberSeries: readonly NumberSeries[]): string {
   const { firstNumber } = getSeriesStyle(numberSeries, prefix);
-  const labels = [0, 1, 2].map(
+  const labels = [0, 1].map(
     (offset) => createExhibitNumber({ prefix, number: firstNumber + offset, suffix: '' }, numberSeries).label,
   );
   return `${labels.join(', ')} …`;

@@ -2,12 +2,10 @@ import { useState } from 'react';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { useDevice } from '../../components/DeviceContext';
-import { EmptyState } from '../../components/EmptyState';
 import { PickerSheet } from '../../components/inputs/PickerSheet';
 import { ListNotice } from '../../components/ListNotice';
 import { useLongTask } from '../../components/LongTaskProvider';
 import { Row } from '../../components/Row';
-import { ScrollPage } from '../../components/ScrollPage';
 import { Tile } from '../../components/Tile';
 import { applyAttachments } from '../../rules/attaching/applyAttachments';
 import type { PlannedFile } from '../../rules/attaching/planAttachments';
@@ -20,6 +18,7 @@ import { EXHIBIT_SOURCE } from '../forms/pickerSources';
 import { PreviewLayout } from '../importing/PreviewLayout';
 import { useImportEdit } from '../importing/useImportEdit';
 import { AttachOptionsCard } from './AttachOptionsCard';
+import { AttachResult } from './AttachResult';
 import { PlannedFileItem } from './PlannedFileItem';
 import { useAttachmentPlan } from './useAttachmentPlan';
 
@@ -76,29 +75,9 @@ export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: Atta
 
   if (status === 'saved' && result) {
     return (
-      <ScrollPage>
-        <EmptyState
-          icon={result.isCancelled ? 'pause-circle-outline' : 'checkmark-circle-outline'}
-          message={`${formatCount(result.storedFiles.length, 'file')} attached.`}
-          detail={
-            result.isCancelled
-              ? 'You cancelled the rest. Choose the same files again to carry on.'
-              : undefined
-          }
-        >
-          <Button label="Done" onPress={onDone} />
-          <Button label="Attach more files" variant="ghost" onPress={onChooseMore} />
-        </EmptyState>
+      <AttachResult plan={plan} result={result} onChooseMore={onChooseMore} onDone={onDone}>
         {failureNotice}
-        <ListNotice
-          message="These files matched no exhibit:"
-          items={plan.unmatchedFiles.filter(({ action }) => action === 'skip').map(({ file }) => file.name)}
-        />
-        <ListNotice
-          message="No file was found for these exhibits:"
-          items={plan.exhibitsWithoutFile.map(({ label, title }) => `${label} ${title}`)}
-        />
-      </ScrollPage>
+      </AttachResult>
     );
   }
 

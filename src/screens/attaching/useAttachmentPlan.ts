@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { createFileNameMatcher } from '../../rules/attaching/fileNameMatching';
+import { matchFiles } from '../../rules/attaching/matchFiles';
 import { planAttachments, type AttachOptions } from '../../rules/attaching/planAttachments';
 import type { CaseData } from '../../types/caseData';
 import type { PickedFile } from '../../types/files';
@@ -13,10 +13,7 @@ export function useAttachmentPlan(caseData: CaseData, files: readonly PickedFile
     createsExhibits: caseData.exhibits.length === 0,
   });
 
-  const namedFiles = useMemo(() => {
-    const matchFileName = createFileNameMatcher(caseData, barePrefix);
-    return files.map((file, index) => ({ ...matchFileName(file.name), id: String(index), file }));
-  }, [caseData, barePrefix, files]);
+  const namedFiles = useMemo(() => matchFiles(caseData, files, barePrefix), [caseData, barePrefix, files]);
   const plan = useMemo(
     () => planAttachments(caseData.exhibits, namedFiles, options),
     [caseData.exhibits, namedFiles, options],

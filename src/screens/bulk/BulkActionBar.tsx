@@ -6,6 +6,7 @@ import { PickerSheet } from '../../components/inputs/PickerSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { defineStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
 import { useCaseData } from '../../stores/StoreProvider';
@@ -35,6 +36,7 @@ interface BulkActionBarProps {
 
 export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
   const styles = useStyles();
+  const isPhone = useLayoutSize() === 'phone';
   const witnesses = useCaseData((caseData) => caseData.witnesses);
   const actions = useBulkActions(exhibitIds, onDone);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
@@ -69,7 +71,7 @@ export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
           label={label}
           disabled={exhibitIds.length === 0}
           onPress={() => onPress()}
-          style={styles.button}
+          style={[styles.button, isPhone && styles.phoneButton]}
         >
           <Icon name={icon} color={isDestructive ? 'danger' : 'tealText'} />
           <AppText variant="smallLabel" color={isDestructive ? 'danger' : 'tealText'}>
@@ -118,5 +120,6 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: ELEVATION.floating,
   },
-  button: { flexGrow: 1, minWidth: '33%', alignItems: 'center', justifyContent: 'center', padding: SPACE.xs },
+  button: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xs },
+  phoneButton: { minWidth: '33%' },
 }));

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useDevice } from '../../components/DeviceContext';
-import { EmptyState } from '../../components/EmptyState';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { ListNotice } from '../../components/ListNotice';
 import { Notice } from '../../components/Notice';
 import { ScrollPage } from '../../components/ScrollPage';
+import { Tile } from '../../components/Tile';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { applyImport } from '../../rules/importing/applyImport';
 import { getDefaultImportOptions, getMappingError, planImport } from '../../rules/importing/planImport';
@@ -46,18 +47,27 @@ export function ImportPreview({ tables, onChooseAnother }: ImportPreviewProps) {
 
   if (status === 'saved') {
     return (
-      <ScrollPage>
-        <EmptyState
-          icon="checkmark-circle-outline"
-          message={`${countText} imported.`}
-          detail="Next, add their PDFs and photos. Files are matched by the exhibit or Bates number in their names."
-        >
+      <>
+        <ScrollPage>
+          <Card
+            title={`${countText} imported`}
+            action={<Tile variant="round" tone="success" icon="checkmark" />}
+          >
+            <AppText variant="detail" color="secondary">
+              Next, add their PDFs and photos. Files are matched by the exhibit or Bates number in their
+              names.
+            </AppText>
+            {tables.length > 1 && (
+              <Button label="Import another sheet" variant="outline" onPress={resetEdit} />
+            )}
+          </Card>
+          <ListNotice tone="danger" message="These rows were not imported:" items={summary.rejections} />
+        </ScrollPage>
+        <ActionBar>
           <Button label="Attach files" icon="attach" onPress={() => navigation.replace('AttachFiles')} />
-          {tables.length > 1 && <Button label="Import another sheet" variant="outline" onPress={resetEdit} />}
           <Button label="Done" variant="ghost" onPress={navigation.goBack} />
-        </EmptyState>
-        <ListNotice tone="danger" message="These rows were not imported:" items={summary.rejections} />
-      </ScrollPage>
+        </ActionBar>
+      </>
     );
   }
 
@@ -83,8 +93,8 @@ export function ImportPreview({ tables, onChooseAnother }: ImportPreviewProps) {
         ) : (
           <>
             {!!summary.warningText && <Notice message={summary.warningText} />}
-            {!!summary.additionsText && (
-              <Notice tone="info" icon="add-circle-outline" message={summary.additionsText} />
+            {!!summary.effectsText && (
+              <Notice tone="info" icon="information-circle-outline" message={summary.effectsText} />
             )}
             <ImportOptionsCard
               options={options}

@@ -19,7 +19,8 @@ export function summarizePlan({ issues, witnesses }: CaseData, plan: ImportPlan)
   const rejections = plan.rows.flatMap((row) =>
     row.outcome === 'rejected' ? `Row ${row.rowNumber}: ${row.reason}` : [],
   );
-  const importedCount = listItems('new').length + listItems('changed').length;
+  const changedCount = listItems('changed').length;
+  const importedCount = listItems('new').length + changedCount;
 
   return {
     importedCount,
@@ -42,7 +43,9 @@ export function summarizePlan({ issues, witnesses }: CaseData, plan: ImportPlan)
     ]
       .filter(Boolean)
       .join(' '),
-    additionsText: [
+    effectsText: [
+      changedCount > 0 && `Changes ${formatCount(changedCount, 'exhibit')} already in the binder.`,
+      plan.assignsNumbers ? 'The list has no number column, so new rows take the next numbers.' : '',
       describeAddition(
         plan.newIssues.map(({ code }) => code),
         'issue',
@@ -53,7 +56,7 @@ export function summarizePlan({ issues, witnesses }: CaseData, plan: ImportPlan)
         'witnesses',
       ),
     ]
-      .join(' ')
-      .trim(),
+      .filter(Boolean)
+      .join(' '),
   };
 }

@@ -108,3 +108,28 @@ test('keeps an exhibit whose title starts with Total', async () => {
     'PX-1 Total sales by region',
   ]);
 });
+
+test('reads B-1 as a sub-exhibit in a list of letters', async () => {
+  const { lines } = await importList('Ex.,Title\nB,Lease\nB-1,Rider', { barePrefix: 'DX' });
+  expect(lines).toEqual(['DX-B Lease', 'DX-B.1 Rider']);
+});
+
+test.each(['1', 'A'])(
+  'gives each party of a party column its series when the second starts at %s',
+  async (ordinal) => {
+    const { lines } = await importList(`Party,No.,Title\nPlaintiff,1,Lease\nDefendant,${ordinal},Invoice`);
+    expect(lines).toEqual(['PX-1 Lease', `DX-${ordinal} Invoice`]);
+  },
+);
+
+test('keeps the numbers of a first column whose heading it does not know', async () => {
+  expect((await importList('Ref,Title,Custodian\n4,Lease,Lee\n9,Invoice,Lee')).lines).toEqual([
+    'PX-4 Lease',
+    'PX-9 Invoice',
+  ]);
+});
+
+test('finds a confidentiality column by its values', async () => {
+  const { exhibits } = await importList('Ex.,Title,Legend\n1,Lease,CONFIDENTIAL');
+  expect(exhibits[0].confidentiality).toBe('confidential');
+});

@@ -1,5 +1,6 @@
 import { applyAttachments } from '../../../src/rules/attaching/applyAttachments';
 import { createFileNameMatcher } from '../../../src/rules/attaching/fileNameMatching';
+import { matchFiles } from '../../../src/rules/attaching/matchFiles';
 import { planAttachments } from '../../../src/rules/attaching/planAttachments';
 import { buildCase, buildEditContext, buildExhibit } from '../../builders/caseRecords';
 
@@ -71,6 +72,15 @@ test.each([
 test('names the exhibit that had a file’s number before a renumbering', () => {
   expect(matchFileName('PX-5.pdf').formerHolder.label).toBe('PX-4');
 });
+
+test.each(['DX/1.pdf', 'Trial/Defendant’s Exhibits/1.pdf'])(
+  'takes the prefix of the zip entry %s from its directory',
+  (path) => {
+    expect(matchFiles(CASE, [{ name: '1.pdf', path }], 'PX')[0].candidates).toMatchObject([
+      { label: 'DX-1' },
+    ]);
+  },
+);
 
 test('attaches neither of two files that fit one exhibit', () => {
   expect(planFiles(['PX-1.pdf', 'PX-1 copy.pdf'], { createsExhibits: true }).filesToStore).toEqual([]);
