@@ -14,6 +14,13 @@ async function openLongRun(page) {
   await openTab(page, 'Trial Run');
 }
 
+async function scrollOutline(page) {
+  await openTab(page, 'Trial Run');
+  await getButton(page, 'Run mode').click();
+  await page.getByRole('checkbox', { name: /^You signed/ }).hover();
+  await page.mouse.wheel(0, 2_000);
+}
+
 for (const [pointerName, drag] of Object.entries({ mouse: dragWithMouse, touch: dragWithTouch })) {
   test(`drags a step by ${pointerName}`, async ({ page }) => {
     await openLongRun(page);
@@ -35,10 +42,7 @@ test('a step held at the edge scrolls the list past the mounted rows', async ({ 
 test('the outline reopens where it was scrolled to', async ({ page }) => {
   const { caseData, files } = buildTrialCase();
   await restoreCase(page, { ...caseData, steps: caseData.steps.slice(1) }, files);
-  await openTab(page, 'Trial Run');
-  await getButton(page, 'Run mode').click();
-  await page.getByRole('checkbox', { name: /^You signed/ }).hover();
-  await page.mouse.wheel(0, 2_000);
+  await scrollOutline(page);
   await expect
     .poll(async () => JSON.stringify(await readStoredEntries(page)))
     .toMatch(/positionKeys\\":\[\\"/);
@@ -48,4 +52,17 @@ test('the outline reopens where it was scrolled to', async ({ page }) => {
 
   await page.reload();
   await expect(getText(page, /Privileged question \d+/.exec(lineText)[0])).toBeInViewport();
+});
+
+test('a witness’s next step opens on its title and leads back to the last tick', async ({ page }) => {
+  const { caseData, files } = buildTrialCase();
+  const cross = caseData.steps[1];
+  const steps = [cross, buildStep({ title: 'Cross, continued', witnessId: cross.witnessId })];
+  await restoreCase(page, { ...caseData, steps }, files);
+  await scrollOutline(page);
+  await page.getByRole('checkbox', { name: 'Privileged question 25' }).click();
+  await getButton(page, 'Mark done & next').click();
+  await expect(page.getByRole('heading', { name: 'Cross, continued' })).toBeInViewport();
+  await getButton(page, 'Go to where you left off').click();
+  await expect(getText(page, 'Privileged question 26')).toBeInViewport();
 });

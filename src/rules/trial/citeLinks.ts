@@ -3,6 +3,7 @@ import type { CiteRange } from '../../types/cite';
 import type { Clip } from '../../types/clip';
 import type { Transcript } from '../../types/transcript';
 import { formatCalendarDate } from '../../utils/calendarDates';
+import { memoizeByReference } from '../../utils/memoize';
 import { findCites } from '../citeParsing';
 import { compareRanges, containsRange, formatCite } from '../cites';
 import { findNamedSourceKeys, getSourceKey } from './sourceNames';
@@ -28,6 +29,10 @@ export function isTranscript(source: CiteSource): source is Transcript {
 export function getSourceName(source: CiteSource): string {
   return isTranscript(source) ? source.name : source.source;
 }
+
+const listSourceKeys = memoizeByReference((sources: readonly CiteSource[]) =>
+  [...new Set(sources.map(getSourceName))].map(getSourceKey),
+);
 
 function isFromTranscript(clip: Clip, { name, date }: Transcript): boolean {
   return getSourceKey(clip.source) === getSourceKey(name) && (!clip.date || !date || clip.date === date);
@@ -77,8 +82,8 @@ export function createCiteLinkFinder(
   testimony: Testimony,
   witnessId: string | null,
 ): (text: string) => CiteLink[] {
-  const sourceNames = new Set([...testimony.transcripts, ...testimony.clips].map(getSourceName));
-  const sourceKeys = new Set([...sourceNames].map(getSourceKey));
+  const { transcripts, clips } = testimony;
+  const sourceKeys = new Set([...listSourceKeys(transcripts), ...listSourceKeys(clips)]);
   const getRank = (source: CiteSource) => (source.witnessId === witnessId ? 0 : 1);
 
   return function findCiteLinks(text) {
@@ -86,9 +91,13 @@ export function createCiteLinkFinder(
     const namedKeys = findNamedSourceKeys(text, cites, sourceKeys);
     return cites.flatMap(({ range }, index) => {
       const sourceKey = namedKeys[index];
+      const pageClips = clips.filter(
+        (clip) => clip.startPage <= range.startPage && range.endPage <= clip.endPage,
+      );
+      const pageTestimony = { transcripts, clips: pageClips };
       const { source, candidates } = sourceKey
-        ? resolveNamedCite(testimony, range, sourceKey)
-        : { source: null, candidates: listSourcesWithRange(testimony, range) };
+        ? resolveNamedCite(pageTestimony, range, sourceKey)
+        : { source: null, candidates: listSourcesWithRange(pageTestimony, range) };
       // With no name and no source that holds it, "10:30" is more likely a time of day.
       if (!sourceKey && candidates.length === 0) return [];
       candidates.sort((first, second) => getRank(first) - getRank(second));
