@@ -13,6 +13,8 @@ export interface PagedDocument {
   /** The upright size, after the file's own rotation and crop. `pageNumber` starts at 1. */
   getPageSize: (pageNumber: number) => Promise<Size>;
   Page: ComponentType<PageProps>;
+  /** Prepares a page in memory without displaying it, where that is faster. Returns a function that cancels. */
+  preloadPage?: (pageNumber: number) => () => void;
   close: () => void;
 }
 
@@ -32,6 +34,8 @@ export interface AudienceChannel {
 export interface Presentation {
   /** Keeps the screen on until the returned function is called. Several callers can hold it at once. */
   keepScreenAwake: () => () => void;
+  /** Stops a quick swipe from cancelling the tap after it, until the returned function is called. */
+  suppressTouchFlings: () => () => void;
   /** Loads the PDF renderer ahead of the first `openPdf`. */
   preloadPdfRenderer: () => void;
   openPdf: (uri: string) => Promise<PagedDocument>;

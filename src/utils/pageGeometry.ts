@@ -25,7 +25,7 @@ function scaleSize({ width, height }: Size, scale: number): Size {
   return { width: width * scale, height: height * scale };
 }
 
-function getFitScale(contentSize: Size, stageSize: Size): number {
+export function getFitScale(contentSize: Size, stageSize: Size): number {
   return Math.min(stageSize.width / contentSize.width, stageSize.height / contentSize.height);
 }
 

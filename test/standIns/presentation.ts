@@ -19,6 +19,7 @@ export function createTestPresentation() {
         presentation.keepAwakeCount -= 1;
       };
     },
+    suppressTouchFlings: () => () => {},
     preloadPdfRenderer() {},
     async openPdf(uri) {
       presentation.openPdfUris.add(uri);

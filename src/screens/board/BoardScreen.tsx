@@ -9,6 +9,7 @@ import { useMirrorState } from '../../stores/mirrorStore';
 import { useCaseStore } from '../../stores/StoreProvider';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { BoardView } from './BoardView';
+import { useBoardRoute } from './hooks/useBoardRoute';
 
 /** The board is dark in both colour schemes, so that the exhibit is the brightest thing on a projector. */
 export function BoardScreen(screenProps: ScreenProps<'Board'>) {
@@ -17,6 +18,7 @@ export function BoardScreen(screenProps: ScreenProps<'Board'>) {
   const setIsCovered = useMirrorState((state) => state.setIsCovered);
   const [boardStore] = useState(() => createBoardStore(() => caseStore.getState().caseData));
 
+  useBoardRoute(boardStore, screenProps);
   useLayoutEffect(() => setIsCovered(true), [setIsCovered]);
   useEffect(() => presentation.keepScreenAwake(), [presentation]);
   useEffect(() => presentation.preloadPdfRenderer(), [presentation]);
@@ -32,7 +34,7 @@ export function BoardScreen(screenProps: ScreenProps<'Board'>) {
     <PaletteContext value={DARK_PALETTE}>
       <BoardStoreContext value={boardStore}>
         <FocusedStatusBar hidden style="light" />
-        <BoardView {...screenProps} />
+        <BoardView onLeave={screenProps.navigation.goBack} />
       </BoardStoreContext>
     </PaletteContext>
   );

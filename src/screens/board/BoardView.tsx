@@ -1,8 +1,7 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { defineStyles } from '../../components/theme';
-import type { ScreenProps } from '../../types/routes/navigation';
 import { AudienceBar } from './audience/AudienceBar';
 import { useAudienceSync } from './audience/useAudienceSync';
 import { BoardHeader } from './controls/BoardHeader';
@@ -12,14 +11,18 @@ import { BoardToolbar } from './controls/BoardToolbar';
 import { CallUpSheet } from './controls/CallUpSheet';
 import { UnsavedMarkupGuard } from './controls/UnsavedMarkupGuard';
 import { useBoardKeys } from './hooks/useBoardKeys';
-import { useBoardRoute } from './hooks/useBoardRoute';
 import { useShownLogging } from './hooks/useShownLogging';
 import { PresenterStage } from './stage/PresenterStage';
 
 /** Below this height, a toolbar under the exhibit would leave too little room for it. */
 const MIN_HEIGHT_FOR_BOTTOM_TOOLBAR = 500;
 
-export function BoardView(screenProps: ScreenProps<'Board'>) {
+interface BoardViewProps {
+  onLeave: () => void;
+}
+
+/** Memoized, because each page turn changes the route and so renders the screen again. */
+export const BoardView = memo(function BoardView({ onLeave }: BoardViewProps) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const hasRail = width > height && height < MIN_HEIGHT_FOR_BOTTOM_TOOLBAR;
@@ -34,7 +37,6 @@ export function BoardView(screenProps: ScreenProps<'Board'>) {
     setOpenSheet('callUp');
   }
 
-  useBoardRoute(screenProps);
   useAudienceSync();
   useShownLogging(showError);
   useBoardKeys(openSheet === null, (query) => openCallUp({ query }));
@@ -42,7 +44,7 @@ export function BoardView(screenProps: ScreenProps<'Board'>) {
   return (
     <SafeAreaView style={[styles.board, hasRail && styles.row]}>
       <View style={styles.fill}>
-        <BoardHeader onLeave={screenProps.navigation.goBack} onOpenMenu={() => setOpenSheet('menu')} />
+        <BoardHeader onLeave={onLeave} onOpenMenu={() => setOpenSheet('menu')} />
         <View style={styles.fill}>
           <PresenterStage />
           {notice && <BoardNotice {...notice} onDismiss={() => setNotice(null)} />}
@@ -74,7 +76,7 @@ export function BoardView(screenProps: ScreenProps<'Board'>) {
       />
     </SafeAreaView>
   );
-}
+});
 
 const useStyles = defineStyles((palette) => ({
   board: { flex: 1, backgroundColor: palette.page },

@@ -3,7 +3,6 @@ import { AppState, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useDevice } from '../../components/DeviceContext';
 import { createMirrorStore, MirrorStoreContext, useMirrorState } from '../../stores/mirrorStore';
-import { AudienceWindowGate } from './audience/AudienceWindowGate';
 import { CoverScreen } from './cover/CoverScreen';
 import { useToastSuppression } from './cover/useToastSuppression';
 
@@ -23,11 +22,7 @@ export function MirrorProvider({ children }: PropsWithChildren) {
     return () => subscription.remove();
   }, [loadMirroring]);
 
-  return (
-    <MirrorStoreContext value={store}>
-      <AudienceWindowGate>{isLoaded && children}</AudienceWindowGate>
-    </MirrorStoreContext>
-  );
+  return <MirrorStoreContext value={store}>{isLoaded && children}</MirrorStoreContext>;
 }
 
 /**

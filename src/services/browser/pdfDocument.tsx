@@ -1,8 +1,8 @@
 import '../../utils/polyfills';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { getDocumentProxy, getResolvedPDFJS, registerImageDecoders } from 'unpdf';
-import type { PDFDocumentProxy } from 'unpdf/pdfjs';
 import type { PagedDocument, PageProps } from '../../types/presentation';
+import { createPageRenderer, type PageRenderer } from './pdfPageRenderer';
 
 /** scripts/copyPdfFonts.ts fills these directories. */
 const FONT_OPTIONS = { standardFontDataUrl: '/pdfjs/standard_fonts/', cMapUrl: '/pdfjs/cmaps/' };
@@ -13,61 +13,55 @@ export async function loadPdfRenderer(): Promise<void> {
   await getResolvedPDFJS();
 }
 
-async function renderPage(pdf: PDFDocumentProxy, pageNumber: number, width: number, signal: AbortSignal) {
-  const page = await pdf.getPage(pageNumber);
-  signal.throwIfAborted();
-  const scale = (width * window.devicePixelRatio) / page.getViewport({ scale: 1 }).width;
-  const viewport = page.getViewport({ scale });
-  const canvas = document.createElement('canvas');
-  canvas.width = Math.round(viewport.width);
-  canvas.height = Math.round(viewport.height);
-  canvas.style.cssText = 'display: block; width: 100%; height: 100%';
-
-  const renderTask = page.render({ canvas, viewport });
-  signal.addEventListener('abort', () => renderTask.cancel());
-  await renderTask.promise;
-  return canvas;
-}
-
 interface PdfPageProps extends PageProps {
-  pdf: PDFDocumentProxy;
+  renderer: PageRenderer;
 }
 
-/** Renders off screen and then swaps canvases, so that the page stays visible while a zoom sharpens. */
-function PdfPage({ pdf, pageNumber, width, height, onLoad, onError }: PdfPageProps) {
-  const containerRef = useRef<HTMLDivElement>(null);
-  const reportLoad = useEffectEvent(onLoad);
+/** Shows the page's last raster at once, and swaps in a new one when it is ready at this `width`. */
+function PdfPage({ renderer, pageNumber, width, height, onLoad, onError }: PdfPageProps) {
+  const canvasRef = useRef<HTMLCanvasElement>(null);
   const reportError = useEffectEvent(onError);
+  const showRaster = useEffectEvent((raster: HTMLCanvasElement | undefined) => {
+    const canvas = canvasRef.current;
+    if (!canvas || !raster) return;
+    canvas.width = raster.width;
+    canvas.height = raster.height;
+    canvas.getContext('2d')?.drawImage(raster, 0, 0);
+    onLoad();
+  });
+
+  useLayoutEffect(() => showRaster(renderer.getCachedRaster(pageNumber)), [renderer, pageNumber]);
 
   useEffect(() => {
     const controller = new AbortController();
-    renderPage(pdf, pageNumber, width, controller.signal).then(
-      (canvas) => {
-        containerRef.current?.replaceChildren(canvas);
-        reportLoad();
-      },
+    renderer.renderPage(pageNumber, { width, height }, controller.signal).then(
+      (raster) => showRaster(raster),
       () => !controller.signal.aborted && reportError(),
     );
     return () => controller.abort();
-  }, [pdf, pageNumber, width]);
+  }, [renderer, pageNumber, width, height]);
 
-  // pdf.js keeps a page's decoded images until `cleanup`, which in a long scan would exhaust memory.
-  useEffect(() => {
-    const pagePromise = pdf.getPage(pageNumber).catch(() => null);
-    return () => void pagePromise.then((page) => page?.cleanup());
-  }, [pdf, pageNumber]);
-
-  return <div ref={containerRef} style={{ width, height }} />;
+  return <canvas ref={canvasRef} style={{ width, height }} />;
 }
 
 export async function openPdf(uri: string): Promise<PagedDocument> {
   await loadPdfRenderer();
   const pdf = await getDocumentProxy(new URL(uri), FONT_OPTIONS);
+  const renderer = createPageRenderer(pdf);
   return {
-    Page: (pageProps) => <PdfPage pdf={pdf} {...pageProps} />,
+    Page: (pageProps) => <PdfPage renderer={renderer} {...pageProps} />,
     getPageSize: async (pageNumber) => {
       const { width, height } = (await pdf.getPage(pageNumber)).getViewport({ scale: 1 });
       return { width, height };
+    },
+    preloadPage: (pageNumber) => {
+      const controller = new AbortController();
+      const windowSize = { width: window.innerWidth, height: window.innerHeight };
+      // A failure here recurs when the page is displayed, which reports it.
+      if (!renderer.getCachedRaster(pageNumber)) {
+        void Promise.allSettled([renderer.renderPage(pageNumber, windowSize, controller.signal)]);
+      }
+      return () => controller.abort();
     },
     close: () => void pdf.loadingTask.destroy(),
   };

@@ -19,8 +19,24 @@ function keepScreenAwake() {
   };
 }
 
+/**
+ * Chromium starts a fling after a swipe even where `touch-action` forbids scrolling, and drops the next tap
+ * in order to stop it. Gesture handlers set `touch-action` inline and use pointer events, so they still work.
+ */
+function suppressTouchFlings() {
+  function preventFling(event: TouchEvent) {
+    const isInGestureArea =
+      event.target instanceof Element && event.target.closest('[style*="touch-action: none"]');
+    if (isInGestureArea && event.cancelable) event.preventDefault();
+  }
+
+  document.addEventListener('touchmove', preventFling, { passive: false });
+  return () => document.removeEventListener('touchmove', preventFling);
+}
+
 export const browserPresentation: Presentation = {
   keepScreenAwake,
+  suppressTouchFlings,
   // A failure here recurs in openPdf, which reports it.
   preloadPdfRenderer: () =>
     void Promise.allSettled([import('./pdfDocument').then(({ loadPdfRenderer }) => loadPdfRenderer())]),

@@ -11,7 +11,7 @@ import type { Viewport } from '../../types/geometry';
 import type { MarkupSlice } from './markupSlice';
 
 export interface SceneSlice extends SceneState {
-  /** Replaces the active pane and leaves Blank as it is. */
+  /** Replaces the active pane and deselects the tool, so that the next drag swipes. Blank stays as it is. */
   openExhibit: (exhibit: Exhibit, pageNumber: number) => void;
   /** Also ends Blank, unless the exhibit waits in the preview. */
   callUpExhibit: (exhibit: Exhibit, pageNumber: number, options: { isSideBySide: boolean }) => void;
@@ -44,12 +44,15 @@ export function createSceneSlice(
     isBlank: false,
 
     openExhibit: (exhibit, pageNumber) =>
-      setState((state) => scenes.replaceActivePane(state, createTarget(exhibit, pageNumber))),
+      setState((state) => ({
+        ...scenes.replaceActivePane(state, createTarget(exhibit, pageNumber)),
+        tool: null,
+      })),
 
     callUpExhibit: (exhibit, pageNumber, { isSideBySide }) => {
       const placePane = isSideBySide ? scenes.addSecondPane : scenes.replaceActivePane;
       const next = placePane(getState(), createTarget(exhibit, pageNumber));
-      setState(next.preview ? next : { ...next, isBlank: false });
+      setState({ ...next, tool: null, isBlank: next.isBlank && next.preview !== null });
     },
 
     openAdjacentExhibit: (offset) => {

@@ -79,7 +79,7 @@ export async function callOutTopThird(page, activate = clickControl) {
   await expect(page.getByTestId('callout')).toBeVisible();
 }
 
-/** Returns the audience window. The button is on Board Setup, and on the board at desktop width. */
+/** Returns the audience window. The button is on Board Setup and on the board, at desktop width. */
 export async function openAudienceWindow(page, activate = clickControl) {
   const [audiencePage] = await Promise.all([
     page.context().waitForEvent('page'),

@@ -52,6 +52,7 @@ const useStyles = defineStyles((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     gap: SPACE.sm,
     // The height is the same with and without buttons, so that publishing does not resize the page.

@@ -20,6 +20,10 @@ import {
 import { useBoardStore } from '../../../stores/board/boardStore';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useShowConfirmation } from '../hooks/useShowConfirmation';
+import { PagePreloader } from '../stage/PagePreloader';
+
+/** The typed exhibit is rendered after a pause this long, so that it is ready by the time it is chosen. */
+const PRELOAD_DELAY_MS = 200;
 
 interface CallUpListProps {
   query: string;
@@ -52,7 +56,10 @@ function CallUpList({ query, isSideBySide, onQueryChange, onClose }: CallUpListP
   const confirmShow = useShowConfirmation();
   const [error, setError] = useState<string>();
   const deferredQuery = useDeferredValue(query);
-  const { matches } = useMemo(() => findCallUpMatches(caseData, deferredQuery), [caseData, deferredQuery]);
+  const { matches, exactMatch } = useMemo(
+    () => findCallUpMatches(caseData, deferredQuery),
+    [caseData, deferredQuery],
+  );
 
   async function openMatch(match: CallUpMatch) {
     const pageError = getCallUpError(match);
@@ -63,8 +70,9 @@ function CallUpList({ query, isSideBySide, onQueryChange, onClose }: CallUpListP
   }
 
   function submitQuery() {
-    const { exactMatch } = findCallUpMatches(caseData, query);
-    if (exactMatch) void openMatch(exactMatch);
+    // The list can be one keystroke behind the field.
+    const match = query === deferredQuery ? exactMatch : findCallUpMatches(caseData, query).exactMatch;
+    if (match) void openMatch(match);
     else setError('That doesn’t name one exhibit. Check it, or choose from the list.');
   }
 
@@ -86,6 +94,13 @@ function CallUpList({ query, isSideBySide, onQueryChange, onClose }: CallUpListP
           {...REFERENCE_INPUT_PROPS}
         />
       </View>
+      {exactMatch && (
+        <PagePreloader
+          exhibitId={exactMatch.exhibit.id}
+          pageNumber={exactMatch.pageNumber}
+          delayMs={PRELOAD_DELAY_MS}
+        />
+      )}
       <VirtualList
         spacing="none"
         data={matches}

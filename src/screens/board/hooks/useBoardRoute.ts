@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { listBoardExhibits } from '../../../rules/board';
 import { isActiveExhibit } from '../../../rules/exhibitStatus';
 import { parsePageParam } from '../../../rules/presenting/pages';
 import { getActivePane } from '../../../rules/presenting/scenes';
 import { findRecord } from '../../../rules/records';
-import { useBoardStore, type BoardState } from '../../../stores/board/boardStore';
+import type { BoardState } from '../../../stores/board/boardStore';
 import { useCaseStore } from '../../../stores/StoreProvider';
 import type { BoardParams } from '../../../types/routes/boardRoutes';
 import type { ScreenProps } from '../../../types/routes/navigation';
@@ -19,8 +20,10 @@ function getBoardParams(state: BoardState): BoardParams {
 }
 
 /** Opens the exhibit that the route names, then keeps the route current, so that a reload returns to the page. */
-export function useBoardRoute({ navigation, route }: ScreenProps<'Board'>): void {
-  const boardStore = useBoardStore();
+export function useBoardRoute(
+  boardStore: StoreApi<BoardState>,
+  { navigation, route }: ScreenProps<'Board'>,
+): void {
   const caseStore = useCaseStore();
   const confirmShow = useShowConfirmation();
 

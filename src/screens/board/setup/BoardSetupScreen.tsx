@@ -20,6 +20,7 @@ import type { BoardItem } from '../../../types/boardItem';
 import type { ScreenProps } from '../../../types/routes/navigation';
 import { formatCount } from '../../../utils/text';
 import { EXHIBIT_SOURCE } from '../../forms/pickerSources';
+import { AudienceWindowButton } from '../audience/AudienceWindowButton';
 import { BoardItemMenu } from './BoardItemMenu';
 import { BoardItemRow } from './BoardItemRow';
 
@@ -96,13 +97,7 @@ export function BoardSetupScreen({ navigation }: ScreenProps<'BoardSetup'>) {
         onBack={navigation.goBack}
         actions={
           <>
-            {presentation.audience && (
-              <IconButton
-                icon="tv-outline"
-                label="Open audience window"
-                onPress={presentation.audience.openWindow}
-              />
-            )}
+            <AudienceWindowButton />
             {boardItems.length > 0 && (
               <IconButton icon="trash-outline" label="Clear the board" onPress={clearBoard} />
             )}

@@ -35,6 +35,8 @@ export function PresenterPane({ pane, paneIndex, isOutlined }: PresenterPaneProp
     };
   }
 
+  const content = getPaneContent(caseId, exhibit, pane);
+  const hasScrollingText = content.body?.file === null;
   const hasPages = hasVisiblePages(pane, exhibit);
   const hasCallout = findCallout(pane.marks, pane.pageNumber) !== undefined;
   // With the Callout tool, a tap closes the open callout, and the next drag makes another.
@@ -62,10 +64,10 @@ export function PresenterPane({ pane, paneIndex, isOutlined }: PresenterPaneProp
         <SwipeArea
           isEnabled={!hasPages || (tool === null && pane.viewport.zoom === 1)}
           onHorizontalSwipe={bindToPane(board.openAdjacentExhibit)}
-          onVerticalSwipe={hasPages ? bindToPane(board.turnPage) : undefined}
+          onVerticalSwipe={hasScrollingText ? undefined : bindToPane(board.turnPage)}
         >
           <ExhibitPane
-            content={getPaneContent(caseId, exhibit, pane)}
+            content={content}
             handlers={handlers}
             onRevealChange={bindToPane(board.setIsRevealed)}
           />

@@ -1,57 +1,42 @@
-import { useMemo } from 'react';
 import { findAdjacentBoardExhibit } from '../../../rules/board';
-import { getDisplayFile } from '../../../rules/presenting/pages';
 import { getWorkingScene } from '../../../rules/presenting/scenes';
 import { useBoardState } from '../../../stores/board/boardStore';
 import { useMirroring } from '../../../stores/mirrorStore';
 import { useCaseData } from '../../../stores/StoreProvider';
-import type { DisplayFile } from '../../../types/board';
-import { useDebouncedValue } from '../../viewer/page/useDebouncedValue';
-import { usePagedDocument } from '../../viewer/page/usePagedDocument';
-import { CalloutBar } from '../controls/CalloutBar';
 import { NeutralCover } from '../cover/NeutralCover';
+import { PagePreloader } from './PagePreloader';
 import { PaneLayout } from './PaneLayout';
 import { PresenterPane } from './PresenterPane';
 
-/** Lets the current exhibit paint before the next one's file is opened. */
-const PRELOAD_DELAY_MS = 500;
-
-interface DocumentPreloaderProps {
-  file: DisplayFile;
-}
-
-function DocumentPreloader({ file }: DocumentPreloaderProps) {
-  usePagedDocument(file);
-  return null;
-}
+/** Lets the current exhibit and its next page render first. */
+const PRELOAD_DELAY_MS = 800;
 
 export function PresenterStage() {
   const { panes, activeIndex } = useBoardState(getWorkingScene);
   const { isMirrored } = useMirroring();
   // With an audience window, Blank applies to that window, and the presenter can keep working.
   const isBlank = useBoardState((state) => state.isBlank && (isMirrored || !state.hasAudienceWindow));
-  const caseData = useCaseData((value) => value);
-  const exhibitId = useDebouncedValue(panes[activeIndex]?.exhibitId ?? null, PRELOAD_DELAY_MS);
-  const nextAttachment = useMemo(
-    () => findAdjacentBoardExhibit(caseData, exhibitId, 1)?.attachment,
-    [caseData, exhibitId],
-  );
+  const activeExhibitId = panes[activeIndex]?.exhibitId ?? null;
+  const nextExhibit = useCaseData((caseData) => findAdjacentBoardExhibit(caseData, activeExhibitId, 1));
 
   return (
-    <PaneLayout isBlank={isBlank}>
-      {panes.length === 0 && <NeutralCover />}
-      {panes.map((pane, index) => (
-        <PresenterPane
-          key={index}
-          pane={pane}
-          paneIndex={index}
-          isOutlined={panes.length > 1 && index === activeIndex}
-        />
+    <>
+      <PaneLayout isBlank={isBlank}>
+        {panes.length === 0 && <NeutralCover />}
+        {panes.map((pane, index) => (
+          <PresenterPane
+            key={index}
+            pane={pane}
+            paneIndex={index}
+            isOutlined={panes.length > 1 && index === activeIndex}
+          />
+        ))}
+      </PaneLayout>
+      {/* These keep each page ready behind Blank and before Reveal. */}
+      {panes.map(({ exhibitId, pageNumber }, index) => (
+        <PagePreloader key={index} exhibitId={exhibitId} pageNumber={pageNumber} delayMs={PRELOAD_DELAY_MS} />
       ))}
-      <CalloutBar />
-      {nextAttachment?.kind === 'pdf' && (
-        <DocumentPreloader file={getDisplayFile(caseData.details.id, nextAttachment)} />
-      )}
-    </PaneLayout>
+      {nextExhibit && <PagePreloader exhibitId={nextExhibit.id} pageNumber={1} delayMs={PRELOAD_DELAY_MS} />}
+    </>
   );
 }

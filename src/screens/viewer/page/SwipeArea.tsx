@@ -1,6 +1,7 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDevice } from '../../../components/DeviceContext';
 
 const ACTIVATION_OFFSETS: [number, number] = [-20, 20];
 const MIN_SWIPE_DISTANCE = 40;
@@ -14,6 +15,9 @@ interface SwipeAreaProps extends PropsWithChildren {
 }
 
 export function SwipeArea({ isEnabled, onHorizontalSwipe, onVerticalSwipe, children }: SwipeAreaProps) {
+  const { presentation } = useDevice();
+  useEffect(() => presentation.suppressTouchFlings(), [presentation]);
+
   const swipe = Gesture.Pan()
     .withTestId('swipe')
     .runOnJS(true)
