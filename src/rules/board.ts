@@ -27,7 +27,11 @@ export function listBoardExhibits({ boardItems, exhibits }: BoardData): Exhibit[
   return boardItems.flatMap(({ exhibitId }) => findRecord(exhibits, exhibitId) ?? []).filter(isActiveExhibit);
 }
 
-/** Skips Excluded and Withdrawn exhibits. An `exhibitId` that is not on the board precedes the first item. */
+export function isOnBoard({ boardItems }: Pick<CaseData, 'boardItems'>, exhibitId: string): boolean {
+  return boardItems.some((item) => item.exhibitId === exhibitId);
+}
+
+/** Skips Excluded and Withdrawn exhibits. A null `exhibitId` precedes the first item. */
 export function findAdjacentBoardExhibit(
   { boardItems, exhibits }: BoardData,
   exhibitId: string | null,

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
-import { findAdjacentBoardExhibit } from '../../rules/board';
+import { findAdjacentBoardExhibit, isOnBoard } from '../../rules/board';
+import { isActiveExhibit } from '../../rules/exhibitStatus';
 import { getPageCount } from '../../rules/presenting/pages';
 import { isConcealed } from '../../rules/presenting/publicContent';
 import * as scenes from '../../rules/presenting/scenes';
@@ -11,6 +12,9 @@ import type { Viewport } from '../../types/geometry';
 import type { MarkupSlice } from './markupSlice';
 
 export interface SceneSlice extends SceneState {
+  /** The last board item that was opened. The sequence resumes from it after another exhibit is called up. */
+  lastBoardExhibitId: string | null;
+  findAdjacentExhibit: (offset: 1 | -1) => Exhibit | undefined;
   /** Replaces the active pane and deselects the tool, so that the next drag swipes. Blank stays as it is. */
   openExhibit: (exhibit: Exhibit, pageNumber: number) => void;
   /** Also ends Blank, unless the exhibit waits in the preview. */
@@ -18,6 +22,8 @@ export interface SceneSlice extends SceneState {
   openAdjacentExhibit: (offset: 1 | -1) => void;
   /** Returns false when the exhibit has no such page. */
   turnPage: (offset: 1 | -1) => boolean;
+  /** Turns the page. Past either end of a board item, it opens the adjacent one. */
+  advancePresentation: (offset: 1 | -1) => void;
   activatePane: (paneIndex: number) => void;
   removeInactivePane: () => void;
   updateViewport: (update: (viewport: Viewport) => Viewport) => void;
@@ -33,8 +39,19 @@ export function createSceneSlice(
   { setState, getState }: StoreApi<SceneSlice & MarkupSlice>,
   getCaseData: () => CaseData,
 ): SceneSlice {
-  function createTarget(exhibit: Exhibit, pageNumber: number) {
-    return { exhibitId: exhibit.id, pageNumber, marks: getState().getMarks(exhibit) };
+  function placeExhibit(exhibit: Exhibit, pageNumber: number, placePane: typeof scenes.replaceActivePane) {
+    const state = getState();
+    const isInSequence = isActiveExhibit(exhibit) && isOnBoard(getCaseData(), exhibit.id);
+    return {
+      ...placePane(state, { exhibitId: exhibit.id, pageNumber, marks: state.getMarks(exhibit) }),
+      lastBoardExhibitId: isInSequence ? exhibit.id : state.lastBoardExhibitId,
+      tool: null,
+    };
+  }
+
+  function isActivePaneOffBoard() {
+    const pane = scenes.getActivePane(getState());
+    return pane !== undefined && !isOnBoard(getCaseData(), pane.exhibitId);
   }
 
   return {
@@ -42,23 +59,38 @@ export function createSceneSlice(
     preview: null,
     hasAudienceWindow: null,
     isBlank: false,
+    lastBoardExhibitId: null,
+
+    findAdjacentExhibit: (offset) => {
+      const caseData = getCaseData();
+      const { lastBoardExhibitId } = getState();
+      const pane = scenes.getActivePane(getState());
+      if (pane && isOnBoard(caseData, pane.exhibitId))
+        return findAdjacentBoardExhibit(caseData, pane.exhibitId, offset);
+      return offset === 1
+        ? findAdjacentBoardExhibit(caseData, lastBoardExhibitId, 1)
+        : findRecord(caseData.exhibits, lastBoardExhibitId);
+    },
 
     openExhibit: (exhibit, pageNumber) =>
-      setState((state) => ({
-        ...scenes.replaceActivePane(state, createTarget(exhibit, pageNumber)),
-        tool: null,
-      })),
+      setState(placeExhibit(exhibit, pageNumber, scenes.replaceActivePane)),
 
     callUpExhibit: (exhibit, pageNumber, { isSideBySide }) => {
-      const placePane = isSideBySide ? scenes.addSecondPane : scenes.replaceActivePane;
-      const next = placePane(getState(), createTarget(exhibit, pageNumber));
-      setState({ ...next, tool: null, isBlank: next.isBlank && next.preview !== null });
+      const next = placeExhibit(
+        exhibit,
+        pageNumber,
+        isSideBySide ? scenes.addSecondPane : scenes.replaceActivePane,
+      );
+      setState({ ...next, isBlank: next.isBlank && next.preview !== null });
     },
 
     openAdjacentExhibit: (offset) => {
-      const exhibitId = scenes.getActivePane(getState())?.exhibitId ?? null;
-      const exhibit = findAdjacentBoardExhibit(getCaseData(), exhibitId, offset);
+      const exhibit = getState().findAdjacentExhibit(offset);
       if (exhibit) getState().openExhibit(exhibit, 1);
+    },
+
+    advancePresentation: (offset) => {
+      if (!getState().turnPage(offset) && !isActivePaneOffBoard()) getState().openAdjacentExhibit(offset);
     },
 
     turnPage: (offset) => {

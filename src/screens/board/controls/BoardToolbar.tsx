@@ -2,9 +2,7 @@ import { View } from 'react-native';
 import type { IconName } from '../../../components/Icon';
 import { defineStyles } from '../../../components/theme';
 import { RADIUS, SPACE } from '../../../constants/scales';
-import { findAdjacentBoardExhibit } from '../../../rules/board';
 import { useBoardState, useBoardStore } from '../../../stores/board/boardStore';
-import { useCaseData } from '../../../stores/StoreProvider';
 import type { BoardTool } from '../../../types/board';
 import { useActivePaneSummary } from '../hooks/useActivePaneSummary';
 import { ToolButton } from './ToolButton';
@@ -29,9 +27,8 @@ export function BoardToolbar({ variant, onCallUp, onSideBySide }: BoardToolbarPr
   const selectedTool = useBoardState((state) => state.tool);
   const isBlank = useBoardState((state) => state.isBlank);
   const pane = useActivePaneSummary();
-  const exhibitId = pane?.exhibit.id ?? null;
-  const previousExhibit = useCaseData((caseData) => findAdjacentBoardExhibit(caseData, exhibitId, -1));
-  const nextExhibit = useCaseData((caseData) => findAdjacentBoardExhibit(caseData, exhibitId, 1));
+  const previousExhibit = useBoardState((state) => state.findAdjacentExhibit(-1));
+  const nextExhibit = useBoardState((state) => state.findAdjacentExhibit(1));
 
   return (
     <View style={[styles.toolbar, styles[variant]]}>

@@ -31,11 +31,7 @@ function getCommand(keyPress: KeyPress): BoardCommand | undefined {
   if (viewportUpdate) return (board) => board.updateViewport(viewportUpdate);
 
   const offset = PAGE_OFFSET_BY_KEY[keyPress.key];
-  if (!offset) return COMMAND_BY_KEY[key];
-  // A clicker has only two keys, so they continue past the last page into the next exhibit.
-  return (board) => {
-    if (!board.turnPage(offset)) board.openAdjacentExhibit(offset);
-  };
+  return offset ? (board) => board.advancePresentation(offset) : COMMAND_BY_KEY[key];
 }
 
 /** A digit or a slash calls `onCallUp` with the text that the call-up field starts with. */

@@ -1,8 +1,6 @@
-import { findAdjacentBoardExhibit } from '../../../rules/board';
 import { getWorkingScene } from '../../../rules/presenting/scenes';
 import { useBoardState } from '../../../stores/board/boardStore';
 import { useMirroring } from '../../../stores/mirrorStore';
-import { useCaseData } from '../../../stores/StoreProvider';
 import { NeutralCover } from '../cover/NeutralCover';
 import { PagePreloader } from './PagePreloader';
 import { PaneLayout } from './PaneLayout';
@@ -16,8 +14,7 @@ export function PresenterStage() {
   const { isMirrored } = useMirroring();
   // With an audience window, Blank applies to that window, and the presenter can keep working.
   const isBlank = useBoardState((state) => state.isBlank && (isMirrored || !state.hasAudienceWindow));
-  const activeExhibitId = panes[activeIndex]?.exhibitId ?? null;
-  const nextExhibit = useCaseData((caseData) => findAdjacentBoardExhibit(caseData, activeExhibitId, 1));
+  const nextExhibit = useBoardState((state) => state.findAdjacentExhibit(1));
 
   return (
     <>

@@ -1,0 +1,34 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { nativePresentation } from '../../../src/services/native/presentation';
+
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock('react-native-pdf-light', () => ({
+  PdfView: 'PdfView',
+  PdfUtil: {
+    getPageSizes: async () => [
+      { width: 612, height: 792 },
+      { width: 792, height: 612 },
+    ],
+  },
+}));
+
+test('releasing one wake lock leaves the other held', async () => {
+  const releaseFirstLock = nativePresentation.keepScreenAwake();
+  nativePresentation.keepScreenAwake();
+  releaseFirstLock();
+  const [[firstTag], [secondTag]] = activateKeepAwakeAsync.mock.calls;
+  await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledWith(firstTag));
+  expect(deactivateKeepAwake).not.toHaveBeenCalledWith(secondTag);
+});
+
+test('the native view gets a decoded path and a zero-based page index', async () => {
+  const { Page } = await nativePresentation.openPdf('file:///Application%20Support/a.pdf');
+  render(<Page pageNumber={2} width={400} height={300} />);
+  expect(screen.root.props).toMatchObject({ source: 'file:///Application Support/a.pdf', page: 1 });
+});
+
+test('each page has its own size', async () => {
+  const { getPageSize } = await nativePresentation.openPdf('file:///a.pdf');
+  expect(await getPageSize(2)).toEqual({ width: 792, height: 612 });
+});
