@@ -8,7 +8,7 @@ import { getCiteRangeError, matchSingleCite } from './citeParsing';
 import { createCiteRange, formatCitePosition, getRangeEnd, getRangeStart, isSingleLine } from './cites';
 import { upsertClips } from './clipEdits';
 import { getMissingRangeError } from './transcriptLines';
-import { findClipTranscript } from './transcriptLookup';
+import { findClipTranscript, listTranscriptsNamed } from './transcriptLookup';
 
 export interface ClipFormValues extends Omit<Clip, 'id' | keyof CiteRange> {
   /** "45:3", or a whole range when `end` is blank. */
@@ -60,7 +60,7 @@ export function saveClipForm(
   if (!range || Object.keys(errors).length > 0) throw new ValidationError(errors);
 
   const transcriptId = transcript && !missingRangeError ? transcript.id : null;
-  return upsertClips(caseData, [
-    { ...values, ...range, id, transcriptId, source: values.source.trim(), text: values.text.trim() },
-  ]);
+  // "lee dep" is cited as "Lee Dep.".
+  const source = listTranscriptsNamed(caseData.transcripts, values.source)[0]?.name ?? values.source.trim();
+  return upsertClips(caseData, [{ ...values, ...range, id, transcriptId, source, text: values.text.trim() }]);
 }

@@ -55,6 +55,14 @@ test('the reader reopens where it was left', async ({ page }) => {
   await expect(getLine(page, '150:10')).toBeInViewport({ ratio: 1 });
 });
 
+test('a reader that opened further on can jump to the first line', async ({ page }) => {
+  await openReaderAt(page, '150:10');
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Left at 150:9')).toBeVisible();
+  await openReaderAt(page, '1:1');
+  await expect(getLine(page, '1:2')).toBeInViewport();
+});
+
 test('the read-in script leaves out the part of a pasted range that was sustained', async ({ page }) => {
   await page.getByRole('tab', { name: 'Designations' }).click();
   await getButton(page, 'Add designations').click();

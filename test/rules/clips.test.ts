@@ -49,6 +49,7 @@ describe('the Clip Form', () => {
 
   test('links a clip whose source names a transcript', () => {
     expect(saveNewClip({ source: 'lee dep' })).toMatchObject({
+      source: 'Lee Dep.',
       transcriptId: transcript.id,
       confidentiality: 'confidential',
     });

@@ -47,6 +47,8 @@ export function ReaderLineList({
   );
   const listRef = useRef<FlatList<CitedLine>>(null);
   const [initialIndex] = useState(scrollRequest.index);
+  // Left in place, the initial props keep the first rows mounted, and blank a browser's list at offset 0.
+  const [hasScrolled, setHasScrolled] = useState(false);
   const topIndexRef = useRef(initialIndex);
 
   function getRowLayout(index: number) {
@@ -75,12 +77,13 @@ export function ReaderLineList({
       ref={listRef}
       style={styles.list}
       data={lines}
-      initialScrollIndex={initialIndex}
+      initialScrollIndex={hasScrolled ? null : initialIndex}
       getItemLayout={(_lines, index) => getRowLayout(index)}
-      initialNumToRender={BATCH_SIZE}
+      initialNumToRender={hasScrolled ? 0 : BATCH_SIZE}
       maxToRenderPerBatch={BATCH_SIZE}
       windowSize={WINDOW_SIZE}
       viewabilityConfig={VIEWABILITY_CONFIG}
+      onScroll={() => setHasScrolled(true)}
       onViewableItemsChanged={trackTopLine}
       renderItem={({ item, index }) => (
         <ReaderLine
