@@ -98,6 +98,8 @@ test.each([
   ['cites in a remark', '19:3-8 Incomplete, see 20:1-5, 21:2', '19:3–8', ['20:1-5', '21:2']],
   ['a counter-designation column', '19:3-8\t802\t20:1-5\n\t\t21:1-5', '19:3–8', ['20:1-5', '21:1-5']],
   ['a headed counter column', 'Designation\tCounter\n19:3\t20:1', '19:3', ['20:1']],
+  ['a whole page after a comma', '19:3-8, p. 47', '19:3–8', ['p. 47']],
+  ['another witness', 'Lee 19:3-8\nId. at 20:1\nOrtiz 21:1', '19:3–8; 20:1', ['Ortiz 21:1']],
   ['a heading inside the list', '19:3-8\nOrtiz\n20:1', '19:3–8; 20:1', ['Ortiz']],
 ])('reports %s and keeps the rest', (_name, text, cites, rejected) => {
   expect(summarizeList(text)).toEqual({ cites, rejected });

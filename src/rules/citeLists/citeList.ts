@@ -1,7 +1,7 @@
 import type { CiteList } from '../../types/cite';
 import { findCites } from '../citeParsing';
 import { readChartRow, type ChartRow } from './chartRow';
-import { hasCiteNumbers, parseCiteRow, UNREADABLE_REASON } from './citeRow';
+import { getLabelWord, hasCiteNumbers, parseCiteRow, UNREADABLE_REASON } from './citeRow';
 
 const MAX_LIST_LENGTH = 200_000;
 const MAX_ROW_LENGTH = 10_000;
@@ -79,6 +79,7 @@ export function parseCiteList(text: string): ParsedCiteList {
     return { ...list, rejected: [rejectLongText(text, 'list', MAX_LIST_LENGTH)] };
 
   let headings: string[] = [];
+  let firstLabelWord: string | undefined;
   const citeColumnByCellCount = new Map<number, number>();
   for (const cells of splitIntoRows(text)) {
     const rowText = cells.filter(Boolean).join('  ');
@@ -95,8 +96,15 @@ export function parseCiteList(text: string): ParsedCiteList {
     }
 
     const row = readChartRow(cells, headings);
+    const labelWord = row ? getLabelWord(row.citeText) : undefined;
+    firstLabelWord ??= labelWord;
     if (!row) {
       list.rejected.push({ text: rowText, reason: UNREADABLE_REASON });
+    } else if (labelWord && labelWord !== firstLabelWord) {
+      list.rejected.push({
+        text: rowText,
+        reason: 'This line names another witness or side. Paste each list on its own.',
+      });
     } else if (row.citeColumn > (citeColumnByCellCount.get(cells.length) ?? Infinity)) {
       list.rejected.push({
         text: rowText,

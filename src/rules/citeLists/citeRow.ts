@@ -17,7 +17,7 @@ const CITE_START_PATTERN = /^(?:\d+:|\d\d?\b(?!\())/;
 
 const SEPARATORS = [
   // The comma in "45:3-8, hearsay" starts a remark instead.
-  String.raw`,(?= ?(?:\d|and |& |(?:lines?|ll?\.) ?\d|$))`,
+  String.raw`,(?= ?(?:\d|and |& |(?:lines?|ll?\.|pages?|pp?\.) ?\d|$))`,
   // The semicolon in "5:3-6;2" may be a mistyped colon.
   String.raw`;(?!\d+\b(?!:))`,
   String.raw`\band\b|&`,
@@ -73,9 +73,18 @@ function normalizeCites(text: string): string {
   return result + text.slice(offset);
 }
 
+function getLabel(text: string): string {
+  return text.slice(0, matchCites(text)[0]?.start ?? 0);
+}
+
+/** The first word of a row's label, which usually names a witness or side: "lee" in "1. See Lee Dep. 45:3". */
+export function getLabelWord(rowText: string): string | undefined {
+  return /\b(?!see\b|[ivx]+\b)[a-z]{3,}/.exec(getLabel(rowText).toLowerCase())?.[0];
+}
+
 /** Removes what precedes the first cite: "Lee Dep. at ", "Vol. 2, ", "3. ", "• ". */
 function removeLabel(text: string): string {
-  const label = text.slice(0, matchCites(text)[0]?.start ?? 0);
+  const label = getLabel(text);
   if (hasCiteNumbers(label.replace(ITEM_NUMBER_PATTERN, '')) || QUALIFYING_LABEL_PATTERN.test(label))
     return text;
   const citeText = text.slice(label.length);

@@ -1,18 +1,15 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
-import { ChipScroller } from '../../components/ChipScroller';
 import { EmptyState } from '../../components/EmptyState';
-import { SearchBox } from '../../components/SearchBox';
 import type { DetailPane } from '../../components/useDetailPane';
 import { VirtualList } from '../../components/VirtualList';
 import { filterClips, type ClipFilter } from '../../rules/clips';
 import { useCaseData } from '../../stores/StoreProvider';
 import { WITNESS_SOURCE } from '../forms/pickerSources';
 import { ClipCard } from './ClipCard';
-import { FilterBand } from './filters/FilterBand';
-import { IssueFilterChips } from './filters/IssueFilterChips';
 import { NoMatches } from './filters/NoMatches';
+import { SearchAndIssueFilters } from './filters/SearchAndIssueFilters';
 import { PickerFilterChip } from './filters/PickerFilterChip';
 import { ImportTranscriptButton } from './transcripts/ImportTranscriptButton';
 
@@ -30,25 +27,14 @@ export function ClipList({ pane }: ClipListProps) {
   const matches = useMemo(() => filterClips(clips, deferredFilter), [clips, deferredFilter]);
 
   const filters = (
-    <FilterBand>
-      <SearchBox
-        label="Search clips"
-        value={filter.query}
-        onChange={(query) => setFilter({ ...filter, query })}
+    <SearchAndIssueFilters searchLabel="Search clips" filter={filter} onChange={setFilter}>
+      <PickerFilterChip
+        label="Witness"
+        source={{ ...WITNESS_SOURCE, items: witnesses }}
+        selectedId={filter.witnessId}
+        onChange={(witnessId) => setFilter({ ...filter, witnessId })}
       />
-      <ChipScroller>
-        <PickerFilterChip
-          label="Witness"
-          source={{ ...WITNESS_SOURCE, items: witnesses }}
-          selectedId={filter.witnessId}
-          onChange={(witnessId) => setFilter({ ...filter, witnessId })}
-        />
-        <IssueFilterChips
-          issueIds={filter.issueIds}
-          onChange={(issueIds) => setFilter({ ...filter, issueIds })}
-        />
-      </ChipScroller>
-    </FilterBand>
+    </SearchAndIssueFilters>
   );
   const emptyState = (
     <EmptyState

@@ -1,11 +1,9 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
-import { ChipScroller } from '../../components/ChipScroller';
 import { EmptyState } from '../../components/EmptyState';
 import { ListHeader } from '../../components/ListHeader';
 import { Screen } from '../../components/Screen';
-import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
 import { useDetailPane } from '../../components/useDetailPane';
 import { VirtualList } from '../../components/VirtualList';
@@ -13,9 +11,8 @@ import { filterEvents, type EventFilter } from '../../rules/timeline';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/routes/navigation';
 import { formatCount } from '../../utils/text';
-import { FilterBand } from '../clips/filters/FilterBand';
-import { IssueFilterChips } from '../clips/filters/IssueFilterChips';
 import { NoMatches } from '../clips/filters/NoMatches';
+import { SearchAndIssueFilters } from '../clips/filters/SearchAndIssueFilters';
 import { EventEditor } from './EventEditor';
 import { EventRow } from './EventRow';
 
@@ -34,21 +31,7 @@ export function TimelineScreen({ navigation }: TimelineScreenProps) {
   const deferredFilter = useDeferredValue(filter);
   const matches = useMemo(() => filterEvents(events, deferredFilter), [events, deferredFilter]);
 
-  const filters = (
-    <FilterBand>
-      <SearchBox
-        label="Search events"
-        value={filter.query}
-        onChange={(query) => setFilter({ ...filter, query })}
-      />
-      <ChipScroller>
-        <IssueFilterChips
-          issueIds={filter.issueIds}
-          onChange={(issueIds) => setFilter({ ...filter, issueIds })}
-        />
-      </ChipScroller>
-    </FilterBand>
-  );
+  const filters = <SearchAndIssueFilters searchLabel="Search events" filter={filter} onChange={setFilter} />;
   const emptyState = (
     <EmptyState
       icon="time-outline"
