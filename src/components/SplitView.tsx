@@ -17,7 +17,7 @@ export function SplitView({ pane, renderDetail, children }: SplitViewProps) {
   const isDesktop = useLayoutSize() === 'desktop';
   return (
     <View style={styles.container}>
-      <View style={[styles.list, pane.detail && !isDesktop && styles.hidden]}>{children}</View>
+      {(isDesktop || !pane.detail) && <View style={styles.list}>{children}</View>}
       {pane.detail && (
         <View key={pane.detail.recordId} style={[styles.detail, { paddingTop: top }]}>
           <DetailPaneContext value={pane.setLeaveGuard}>
@@ -32,6 +32,5 @@ export function SplitView({ pane, renderDetail, children }: SplitViewProps) {
 const useStyles = defineStyles((palette) => ({
   container: { flex: 1, flexDirection: 'row' },
   list: { flex: 2, minWidth: 320 },
-  hidden: { display: 'none' },
   detail: { flex: 3, borderLeftWidth: 1, borderLeftColor: palette.border, backgroundColor: palette.band },
 }));

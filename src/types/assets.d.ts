@@ -12,3 +12,5 @@ declare module '*.jpg' {
   const assetModule: number;
   export default assetModule;
 }
+
+declare module '*.css';

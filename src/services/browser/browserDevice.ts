@@ -1,3 +1,4 @@
+import './coveredScreens.css';
 import { Asset } from 'expo-asset';
 import { enableScreens } from 'react-native-screens';
 import type { Device } from '../../types/device';
