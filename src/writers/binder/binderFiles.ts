@@ -17,7 +17,7 @@ import { setBookmarks, setPageLabels } from './navigation';
 type WriteFile = (fileName: string, bytes: Uint8Array) => Promise<void>;
 
 async function writeVolume(stamper: ExhibitStamper, binder: Binder, volume: Volume): Promise<Uint8Array> {
-  const document = stamper.createDocument(joinFacts([binder.caption.name, binder.title, volume.name]));
+  const document = stamper.createDocument();
   const { pdf } = document;
   const entries: IndexEntry[] = [];
   for (const exhibit of volume.exhibits) {
@@ -35,7 +35,7 @@ async function writeVolume(stamper: ExhibitStamper, binder: Binder, volume: Volu
     { title: 'Index', page: indexPage },
     ...entries.map(({ exhibit, page }) => ({ title: `${exhibit.label}: ${exhibit.description}`, page })),
   ]);
-  return stamper.saveDocument(document);
+  return stamper.saveDocument(document, joinFacts([binder.caption.name, binder.title, volume.name]));
 }
 
 /** Writes one PDF for each volume, with its own cover, index and bookmarks. */

@@ -7,6 +7,7 @@ import type { CourtExhibit } from '../../types/courtCase';
 import type { ReportProgress } from '../../types/progress';
 import { CancelledError } from '../../utils/errors';
 import { embedPdfFonts, type PdfFontFiles } from '../pdf/pdfFonts';
+import { serializePdf } from './serializePdf';
 import { importImagePage } from './sources/imageSource';
 import { importPdfPages } from './sources/pdfSource';
 import type { SourcePage } from './sources/sourcePage';
@@ -29,14 +30,14 @@ export interface StampingResult {
 export interface ExhibitStamper {
   result: StampingResult;
   reportProgress: () => Promise<void>;
-  createDocument: (title: string) => OutputDocument;
+  createDocument: () => OutputDocument;
   /** Appends the exhibit's pages. `firstPageNumber` is the volume page number to print, or null for none. */
   addExhibit: (
     document: OutputDocument,
     exhibit: CourtExhibit,
     firstPageNumber: number | null,
   ) => Promise<PdfRef[]>;
-  saveDocument: (document: OutputDocument) => Promise<Uint8Array>;
+  saveDocument: (document: OutputDocument, title: string) => Promise<Uint8Array>;
 }
 
 /** Stamps a binder's exhibits into any number of documents. Bates numbers continue from one to the next. */
@@ -67,9 +68,8 @@ export function createExhibitStamper(
     result,
     reportProgress,
 
-    createDocument(title) {
+    createDocument() {
       const pdf = PDF.create();
-      pdf.setMetadata({ title, author: '', creator: 'Casebound' });
       return { pdf, fonts: embedPdfFonts(pdf, context.fontFiles) };
     },
 
@@ -97,10 +97,9 @@ export function createExhibitStamper(
       return pages;
     },
 
-    saveDocument({ pdf, fonts }) {
+    saveDocument({ pdf, fonts }, title) {
       for (const character of fonts.missingCharacters) result.missingCharacters.add(character);
-      // Exhibits keep their own compression, and compressing the short stamp streams costs more than it saves.
-      return pdf.save({ subsetFonts: true, compressStreams: false });
+      return serializePdf(pdf, title, reportProgress);
     },
   };
 }
@@ -110,7 +109,7 @@ export async function writeStampedExhibit(
   stamper: ExhibitStamper,
   exhibit: CourtExhibit,
 ): Promise<Uint8Array> {
-  const document = stamper.createDocument(exhibit.label);
+  const document = stamper.createDocument();
   await stamper.addExhibit(document, exhibit, null);
-  return stamper.saveDocument(document);
+  return stamper.saveDocument(document, exhibit.label);
 }

@@ -1,5 +1,6 @@
 import '../../utils/polyfills';
 import { PdfArray, PdfNumber, type Matrix, type PDF, type PdfObject, type PdfRef } from '@libpdf/core';
+import { memoizeByReference } from '../../utils/memoize';
 
 export type ResolveReference = (reference: PdfRef) => PdfObject | null;
 
@@ -13,6 +14,7 @@ export interface Bounds {
 
 const DECIMAL_PLACES = 6;
 const textEncoder = new TextEncoder();
+const getContentStreamCache = memoizeByReference((_pdf: PDF) => new Map<string, PdfRef>());
 
 export function createNumberArray(values: readonly number[]): PdfArray {
   return new PdfArray(values.map((value) => PdfNumber.of(value)));
@@ -38,9 +40,14 @@ export function transformCoordinates(coordinates: readonly number[], matrix: Mat
 /** Returns the upright box around `rectangle`, a PDF array of two corners, after `matrix` is applied. */
 export function transformRectangle(rectangle: readonly number[], matrix: Matrix): Bounds {
   const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = rectangle;
-  const corners = transformCoordinates([x1, y1, x2, y1, x2, y2, x1, y2], matrix);
-  const xValues = corners.filter((_value, index) => index % 2 === 0);
-  const yValues = corners.filter((_value, index) => index % 2 === 1);
+  const corners = [
+    matrix.transformPoint(x1, y1),
+    matrix.transformPoint(x2, y1),
+    matrix.transformPoint(x2, y2),
+    matrix.transformPoint(x1, y2),
+  ];
+  const xValues = corners.map((corner) => corner.x);
+  const yValues = corners.map((corner) => corner.y);
   const x = Math.min(...xValues);
   const y = Math.min(...yValues);
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
@@ -55,6 +62,10 @@ export function formatOperands(values: readonly number[]): string {
   return values.map((value) => value.toFixed(DECIMAL_PLACES)).join(' ');
 }
 
-export function createContentStream(pdf: PDF, operators: string): PdfRef {
-  return pdf.createStream({}, textEncoder.encode(operators));
+/** Most pages of a binder use the same few operators, so equal streams are stored once. */
+export function getContentStream(pdf: PDF, operators: string): PdfRef {
+  const streams = getContentStreamCache(pdf);
+  const stream = streams.get(operators) ?? pdf.createStream({}, textEncoder.encode(operators));
+  streams.set(operators, stream);
+  return stream;
 }

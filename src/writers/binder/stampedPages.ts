@@ -2,10 +2,9 @@ import '../../utils/polyfills';
 import { Matrix, PdfArray, type PDF, type PdfRef } from '@libpdf/core';
 import { formatBatesRange } from '../../rules/bates';
 import type { CourtExhibit } from '../../types/courtCase';
-import { memoizeByReference } from '../../utils/memoize';
 import { createPageCanvas } from '../pdf/pageCanvas';
 import type { PdfFonts } from '../pdf/pdfFonts';
-import { createContentStream, formatOperands, transformRectangle, type Bounds } from './pdfObjects';
+import { getContentStream, formatOperands, transformRectangle, type Bounds } from './pdfObjects';
 import { transformAnnotation } from './sources/annotations';
 import type { SourcePage } from './sources/sourcePage';
 import { drawStamps, getContentArea, type PageStamps } from './stamps';
@@ -22,10 +21,6 @@ export interface OutputDocument {
   pdf: PDF;
   fonts: PdfFonts;
 }
-
-const getRestoreStream = memoizeByReference((pdf: PDF) =>
-  createContentStream(pdf, '\nQ'.repeat(SAVED_STATE_COUNT)),
-);
 
 /** Centers `content` in `area`, and shrinks it if it is larger. */
 function getFitMatrix(content: Bounds, area: Bounds): Matrix {
@@ -59,9 +54,9 @@ export function addStampedPage(
   const placement = `\n${formatOperands(matrix.toArray())} cm ${clipOperators}\n${'q\n'.repeat(SAVED_STATE_COUNT)}`;
   const contents = [
     page.dict.get('Contents'),
-    createContentStream(pdf, placement),
+    getContentStream(pdf, placement),
     ...source.contents,
-    getRestoreStream(pdf),
+    getContentStream(pdf, '\nQ'.repeat(SAVED_STATE_COUNT)),
   ];
   page.dict.set('Contents', new PdfArray(contents.filter((stream) => stream !== undefined)));
 

@@ -1,8 +1,8 @@
 import '../../../utils/polyfills';
 import { Matrix, PdfDict, type PDF, type PDFImage } from '@libpdf/core';
+import { loadView } from 'exifreader';
 import { detectFileFormat } from '../../../readers/attachments/fileFormat';
-import { readJpegOrientation } from '../../../readers/attachments/jpegOrientation';
-import { createContentStream, createNumberArray } from '../pdfObjects';
+import { getContentStream, createNumberArray } from '../pdfObjects';
 import { embedPng } from './pngImage';
 import type { SourcePage } from './sourcePage';
 
@@ -16,6 +16,11 @@ const ORIENTATION_MATRICES: Record<number, Matrix> = {
   7: new Matrix(0, 1, 1, 0, 0, 0),
   8: new Matrix(0, 1, -1, 0, 0, 0),
 };
+
+function readJpegOrientation(bytes: Uint8Array): number {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return Number(loadView(view, { includeTags: { exif: ['Orientation'] } }).Orientation?.value ?? 1);
+}
 
 function embedJpeg(pdf: PDF, bytes: Uint8Array): PDFImage {
   const image = pdf.embedJpeg(bytes);
@@ -34,7 +39,7 @@ export function importImagePage(target: PDF, bytes: Uint8Array): SourcePage {
   const exifOrientation = isJpeg ? readJpegOrientation(bytes) : 1;
   const { width, height } = image;
   return {
-    contents: [createContentStream(target, `${width} 0 0 ${height} 0 0 cm /Image Do`)],
+    contents: [getContentStream(target, `${width} 0 0 ${height} 0 0 cm /Image Do`)],
     resources: PdfDict.of({ XObject: PdfDict.of({ Image: image.ref }) }),
     bounds: { x: 0, y: 0, width, height },
     orientation: ORIENTATION_MATRICES[exifOrientation] ?? Matrix.identity(),

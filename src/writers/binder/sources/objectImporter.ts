@@ -1,27 +1,11 @@
 import '../../../utils/polyfills';
-import {
-  PdfArray,
-  PdfDict,
-  PdfNull,
-  PdfNumber,
-  PdfStream,
-  type PDF,
-  type PdfObject,
-  type PdfRef,
-} from '@libpdf/core';
+import { PdfArray, PdfDict, PdfNull, PdfStream, type PDF, type PdfObject, type PdfRef } from '@libpdf/core';
 import type { ResolveReference } from '../pdfObjects';
 
 /** Editing history and authoring data, which a printed page does not show. */
-const OMITTED_STREAM_KEYS = new Set(['Metadata', 'PieceInfo', 'Length']);
+const OMITTED_STREAM_KEYS = new Set(['Metadata', 'PieceInfo']);
 /** A reference to one of these would pull in the whole source document. */
 const OMITTED_TYPES = new Set(['Catalog', 'Pages', 'Page']);
-
-/** The library writes five decimals, which distorts a font matrix entry such as 0.00048828125. */
-class SmallNumber extends PdfNumber {
-  toBytes(writer: Parameters<PdfNumber['toBytes']>[0]): void {
-    writer.writeAscii(this.value.toFixed(12));
-  }
-}
 
 export interface ObjectImporter {
   source: PDF;
@@ -83,8 +67,6 @@ export function createObjectImporter(source: PDF, target: PDF): ObjectImporter {
         return importEntries(object, new PdfDict());
       case 'array':
         return importItems(object, new PdfArray());
-      case 'number':
-        return object.value !== 0 && Math.abs(object.value) < 0.1 ? new SmallNumber(object.value) : object;
       default:
         return object;
     }

@@ -2,7 +2,7 @@ import '../../../utils/polyfills';
 import { PdfDict, PdfName, PdfStream, type PdfObject, type PDFPage } from '@libpdf/core';
 import { zlibSync } from 'fflate';
 import { concatenateBytes } from '../../../utils/bytes';
-import { createContentStream, createRectangleArray, formatOperands } from '../pdfObjects';
+import { getContentStream, createRectangleArray, formatOperands } from '../pdfObjects';
 import type { PlacedAppearance } from './annotations';
 import { importKeys, type ObjectImporter } from './objectImporter';
 import type { PageContent } from './sourcePage';
@@ -77,6 +77,6 @@ export function importPageContent(
   });
   return {
     resources: PdfDict.of({ XObject: forms }),
-    contents: [createContentStream(target, operators.join('\n'))],
+    contents: [getContentStream(target, operators.join('\n'))],
   };
 }
