@@ -16,7 +16,7 @@ import { EXHIBIT_DEFAULTS } from '../../src/types/exhibit';
 import { DEFAULT_EXPORT_OPTIONS } from '../../src/types/exportFormat';
 import type { PickedFile } from '../../src/types/files';
 import { UserError } from '../../src/utils/errors';
-import { writeBinderVolumes } from '../../src/writers/binder/binderFiles';
+import { createBinderWriter } from '../../src/writers/binder/binderWriter';
 import type { StampingContext } from '../../src/writers/binder/exhibitStamper';
 
 const USAGE = 'Usage: binder OUT.pdf [--bates ABC000001] FILE…';
@@ -97,15 +97,13 @@ export async function runCommand(commandArguments: string[]) {
 
   const { dir, name, ext } = path.parse(outputPath);
   const volumes: string[] = [];
-  const { pageCount, unreadableLabels } = await writeBinderVolumes(
-    binder,
-    context,
-    async (_fileName, bytes) => {
-      const volumePath =
-        volumes.length === 0 ? outputPath : path.join(dir, `${name}-${volumes.length + 1}${ext}`);
-      volumes.push(volumePath);
-      writeFileSync(volumePath, bytes);
-    },
-  );
-  return { volumes, exhibitCount: binder.exhibits.length, pageCount, unreadable: unreadableLabels };
+  const writer = createBinderWriter(binder, DEFAULT_BINDER_SETTINGS.output, context);
+  await writer.writeFiles(async (_fileName, bytes) => {
+    const volumePath =
+      volumes.length === 0 ? outputPath : path.join(dir, `${name}-${volumes.length + 1}${ext}`);
+    volumes.push(volumePath);
+    writeFileSync(volumePath, bytes);
+  });
+  const { pageCount, unreadableLabels } = writer.result;
+  return { volumes, exhibitCount: binder.exhibits.length, pageCount, unreadableLabels };
 }

@@ -1,4 +1,4 @@
-import '../utils/polyfills';
+import '../utils/zipSettings';
 import { Reader, Uint8ArrayWriter, ZipReader, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { ensureString } from 'ensure-string';
 import type { PickedFile } from '../types/files';
@@ -75,7 +75,6 @@ export async function readZipEntries(
   { skipsCrcCheck = false }: ZipReadOptions = {},
 ): Promise<ZipEntry[]> {
   const zipReader = new ZipReader(new PickedFileReader(zipFile), {
-    useWebWorkers: false,
     checkSignature: !skipsCrcCheck,
     // macOS writes UTF-8 names without the zip format's UTF-8 flag.
     decodeText: (bytes) => ensureString(bytes),

@@ -13,6 +13,8 @@ export interface BatesSequence {
 export interface BinderScope {
   kind: 'all' | 'selection' | 'witness';
   selectedIds: string[];
+  /** Exhibit numbers that are typed and not yet added to `selectedIds`. */
+  rangeText: string;
   witnessId: string | null;
 }
 

@@ -23,7 +23,7 @@ async function listSharedPaths(device) {
 
 test('exports a typed selection as stamped files', async () => {
   const device = await openExport(/Exhibit binder/, [ADMITTED, ADMITTED, ADMITTED]);
-  await pressControl('A selection', 'radio');
+  await pressControl('Selection', 'radio');
   await fillField('Exhibit numbers', '2-3');
   await pressControl('Add numbers');
   await pressControl('Separate files', 'radio');

@@ -2,11 +2,16 @@ import type { Binder, BinderScope, BinderSettings } from '../../types/binder';
 import type { CaseData } from '../../types/caseData';
 import type { CourtCase, CourtExhibit } from '../../types/courtCase';
 import type { StoredFile } from '../../types/storedFile';
+import { toSafeFileName } from '../../utils/fileNames';
+import { isConfidential } from '../confidentiality';
 import { findRecord } from '../records';
 
 /** A volume is built in memory, which peaks at several times its size. */
 const MAX_VOLUME_BYTES = 50 * 1024 * 1024;
 const MAX_VOLUME_PAGES = 3_000;
+
+/** Leaves room in a file name for the binder's title. */
+const MAX_CASE_NAME_LENGTH = 30;
 
 /** Returns the PDF or image that a binder prints, or null when the exhibit gets a slip sheet. */
 export function getPrintableFile({ file }: CourtExhibit): StoredFile | null {
@@ -52,6 +57,12 @@ export function createBinder(courtCase: CourtCase, settings: BinderSettings): Bi
     ),
     batesSequence: settings.batesSequence,
   };
+}
+
+/** The name of the shared file, without its extension. */
+export function formatExportName({ caption, title, exhibits }: Omit<Binder, 'batesSequence'>): string {
+  const name = toSafeFileName(`${toSafeFileName(caption.name, MAX_CASE_NAME_LENGTH)} - ${title}`);
+  return exhibits.some(isConfidential) ? `${name} - CONFIDENTIAL` : name;
 }
 
 /** An exhibit is never split, so one past a limit gets a volume of its own. */

@@ -37,7 +37,12 @@ export function BinderForm() {
   const shareExport = useShareExport();
   const caseData = useCaseState((state) => state.caseData);
   const { options, changeOptions } = useExportOptions();
-  const [scope, setScope] = useState<BinderScope>({ kind: 'all', selectedIds: [], witnessId: null });
+  const [scope, setScope] = useState<BinderScope>({
+    kind: 'all',
+    selectedIds: [],
+    rangeText: '',
+    witnessId: null,
+  });
   const [output, setOutput] = useState<BinderSettings['output']>('binder');
   const [batesText, setBatesText] = useState('');
   const [batesError, setBatesError] = useState<string>();
@@ -50,6 +55,9 @@ export function BinderForm() {
   }
 
   function shareBinder() {
+    if (scope.kind === 'selection' && !isBlank(scope.rangeText)) {
+      return showErrorToast(null, 'Some exhibit numbers are typed but not added. Add or clear them first.');
+    }
     const batesSequence = parseBatesSequence(batesText);
     if (!batesSequence && !isBlank(batesText)) {
       setBatesError(BATES_SEQUENCE_ERROR);

@@ -7,8 +7,8 @@ import { ExhibitSelectionFields } from './ExhibitSelectionFields';
 
 const SCOPE_LABELS: Record<BinderScope['kind'], string> = {
   all: 'All',
-  selection: 'A selection',
-  witness: 'One witness’s',
+  selection: 'Selection',
+  witness: 'By witness',
 };
 
 interface BinderScopeCardProps extends PropsWithChildren {
@@ -25,12 +25,7 @@ export function BinderScopeCard({ scope, onChange, children }: BinderScopeCardPr
         value={scope.kind}
         onChange={(kind) => onChange({ ...scope, kind })}
       />
-      {scope.kind === 'selection' && (
-        <ExhibitSelectionFields
-          selectedIds={scope.selectedIds}
-          onChange={(selectedIds) => onChange({ ...scope, selectedIds })}
-        />
-      )}
+      {scope.kind === 'selection' && <ExhibitSelectionFields scope={scope} onChange={onChange} />}
       {scope.kind === 'witness' && (
         <WitnessLinkField
           label="Witness"

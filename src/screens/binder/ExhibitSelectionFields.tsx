@@ -5,33 +5,33 @@ import { PickerSheet } from '../../components/inputs/PickerSheet';
 import { TextField } from '../../components/inputs/TextField';
 import { parseExhibitRanges } from '../../rules/binder/exhibitRanges';
 import { useCaseData, useCaseStore } from '../../stores/StoreProvider';
+import type { BinderScope } from '../../types/binder';
 import { toggleItem } from '../../utils/collections';
 import { getUserMessage } from '../../utils/errors';
 import { isBlank } from '../../utils/text';
 import { EXHIBIT_SOURCE } from '../forms/pickerSources';
 
 interface ExhibitSelectionFieldsProps {
-  selectedIds: string[];
-  onChange: (selectedIds: string[]) => void;
+  scope: BinderScope;
+  onChange: (scope: BinderScope) => void;
 }
 
-export function ExhibitSelectionFields({ selectedIds, onChange }: ExhibitSelectionFieldsProps) {
+export function ExhibitSelectionFields({ scope, onChange }: ExhibitSelectionFieldsProps) {
+  const { selectedIds, rangeText } = scope;
   const caseStore = useCaseStore();
   const exhibits = useCaseData((caseData) => caseData.exhibits);
-  const [rangeText, setRangeText] = useState('');
   const [rangeError, setRangeError] = useState<string>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function changeRangeText(text: string) {
-    setRangeText(text);
+    onChange({ ...scope, rangeText: text });
     setRangeError(undefined);
   }
 
   function addRanges() {
     try {
       const addedIds = parseExhibitRanges(rangeText, caseStore.getState().caseData).map(({ id }) => id);
-      onChange([...new Set([...selectedIds, ...addedIds])]);
-      setRangeText('');
+      onChange({ ...scope, selectedIds: [...new Set([...selectedIds, ...addedIds])], rangeText: '' });
     } catch (error) {
       setRangeError(getUserMessage(error, 'These numbers couldn’t be read.'));
     }
@@ -58,7 +58,7 @@ export function ExhibitSelectionFields({ selectedIds, onChange }: ExhibitSelecti
             label={`Clear ${selectedIds.length} selected`}
             variant="ghost"
             size="small"
-            onPress={() => onChange([])}
+            onPress={() => onChange({ ...scope, selectedIds: [] })}
           />
         )}
       </Inline>
@@ -68,7 +68,7 @@ export function ExhibitSelectionFields({ selectedIds, onChange }: ExhibitSelecti
         onClose={() => setIsPickerOpen(false)}
         source={{ ...EXHIBIT_SOURCE, items: exhibits }}
         selectedIds={selectedIds}
-        onToggle={(id) => onChange(toggleItem(selectedIds, id))}
+        onToggle={(id) => onChange({ ...scope, selectedIds: toggleItem(selectedIds, id) })}
       />
     </>
   );

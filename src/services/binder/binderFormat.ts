@@ -1,12 +1,26 @@
-import { createBinder, splitIntoVolumes } from '../../rules/binder/binderContents';
+import { createBinder, formatExportName, splitIntoVolumes } from '../../rules/binder/binderContents';
 import type { BinderSettings } from '../../types/binder';
 import type { CourtCase } from '../../types/courtCase';
 import type { ExportContext, ExportFormat } from '../../types/exportFormat';
+import type { WriteChunk } from '../../types/files';
 import { UserError } from '../../utils/errors';
-import { toSafeFileName } from '../../utils/fileNames';
+import type { StampingResult } from '../../writers/binder/exhibitStamper';
 import { formatMissingCharacterWarning } from '../../writers/pdf/pdfFonts';
 import { writeAndShareFile } from '../sharing';
 import { loadStampingContext } from './stampingContext';
+
+function reportWarnings(
+  { unreadableLabels, missingCharacters }: StampingResult,
+  context: ExportContext,
+): void {
+  if (unreadableLabels.length > 0) {
+    context.reportWarning(
+      `These exhibits got a slip sheet, because their files are missing or couldn’t be read: ${unreadableLabels.join(', ')}. Attach a new copy of each.`,
+    );
+  }
+  const fontWarning = formatMissingCharacterWarning(missingCharacters);
+  if (fontWarning) context.reportWarning(fontWarning);
+}
 
 async function exportBinder(
   courtCase: CourtCase,
@@ -16,35 +30,26 @@ async function exportBinder(
   const binder = createBinder(courtCase, settings);
   if (binder.exhibits.length === 0) throw new UserError('There are no exhibits to put in the binder.');
 
-  const { writeBinderVolumes, writeSeparateFiles } = await import('../../writers/binder/binderFiles');
-  const stampingContext = await loadStampingContext(courtCase.caseId, context);
-  const baseName = toSafeFileName(`${toSafeFileName(binder.caption.name, 30)} - ${binder.title}`);
-
-  async function writePdfFiles(writeFile: (fileName: string, bytes: Uint8Array) => Promise<void>) {
-    const writeFiles = settings.output === 'binder' ? writeBinderVolumes : writeSeparateFiles;
-    const { unreadableLabels, missingCharacters } = await writeFiles(binder, stampingContext, writeFile);
-    if (unreadableLabels.length > 0) {
-      context.reportWarning(
-        `These exhibits got a slip sheet, because their files are missing or damaged: ${unreadableLabels.join(', ')}. Attach them again.`,
-      );
-    }
-    const fontWarning = formatMissingCharacterWarning(missingCharacters);
-    if (fontWarning) context.reportWarning(fontWarning);
-  }
-
-  if (settings.output === 'binder' && splitIntoVolumes(binder.exhibits).length === 1) {
-    return writeAndShareFile(context.device, {
-      fileName: `${baseName}.pdf`,
-      mimeType: 'application/pdf',
-      writeContent: (writeChunk) => writePdfFiles((_fileName, bytes) => writeChunk(bytes)),
-    });
-  }
+  const { createBinderWriter } = await import('../../writers/binder/binderWriter');
   const { writeZip } = await import('../../writers/zip');
-  return writeAndShareFile(context.device, {
-    fileName: `${baseName}.zip`,
-    mimeType: 'application/zip',
-    writeContent: (writeChunk) => writeZip(writeChunk, writePdfFiles),
+  const writer = createBinderWriter(
+    binder,
+    settings.output,
+    await loadStampingContext(courtCase.caseId, context),
+  );
+  const isOnePdf = settings.output === 'binder' && splitIntoVolumes(binder.exhibits).length === 1;
+
+  function writeContent(writeChunk: WriteChunk): Promise<void> {
+    if (isOnePdf) return writer.writeFiles((_fileName, bytes) => writeChunk(bytes));
+    return writeZip((chunk) => writer.reportProgress().then(() => writeChunk(chunk)), writer.writeFiles);
+  }
+
+  await writeAndShareFile(context.device, {
+    fileName: `${formatExportName(binder)}.${isOnePdf ? 'pdf' : 'zip'}`,
+    mimeType: isOnePdf ? 'application/pdf' : 'application/zip',
+    writeContent,
   });
+  reportWarnings(writer.result, context);
 }
 
 export function createBinderFormat(settings: BinderSettings): ExportFormat {

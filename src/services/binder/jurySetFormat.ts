@@ -1,9 +1,9 @@
+import { formatExportName } from '../../rules/binder/binderContents';
 import { listAdmittedExhibits } from '../../rules/binder/jurySet';
 import type { JurySetSettings } from '../../types/binder';
 import type { CourtCase, CourtExhibit } from '../../types/courtCase';
 import type { ExportContext, ExportFormat } from '../../types/exportFormat';
 import { UserError } from '../../utils/errors';
-import { toSafeFileName } from '../../utils/fileNames';
 import { writeAndShareFile } from '../sharing';
 import { loadStampingContext } from './stampingContext';
 
@@ -33,7 +33,7 @@ async function exportJurySet(
   const stampingContext = await loadStampingContext(courtCase.caseId, context);
   const jurySet = { caption: courtCase.caption, exhibits, addsStickers: settings.addsStickers };
   await writeAndShareFile(context.device, {
-    fileName: `${toSafeFileName(courtCase.caption.name, 50)} - Jury Set.zip`,
+    fileName: `${formatExportName({ ...jurySet, title: 'Jury Set' })}.zip`,
     mimeType: 'application/zip',
     writeContent: (writeChunk) => writeJurySet(jurySet, stampingContext, writeChunk),
   });

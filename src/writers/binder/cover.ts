@@ -25,9 +25,13 @@ export interface Volume {
   name: string;
 }
 
+/** "12 exhibits: DX-101; PX-1 to PX-11" */
 function describeExhibits(exhibits: readonly CourtExhibit[]): string {
-  const endLabels = new Set([exhibits[0]?.label, exhibits.at(-1)?.label]);
-  return `${formatCount(exhibits.length, 'exhibit')}: ${[...endLabels].join(' to ')}`;
+  const ranges = [...new Set(exhibits.map(({ prefix }) => prefix))].map((prefix) => {
+    const labels = exhibits.filter((exhibit) => exhibit.prefix === prefix).map(({ label }) => label);
+    return labels.length === 1 ? labels[0] : `${labels[0]} to ${labels.at(-1)}`;
+  });
+  return `${formatCount(exhibits.length, 'exhibit')}: ${ranges.join('; ')}`;
 }
 
 /** Inserts the cover as the first page. */

@@ -1,5 +1,5 @@
 import { splitIntoVolumes } from '../../rules/binder/binderContents';
-import type { Binder } from '../../types/binder';
+import type { Binder, BinderSettings } from '../../types/binder';
 import { toSafeFileName } from '../../utils/fileNames';
 import { joinFacts } from '../../utils/text';
 import { insertCover, type Volume } from './cover';
@@ -13,7 +13,14 @@ import {
 import { insertIndex, type IndexEntry } from './indexPages';
 import { setBookmarks, setPageLabels } from './navigation';
 
-/** Receives each finished PDF before the next is started, so that one is in memory at a time. */
+interface BinderWriter {
+  result: StampingResult;
+  /** Reports the pages stamped so far, for the caller to await while it stores a large file. */
+  reportProgress: () => Promise<void>;
+  /** Passes each finished PDF to `writeFile` before the next is started, so that one is in memory at a time. */
+  writeFiles: (writeFile: WriteFile) => Promise<void>;
+}
+
 type WriteFile = (fileName: string, bytes: Uint8Array) => Promise<void>;
 
 async function writeVolume(stamper: ExhibitStamper, binder: Binder, volume: Volume): Promise<Uint8Array> {
@@ -38,35 +45,37 @@ async function writeVolume(stamper: ExhibitStamper, binder: Binder, volume: Volu
   return stamper.saveDocument(document, joinFacts([binder.caption.name, binder.title, volume.name]));
 }
 
-/** Writes one PDF for each volume, with its own cover, index and bookmarks. */
-export async function writeBinderVolumes(
-  binder: Binder,
-  context: StampingContext,
-  writeFile: WriteFile,
-): Promise<StampingResult> {
-  const stamper = createExhibitStamper(binder, context);
+/** Each volume has its own cover, index and bookmarks. */
+async function writeVolumes(stamper: ExhibitStamper, binder: Binder, writeFile: WriteFile): Promise<void> {
   const volumes = splitIntoVolumes(binder.exhibits);
   for (const [index, exhibits] of volumes.entries()) {
     const name = `Volume ${index + 1} of ${volumes.length}`;
-    const volume = { exhibits, name: volumes.length > 1 ? name : '' };
-    await writeFile(
-      `${toSafeFileName(binder.title)} - ${name}.pdf`,
-      await writeVolume(stamper, binder, volume),
-    );
+    const bytes = await writeVolume(stamper, binder, { exhibits, name: volumes.length > 1 ? name : '' });
+    await writeFile(`${toSafeFileName(binder.title)} - ${name}.pdf`, bytes);
   }
-  return stamper.result;
 }
 
-/** Writes one PDF for each exhibit. */
-export async function writeSeparateFiles(
+async function writeSeparateFiles(
+  stamper: ExhibitStamper,
   binder: Binder,
-  context: StampingContext,
   writeFile: WriteFile,
-): Promise<StampingResult> {
-  const stamper = createExhibitStamper(binder, context);
+): Promise<void> {
   for (const exhibit of binder.exhibits) {
     const fileName = `${toSafeFileName(`${exhibit.label} ${exhibit.description}`)}.pdf`;
     await writeFile(fileName, await writeStampedExhibit(stamper, exhibit));
   }
-  return stamper.result;
+}
+
+export function createBinderWriter(
+  binder: Binder,
+  output: BinderSettings['output'],
+  context: StampingContext,
+): BinderWriter {
+  const stamper = createExhibitStamper(binder, context);
+  const writeOutput = output === 'binder' ? writeVolumes : writeSeparateFiles;
+  return {
+    result: stamper.result,
+    reportProgress: stamper.reportProgress,
+    writeFiles: (writeFile) => writeOutput(stamper, binder, writeFile),
+  };
 }
