@@ -20,13 +20,13 @@ const CASE_PATHS = {
   },
 };
 
-/** The route goes in the query string (`?/cases/<id>/exhibits`), so that a reload works on any static server. */
+/** The route goes in the query string (`/?/cases/<id>/exhibits`), so that a reload works on any static server. */
 export const LINKING: LinkingOptions<ParamListBase> = {
   prefixes: [],
   config: {
     initialRouteName: 'CaseList',
     screens: { CaseList: '', ...mapNamesToPaths(['NewCase', 'Restore', 'About']), Case: CASE_PATHS },
   },
-  getPathFromState: (state, config) => `?${getPathFromState(state, config)}`,
+  getPathFromState: (state, config) => `/?${getPathFromState(state, config)}`,
   getStateFromPath: (url, config) => getStateFromPath(/\?(\/.*)/.exec(url)?.[1] ?? '/', config),
 };
