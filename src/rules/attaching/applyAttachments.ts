@@ -2,6 +2,7 @@ import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
 import { EXHIBIT_DEFAULTS, type Attachment, type Exhibit } from '../../types/exhibit';
 import type { ExhibitNumber } from '../../types/numberSeries';
+import { removeExtension } from '../../utils/fileExtensions';
 import { getBatesError } from '../bates';
 import { upsertExhibits } from '../exhibitEdits';
 import {
@@ -12,7 +13,7 @@ import {
 } from '../exhibitNumbers';
 import { parseBatesCell } from '../importing/listBates';
 import { findRecord } from '../records';
-import { removeExtension } from './fileNameMatching';
+
 
 export interface AttachmentTarget {
   /** Null for a file that becomes a new exhibit. */

@@ -1,5 +1,6 @@
 import type { Exhibit } from '../../types/exhibit';
 import type { ExhibitNumber } from '../../types/numberSeries';
+import { removeExtension } from '../../utils/fileExtensions';
 import { foldText } from '../../utils/foldText';
 import { groupItems } from '../../utils/groupItems';
 import { getBatesKey } from '../bates';
@@ -34,9 +35,6 @@ const MAX_BATES_PREFIX_WORDS = 5;
 /** A shorter number with no prefix is more likely an exhibit number or a year. */
 const MIN_BARE_BATES_LENGTH = 5;
 
-export function removeExtension(fileName: string): string {
-  return fileName.replace(/\.[a-z][a-z\d]{1,4}$/i, '');
-}
 
 /** The key of every stretch of `text` that starts at a word and ends at a number, leftmost number first. */
 function listBatesKeys(text: string): string[] {

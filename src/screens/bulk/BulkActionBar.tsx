@@ -6,7 +6,6 @@ import { PickerSheet } from '../../components/inputs/PickerSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { defineStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { useLayoutSize } from '../../components/useLayoutSize';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
 import { useCaseData } from '../../stores/StoreProvider';
@@ -18,6 +17,9 @@ import { BulkIssueSheet } from './BulkIssueSheet';
 import { useBulkActions } from './useBulkActions';
 
 type SheetName = 'status' | 'confidentiality' | 'issues' | 'witness';
+
+/** Two rows of three on a phone, and one row in landscape and on wider screens. */
+const BUTTON_MIN_WIDTH = 104;
 
 const STATUS_ICONS: Record<ExhibitStatus, IconName> = {
   draft: 'create-outline',
@@ -36,7 +38,7 @@ interface BulkActionBarProps {
 
 export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
   const styles = useStyles();
-  const isPhone = useLayoutSize() === 'phone';
+  
   const witnesses = useCaseData((caseData) => caseData.witnesses);
   const actions = useBulkActions(exhibitIds, onDone);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
@@ -71,7 +73,7 @@ export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
           label={label}
           disabled={exhibitIds.length === 0}
           onPress={() => onPress()}
-          style={[styles.button, isPhone && styles.phoneButton]}
+          style={styles.button}
         >
           <Icon name={icon} color={isDestructive ? 'danger' : 'tealText'} />
           <AppText variant="smallLabel" color={isDestructive ? 'danger' : 'tealText'}>
@@ -120,6 +122,6 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: ELEVATION.floating,
   },
-  button: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xs },
-  phoneButton: { minWidth: '33%' },
+  button: { flexGrow: 1, minWidth: BUTTON_MIN_WIDTH, alignItems: 'center', justifyContent: 'center', padding: SPACE.xs },
+  
 }));
