@@ -14,7 +14,6 @@ import {
 import { parseBatesCell } from '../importing/listBates';
 import { findRecord } from '../records';
 
-
 export interface AttachmentTarget {
   /** Null for a file that becomes a new exhibit. */
   exhibitId: string | null;

@@ -35,7 +35,6 @@ const MAX_BATES_PREFIX_WORDS = 5;
 /** A shorter number with no prefix is more likely an exhibit number or a year. */
 const MIN_BARE_BATES_LENGTH = 5;
 
-
 /** The key of every stretch of `text` that starts at a word and ends at a number, leftmost number first. */
 function listBatesKeys(text: string): string[] {
   const wordOffsets = Array.from(text.matchAll(/[a-z\d]+/gi), ({ index }) => index);

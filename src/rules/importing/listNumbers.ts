@@ -84,7 +84,12 @@ export function readNumberCells(
     ).filter(({ text }) => !isPlaceholder(text));
     const [partyCell] = listCells(columns, row, 'offeringParty');
     return cell
-      ? { row, cell, otherText: otherCell?.text, rowParty: partyCell && parseParty(partyCell.text) }
+      ? {
+          row,
+          cell,
+          otherText: otherCell?.text === cell.text ? undefined : otherCell?.text,
+          rowParty: partyCell && parseParty(partyCell.text),
+        }
       : [];
   });
   const splitSubExhibit = createSubExhibitSplitter(numberedRows.map(({ cell }) => cell.text));

@@ -38,7 +38,7 @@ interface BulkActionBarProps {
 
 export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
   const styles = useStyles();
-  
+
   const witnesses = useCaseData((caseData) => caseData.witnesses);
   const actions = useBulkActions(exhibitIds, onDone);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
@@ -122,6 +122,11 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: ELEVATION.floating,
   },
-  button: { flexGrow: 1, minWidth: BUTTON_MIN_WIDTH, alignItems: 'center', justifyContent: 'center', padding: SPACE.xs },
-  
+  button: {
+    flexGrow: 1,
+    minWidth: BUTTON_MIN_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.xs,
+  },
 }));

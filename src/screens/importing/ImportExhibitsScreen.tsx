@@ -16,6 +16,7 @@ import type { PickedFile } from '../../types/files';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { CancelledError, getUserMessage } from '../../utils/errors';
 import { isBlank } from '../../utils/text';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useDroppedFiles } from './droppedFiles';
 import { ImportPreview } from './ImportPreview';
 
@@ -61,12 +62,18 @@ export function ImportExhibitsScreen({ navigation }: ScreenProps<'ImportExhibits
   }
 
   useDroppedFiles(([file]) => loadList(file));
+  const { requestClose } = useLeaveGuard({ isChanged: !isBlank(pastedText) }, navigation.goBack);
 
   return (
     <Screen>
-      <DetailHeader title="Import a list" subtitle={list?.name} onBack={navigation.goBack} />
+      <DetailHeader title="Import a list" subtitle={list?.name} onBack={requestClose} />
       {list ? (
-        <ImportPreview key={list.id} tables={list.tables} onChooseAnother={() => setList(null)} />
+        <ImportPreview
+          key={list.id}
+          tables={list.tables}
+          onChooseAnother={() => setList(null)}
+          onImported={() => setPastedText('')}
+        />
       ) : (
         <ScrollPage>
           {!!errorMessage && <Notice tone="danger" message={errorMessage} />}

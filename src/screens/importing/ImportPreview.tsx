@@ -28,9 +28,10 @@ interface ImportPreviewProps {
   /** The likeliest exhibit list first. */
   tables: [ListTable, ...ListTable[]];
   onChooseAnother: () => void;
+  onImported: () => void;
 }
 
-export function ImportPreview({ tables, onChooseAnother }: ImportPreviewProps) {
+export function ImportPreview({ tables, onChooseAnother, onImported }: ImportPreviewProps) {
   const navigation = useNavigation<AppNavigation>();
   const device = useDevice();
   const isDesktop = useLayoutSize() === 'desktop';
@@ -44,6 +45,13 @@ export function ImportPreview({ tables, onChooseAnother }: ImportPreviewProps) {
   );
   const mappingError = getMappingError(table);
   const countText = formatCount(summary.importedCount, 'exhibit');
+
+  async function importRows() {
+    const isSaved = await runEdit(`Imported ${countText}`, (currentCase, context) =>
+      applyImport(currentCase, table, options, context),
+    );
+    if (isSaved) onImported();
+  }
 
   if (status === 'saved') {
     return (
@@ -111,15 +119,7 @@ export function ImportPreview({ tables, onChooseAnother }: ImportPreviewProps) {
       </PreviewLayout>
       <ActionBar>
         {summary.importedCount > 0 ? (
-          <Button
-            label={`Import ${countText}`}
-            disabled={status === 'saving'}
-            onPress={() =>
-              runEdit(`Imported ${countText}`, (currentCase, context) =>
-                applyImport(currentCase, table, options, context),
-              )
-            }
-          />
+          <Button label={`Import ${countText}`} disabled={status === 'saving'} onPress={importRows} />
         ) : (
           <Button label="Choose another list" variant="outline" onPress={onChooseAnother} />
         )}

@@ -19,6 +19,7 @@ export function useImportEdit() {
     setEdit({ previousCase: currentCase, status: 'saving' });
     const isSaved = await tryEditCase({ label, rule, offersUndo: true });
     setEdit(isSaved ? { previousCase: currentCase, status: 'saved' } : null);
+    return isSaved;
   }
 
   return {

@@ -29,7 +29,7 @@ describe('a first import', () => {
 
   test.each([
     [['JX-007', 'JX-120'], { style: 'numbers', padding: 3, firstNumber: 1 }],
-[['JX-503', 'JX-504'], { padding: 1, firstNumber: 501 }],
+    [['JX-503', 'JX-504'], { padding: 1, firstNumber: 501 }],
     [['JX-1', 'JX-002'], { style: 'numbers', padding: 1 }],
     [['JX-Z', 'JX-AA', 'JX-AB'], { style: 'letters' }],
     [['JX-Z', 'JX-AA', 'JX-BB'], { style: 'repeatedLetters' }],
