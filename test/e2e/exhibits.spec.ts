@@ -106,3 +106,14 @@ test('Select all shown selects every match, mounted or not', async ({ page }) =>
   await getButton(page, 'Select all shown').click();
   await expect(page.getByRole('heading', { name: '150 selected' })).toBeVisible();
 });
+
+test('a binder that is covered by a form mounts no more rows', async ({ page }) => {
+  await openBinder(
+    page,
+    Array.from({ length: 300 }, (_, index) => buildExhibit({ number: index + 1 })),
+  );
+  await getText(page, 'PX-1').click();
+  await getField(page, 'Custodian').fill('Lee');
+  await getButton(page, 'Add flag').click();
+  expect(await page.getByText(/^PX-\d+$/).count()).toBeLessThan(60);
+});

@@ -1,9 +1,14 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipScroller } from '../../components/ChipScroller';
 import { SearchBox } from '../../components/SearchBox';
 import { EXHIBIT_STATUS_LABELS } from '../../constants/labels';
+import { SPACE } from '../../constants/scales';
 import type { ExhibitFilter } from '../../rules/exhibitSearch';
 import { listKeys, toggleItem } from '../../utils/collections';
+
+/** In a lower window, such as a phone in landscape, the search box and the chips share a row. */
+const MIN_HEIGHT_FOR_TWO_ROWS = 500;
 
 interface BinderFiltersProps {
   filter: ExhibitFilter;
@@ -11,32 +16,46 @@ interface BinderFiltersProps {
 }
 
 export function BinderFilters({ filter, onChange }: BinderFiltersProps) {
+  const { width, height } = useWindowDimensions();
+  const isSingleRow = height < MIN_HEIGHT_FOR_TWO_ROWS && width > height;
   return (
-    <>
-      <SearchBox
-        label="Search exhibits"
-        value={filter.query}
-        onChange={(query) => onChange({ ...filter, query })}
-      />
-      <ChipScroller>
-        <Chip
-          role="switch"
-          variant="onBand"
-          icon="lock-closed"
-          label="Confidential only"
-          isSelected={filter.isConfidentialOnly}
-          onPress={() => onChange({ ...filter, isConfidentialOnly: !filter.isConfidentialOnly })}
+    <View style={isSingleRow ? styles.row : styles.column}>
+      <View style={isSingleRow && styles.search}>
+        <SearchBox
+          label="Search exhibits"
+          value={filter.query}
+          onChange={(query) => onChange({ ...filter, query })}
         />
-        {listKeys(EXHIBIT_STATUS_LABELS).map((status) => (
+      </View>
+      <View style={isSingleRow && styles.chips}>
+        <ChipScroller>
           <Chip
-            key={status}
+            role="switch"
             variant="onBand"
-            label={EXHIBIT_STATUS_LABELS[status]}
-            isSelected={filter.statuses.includes(status)}
-            onPress={() => onChange({ ...filter, statuses: toggleItem(filter.statuses, status) })}
+            icon="lock-closed"
+            label="Confidential only"
+            isSelected={filter.isConfidentialOnly}
+            onPress={() => onChange({ ...filter, isConfidentialOnly: !filter.isConfidentialOnly })}
           />
-        ))}
-      </ChipScroller>
-    </>
+          {listKeys(EXHIBIT_STATUS_LABELS).map((status) => (
+            <Chip
+              key={status}
+              variant="onBand"
+              label={EXHIBIT_STATUS_LABELS[status]}
+              isSelected={filter.statuses.includes(status)}
+              onPress={() => onChange({ ...filter, statuses: toggleItem(filter.statuses, status) })}
+            />
+          ))}
+        </ChipScroller>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { gap: SPACE.sm },
+  // ChipScroller extends one gutter beyond each side of its parent.
+  row: { flexDirection: 'row', gap: SPACE.gutter + SPACE.xs },
+  search: { flex: 2 },
+  chips: { flex: 3 },
+});

@@ -60,5 +60,5 @@ const useStyles = defineStyles((palette) => ({
   pager: { flexDirection: 'row', alignItems: 'center' },
   columns: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, padding: SPACE.sm },
   wideColumns: { flex: 1, paddingVertical: SPACE.md },
-  centeredText: { flex: 1, textAlign: 'center' },
+  centeredText: { flex: 1, minWidth: 0, textAlign: 'center' },
 }));

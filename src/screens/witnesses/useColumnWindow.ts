@@ -4,6 +4,9 @@ import { SPACE } from '../../constants/scales';
 import type { Issue } from '../../types/issue';
 
 const MIN_COLUMN_WIDTH = 96;
+const MAX_COLUMN_WIDTH = 150;
+/** The average width of a character in a column heading, with its share of the column gap. */
+const HEADING_CHARACTER_WIDTH = 7;
 const WITNESS_COLUMN_WIDTH = 280;
 const MIN_WIDTH_FOR_WITNESS_COLUMN = 640;
 
@@ -18,6 +21,14 @@ export interface ColumnWindow {
   measureGrid: (event: LayoutChangeEvent) => void;
 }
 
+/** Wide enough that a long word in an issue code, such as "Misrepresentation", is not broken. */
+function estimateColumnWidth(columns: readonly Issue[]): number {
+  const wordWidths = columns
+    .flatMap(({ code }) => code.split(/[\s-]/))
+    .map((word) => word.length * HEADING_CHARACTER_WIDTH);
+  return Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, ...wordWidths));
+}
+
 /** Pages through the issue columns, so that names stay in view and mounted cells do not grow with the case. */
 export function useColumnWindow(columns: readonly Issue[]): ColumnWindow {
   const { width: windowWidth, fontScale } = useWindowDimensions();
@@ -29,7 +40,7 @@ export function useColumnWindow(columns: readonly Issue[]): ColumnWindow {
     rowWidth >= MIN_WIDTH_FOR_WITNESS_COLUMN * fontScale ? WITNESS_COLUMN_WIDTH * fontScale : null;
   const visibleCount = Math.max(
     1,
-    Math.floor((rowWidth - (witnessColumnWidth ?? 0)) / (MIN_COLUMN_WIDTH * fontScale)),
+    Math.floor((rowWidth - (witnessColumnWidth ?? 0)) / (estimateColumnWidth(columns) * fontScale)),
   );
   const firstIndex = Math.max(0, Math.min(requestedIndex, columns.length - visibleCount));
 
