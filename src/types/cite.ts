@@ -28,7 +28,7 @@ export interface CiteListEntry {
   remark: string;
 }
 
-export interface RejectedCite {
+interface RejectedCite {
   text: string;
   reason: string;
 }
