@@ -24,7 +24,8 @@ const OTHER_DATE_LEAD = /\b(?:dated|filed|entered|expires|docket|nyscef|clerk):?
 const DATE_LEAD_LENGTH = 16;
 
 const EYES_ONLY_LEGEND = /\b(?:eyes|counsel)\s+only\b/i;
-const CONFIDENTIAL_LEGEND = /\b(?:confidential|protective\s+order|under\s+seal|sealed)\b/i;
+const CONFIDENTIAL_LEGEND =
+  /\b(?:confidential|c o n f i d e n t i a l|protective\s+order|under\s+seal|sealed)\b/i;
 const NEGATED_LEGEND = /\b(?:non|not)[-\s]*confidential/gi;
 
 const PROCEEDING_PATTERNS = [

@@ -5,6 +5,7 @@ import { formatCount } from '../../utils/text';
 import { readCover } from './cover';
 import { readBlockLines } from './lines/blockLines';
 import { findBlocks, type BlockLayout } from './lines/blocks';
+import { hasText } from './lines/numberRuns';
 import { parseRows, type Sheet } from './lines/rows';
 import { numberBlocks, type NumberedBlock } from './pages/numberBlocks';
 import { findPagesWithoutLines } from './pages/pagesWithoutLines';
@@ -12,6 +13,8 @@ import { REFUSALS } from './refusals';
 
 /** Below this share of all rows, numbered rows are a list in some other kind of document. */
 const MIN_NUMBERED_SHARE = 0.15;
+/** A transcript stays a transcript however many exhibits are bound after it. */
+const SUFFICIENT_NUMBERED_COUNT = 300;
 const MIN_LINES_PER_PAGE = 3;
 /** An errata sheet or an exhibit at the end can have page numbers of its own. */
 const MAX_OUT_OF_ORDER_SHARE = 0.1;
@@ -22,12 +25,13 @@ function hasLineNumbers({ rows, blocks, linesPerPage }: BlockLayout): boolean {
   let numberedCount = 0;
   let unnumberedCount = 0;
   for (const { numberedRows, firstRow, lastRow } of blocks) {
-    numberedCount += numberedRows.filter((row) => row.text.length > row.numberEnd).length;
+    numberedCount += numberedRows.filter(hasText).length;
     unnumberedCount += lastRow.index - firstRow.index + 1 - numberedRows.length;
   }
   return (
     linesPerPage >= MIN_LINES_PER_PAGE &&
-    numberedCount > Math.max(unnumberedCount, rows.length * MIN_NUMBERED_SHARE)
+    numberedCount > unnumberedCount &&
+    numberedCount > Math.min(rows.length * MIN_NUMBERED_SHARE, SUFFICIENT_NUMBERED_COUNT)
   );
 }
 
@@ -44,8 +48,6 @@ function collectPages(blocks: readonly NumberedBlock[], layout: BlockLayout) {
   const outOfOrderPages: number[] = [];
   const incompletePages: number[] = [];
 
-  let previousBlock: NumberedBlock | undefined;
-
   for (const block of blocks) {
     const { lines, hasUnreadableLines } = readBlockLines(block, layout);
     const previousPage = pages.at(-1)?.page ?? 0;
@@ -54,10 +56,10 @@ function collectPages(blocks: readonly NumberedBlock[], layout: BlockLayout) {
     } else if (block.page <= previousPage) {
       outOfOrderPages.push(block.page);
     } else {
-      for (const page of findPagesWithoutLines(block, previousBlock, layout.rows))
+      for (const page of findPagesWithoutLines(block, previousPage, layout.rows))
         pages.push({ page, lines: [] });
       pages.push({ page: block.page, lines });
-      previousBlock = block;
+
       if (hasUnreadableLines) incompletePages.push(block.page);
     }
   }

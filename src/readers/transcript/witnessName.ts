@@ -18,7 +18,7 @@ const MAX_WORD_COUNT = 5;
 
 /** "O'BRIEN-McCOY" becomes "O'Brien-McCoy". A word in mixed case, and a numeral such as III, stay as printed. */
 function toNameCase(word: string): string {
-  const isCapitals = word.replace(/^Mc/, 'MC') === word.toUpperCase();
+  const isCapitals = word.replaceAll('Mc', 'MC') === word.toUpperCase();
   if (!isCapitals || /^(?:II|III|IV)$/.test(word)) return word;
   return word
     .toLowerCase()

@@ -42,5 +42,12 @@ export const PagePreview = memo(function PagePreview({ pages, startsOpen }: Page
 
 const useStyles = defineStyles((palette) => ({
   chips: { rowGap: 0 },
-  page: { padding: SPACE.sm, borderWidth: 1, borderColor: palette.border, borderRadius: RADIUS.control },
+  page: {
+    marginHorizontal: -SPACE.md,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADIUS.control,
+  },
 }));

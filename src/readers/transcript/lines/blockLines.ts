@@ -14,7 +14,7 @@ interface BlockLines {
 }
 
 // What OCR makes of a line number: "l", "1O", "2S", "ll."
-const MISREAD_NUMBER = /^ *[\dlIi!\]OoSsZzB]{1,2}[.,]?(?= |$)/;
+const MISREAD_NUMBER = /^ *(?!\d+\b)[\dlIi!\]OoSsZzB]{1,2}[.,]?(?= |$)/;
 const FIRST_WORD = /^ *\S{1,3}(?= |$)/;
 const MIN_SIDE_BY_SIDE_LINE_COUNT = 10;
 

@@ -1,5 +1,5 @@
 import { getMedian, isTrueOfMost } from '../statistics';
-import { areAligned, findNumberRuns, type NumberedRow } from './numberRuns';
+import { areAligned, findNumberRuns, hasText, type NumberedRow } from './numberRuns';
 import type { Row } from './rows';
 import { createTimestampRemover } from './timestamps';
 
@@ -18,7 +18,7 @@ export interface BlockLayout {
 }
 
 // "12:3" or "12/3" in a word index; "Invoice ..... 14" or "Invoice    14" in a list of exhibits
-const INDEX_ENTRY = /\d[:/]\d|(?: {2}|\. ?\. ?)\d+$/;
+const INDEX_ENTRY = /[ (;,]\d+[:/](?:[1-9]|[12]\d)(?:$|[ ,;)])|(?:\S {2,}|\. ?\. ?)\d+$/;
 const NEARBY_ROW_COUNT = 3;
 const MIN_FULL_PAGE_SHARE = 0.8;
 
@@ -37,10 +37,11 @@ function measureLinesPerPage(runs: readonly NumberedRow[][]): number {
   return getMedian(runs.flatMap((run) => new Array<number>(run.length).fill(run.at(-1)?.number ?? 0)));
 }
 
-/** Removes a footer such as "40 Court Street" that joined the run after line 25. */
+/** Removes a page number or a footer in the left margin that joined the run after line 25. */
 function removeFooterRow(run: NumberedRow[], linesPerPage: number): NumberedRow[] {
   const [previous, last] = run.slice(-2);
-  const isFooter = previous && last && last.number > linesPerPage && last.number > previous.number + 1;
+  const isFooter =
+    previous && last && last.number > linesPerPage && (!hasText(last) || last.number > previous.number + 1);
   return isFooter ? run.slice(0, -1) : run;
 }
 

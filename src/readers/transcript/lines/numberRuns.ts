@@ -17,6 +17,10 @@ export function areAligned(first: Row, second: Row): boolean {
   );
 }
 
+export function hasText(row: NumberedRow): boolean {
+  return row.text.length > row.numberEnd;
+}
+
 function canFollow(previous: NumberedRow, row: NumberedRow | undefined, maxStep: number): boolean {
   if (row?.columnIndex !== previous.columnIndex) return false;
   const isOtherPage = row.prefixPage !== null && row.prefixPage !== previous.prefixPage;
@@ -32,15 +36,28 @@ function interruptsRun(last: NumberedRow, row: NumberedRow, upcoming: readonly N
 }
 
 function startsRun(row: NumberedRow, upcoming: readonly NumberedRow[]): boolean {
+  // Two bare page numbers with a short page between them are not a run.
+  if (!hasText(row) && row.number > 1) return canFollow(row, upcoming[0], 1);
   const next = upcoming.find((other) => areAligned(row, other));
-  const hasText = row.text.length > row.numberEnd;
-  const isOnlyLine = row.number === 1 && hasText && next?.index !== row.index + 1;
-  return isOnlyLine || canFollow(row, next, hasText ? MAX_FIRST_STEP : 1);
+
+  const isOnlyLine = row.number === 1 && hasText(row) && next?.index !== row.index + 1;
+  return isOnlyLine || canFollow(row, next, hasText(row) ? MAX_FIRST_STEP : 1);
+}
+
+/** A footer such as "40 Court Street" recurs word for word, and out of sequence. */
+function removeRunningFooters(rows: NumberedRow[]): NumberedRow[] {
+  const counts = new Map<string, number>();
+  rows.forEach((row, index) => {
+    const isInSequence =
+      rows[index - 1]?.number === row.number - 1 || rows[index + 1]?.number === row.number + 1;
+    if (!isInSequence && hasText(row)) counts.set(row.text, (counts.get(row.text) ?? 0) + 1);
+  });
+  return rows.filter((row) => (counts.get(row.text) ?? 0) < 2);
 }
 
 /** Groups the rows that start with a number into runs that ascend down one margin. */
 export function findNumberRuns(rows: readonly Row[]): NumberedRow[][] {
-  const numberedRows = rows.filter((row): row is NumberedRow => row.number !== null);
+  const numberedRows = removeRunningFooters(rows.filter((row): row is NumberedRow => row.number !== null));
   const runs: NumberedRow[][] = [];
   let run: NumberedRow[] = [];
 
@@ -66,7 +83,8 @@ export function findNumberRuns(rows: readonly Row[]): NumberedRow[][] {
     }
     const upcoming = numberedRows.slice(index + 1, index + 1 + LOOKAHEAD_COUNT);
     if (last && interruptsRun(last, row, upcoming)) return;
-    if (last && continuesAfterGap(last, row)) {
+    // After a gap, a bare number that nothing follows is a page number.
+    if (last && (hasText(row) || canFollow(row, upcoming[0], 1)) && continuesAfterGap(last, row)) {
       run.push(row);
     } else if (startsRun(row, upcoming)) {
       run = [row];

@@ -25,7 +25,7 @@ export interface Row {
 // "7", "07", "7:", or "1 7" from OCR
 const LINE_NUMBER = String.raw`(\d \d(?=  |$)|\d\d?):?(?= |$)`;
 // "  7", "09:15:02  7", "00012:07"
-const USUAL_ROW_START = new RegExp(String.raw`^(?:(\d{3,6}): ?|${TIMESTAMP} *)?${LINE_NUMBER}`);
+const USUAL_ROW_START = new RegExp(String.raw`^(?:${TIMESTAMP} *)?(?:(\d{3,6}): ?)?${LINE_NUMBER}`);
 // "12:07", which is a time unless the following rows go on with "12:08", "12:09"
 const CITE_ROW_START = /^(\d{1,6}): ?(\d\d?)(?= |$)/;
 

@@ -5,7 +5,7 @@ export const TIMESTAMP = String.raw`\[?\d\d?:\d\d(?::\d\d(?::\d\d|\.\d{1,3})?)?(
 
 const LEADING_TIMESTAMP = new RegExp(`^( *)${TIMESTAMP}(?= |$)`);
 const TRAILING_TIMESTAMP = new RegExp(`${TIMESTAMP}$`);
-const WITH_SECONDS = /:\d\d:\d\d/;
+const WITH_SECONDS = /^\S+:\d\d:\d\d/;
 const MAX_TIMESTAMP_LENGTH = 18;
 
 /** Some reporters stamp only every fifth line, or only each question. */
@@ -17,7 +17,8 @@ const MIN_MARGIN_OFFSET = 45;
 
 type FindTimestamp = (text: string) => number;
 
-const findLeadingOffset: FindTimestamp = (text) => LEADING_TIMESTAMP.exec(text)?.[1]?.length ?? -1;
+const findLeadingOffset: FindTimestamp = (text) =>
+  LEADING_TIMESTAMP.exec(text.slice(0, MIN_MARGIN_OFFSET))?.[1]?.length ?? -1;
 
 const findTrailingOffset: FindTimestamp = (text) => {
   const match = TRAILING_TIMESTAMP.exec(text.slice(-MAX_TIMESTAMP_LENGTH));
@@ -37,7 +38,10 @@ function findTimestampColumn(texts: readonly string[], findOffset: FindTimestamp
   const offset = getMedian(times.map((time) => time.offset));
   const isOnEveryLine = times.length > texts.filter(Boolean).length * FULLY_STAMPED_SHARE;
   const stampedCount = times.filter(
-    (time) => isOnEveryLine || time.offset === offset || isInRightMargin(time.text, time.offset),
+    (time) =>
+      isOnEveryLine ||
+      isInRightMargin(time.text, time.offset) ||
+      (time.offset === offset && (offset >= MIN_MARGIN_OFFSET || WITH_SECONDS.test(time.text.slice(offset)))),
   ).length;
   const isColumn = stampedCount >= Math.max(MIN_STAMPED_COUNT, texts.length * MIN_STAMPED_SHARE);
   return isColumn ? { offset, isOnEveryLine } : null;

@@ -1,9 +1,12 @@
 import { UserError } from '../../../utils/errors';
+import { getTextAfterNumber } from '../lines/blocks';
 import type { Row } from '../lines/rows';
 import { REFUSALS } from '../refusals';
 import { getMedian } from '../statistics';
 import { findRowLabels, type Label, type LabeledBlock, type Side } from './labels';
 import { listLabels, type Series } from './series';
+
+const QUESTION_OR_ANSWER = /^ *(?:Q[.: ]|A[.:] )/;
 
 /** Follows the numbering through pages without line numbers: front matter (-1) or a word index (1). */
 function findOutermostLabel(label: Label, direction: -1 | 1, outerRows: Row[], rows: readonly Row[]): Label {
@@ -49,8 +52,10 @@ export function chooseLabelSide(
   );
   const [firstInnerLabel] = labels;
   const lastInnerLabel = labels.at(-1);
-  // A surplus of one can come from a cover or an index. More than one comes from page breaks.
-  if (Math.abs(topSurplus) > 1 || !firstInnerLabel || !lastInnerLabel)
+  // Each column of a condensed sheet adds one to the surplus. In a single column, so can a cover or an index.
+  const isCondensed =
+    new Set(blocks.map(({ firstRow }) => firstRow.columnIndex)).size > Math.max(1, blocks.length / 3);
+  if (Math.abs(topSurplus) > (isCondensed ? 0 : 1) || !firstInnerLabel || !lastInnerLabel)
     return topSurplus > 0 ? 'top' : 'bottom';
 
   const hasLabelAbove = top.labels[0] !== undefined;
@@ -74,17 +79,21 @@ export function chooseLabelSide(
   if (startsFile || (hasLabelAbove && !hasLabelBelow)) return 'top';
   if (endsFile) return 'bottom';
   if (!hasLabelAbove && firstLabel.value === 1) return 'bottom';
-  // Reporters who number pages at the top often leave the number off the first page.
-  if (
-    !hasLabelAbove &&
-    firstLabel.value === 2 &&
-    (blocks[0]?.firstRow.index ?? 0) < marginRowCounts.above + marginRowCounts.below
-  )
-    return 'top';
 
+  // Reporters who number pages at the top often leave the number off the title page, but not off testimony.
+  const startsWithTestimony = blocks[0]?.numberedRows.some((row) =>
+    QUESTION_OR_ANSWER.test(getTextAfterNumber(row)),
+  );
+  const lacksTopLabel =
+    !hasLabelAbove &&
+    (startsWithTestimony || (blocks[0]?.firstRow.index ?? 0) > marginRowCounts.above + marginRowCounts.below);
+  if (!hasLabelAbove && !lacksTopLabel && firstLabel.value === 2) return 'top';
+
+  // Double spacing alone makes a difference of one row.
   const spacing = measureDistances(top, blocks, 'top');
-  const suggestsTop = spacing.below < spacing.above || firstLabel.value === 2 || !hasLabelBelow;
-  const suggestsBottom = spacing.above < spacing.below || firstLabel.value === 1;
+  const suggestsTop =
+    spacing.below < spacing.above - 1 || (hasLabelAbove && firstLabel.value === 2) || !hasLabelBelow;
+  const suggestsBottom = spacing.above < spacing.below - 1 || firstLabel.value === 1 || lacksTopLabel;
   if (suggestsTop === suggestsBottom) throw new UserError(REFUSALS.unclearPageBreaks);
   return suggestsTop ? 'top' : 'bottom';
 }

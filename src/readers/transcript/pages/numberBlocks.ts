@@ -1,18 +1,27 @@
-import { createBlock, getTextAfterNumber, type Block, type BlockLayout } from '../lines/blocks';
+import { createBlock, type Block, type BlockLayout } from '../lines/blocks';
+import { hasText } from '../lines/numberRuns';
 import { chooseSeries } from './chooseSeries';
-import { labelBlocks, type LabeledBlock, type Side } from './labels';
+import { labelBlocks, type Label, type LabeledBlock, type Side } from './labels';
 
 export interface NumberedBlock extends LabeledBlock {
   /** Null when neither the page nor its neighbours give its number. */
   page: number | null;
 }
 
-function countConsecutiveLabels(blocks: readonly LabeledBlock[]): number {
-  const countOnSide = (side: Side) =>
-    blocks.filter((block, index) =>
-      block[side].some(({ value }) => blocks[index + 1]?.[side].some((next) => next.value === value + 1)),
-    ).length;
-  return Math.max(countOnSide('top'), countOnSide('bottom'));
+/** Two neighbouring pages score 2 when their numbers are consecutive, and 1 when they only ascend. */
+function scoreOrder(blocks: readonly LabeledBlock[]): number {
+  function scoreStep(labels: readonly Label[], nextLabels: readonly Label[] = []): number {
+    if (
+      labels.some(({ value, kind }) =>
+        nextLabels.some((next) => next.kind === kind && next.value === value + 1),
+      )
+    )
+      return 2;
+    return Number((labels[0]?.value ?? Infinity) < (nextLabels[0]?.value ?? 0));
+  }
+  const scoreSide = (side: Side) =>
+    blocks.reduce((score, block, index) => score + scoreStep(block[side], blocks[index + 1]?.[side]), 0);
+  return Math.max(scoreSide('top'), scoreSide('bottom'));
 }
 
 function compareAcross(first: Block, second: Block): number {
@@ -28,12 +37,12 @@ function compareAcross(first: Block, second: Block): number {
 /** `blocks` run down each column. Some condensed transcripts run across the sheet instead. */
 function sortInReadingOrder(blocks: LabeledBlock[]): LabeledBlock[] {
   const blocksAcross = [...blocks].sort(compareAcross);
-  return countConsecutiveLabels(blocksAcross) > countConsecutiveLabels(blocks) ? blocksAcross : blocks;
+  return scoreOrder(blocksAcross) > scoreOrder(blocks) ? blocksAcross : blocks;
 }
 
-/** A "26" in the left margin after line 25 was read as a blank line, but is a page number. */
+/** A "13" in the left margin after a short page of 12 lines was read as a blank line, but is a page number. */
 function takeLastLineAsLabel(block: NumberedBlock | undefined, page: number): boolean {
-  if (block?.lastRow.number !== page || getTextAfterNumber(block.lastRow) !== '') return false;
+  if (block?.lastRow.number !== page || hasText(block.lastRow)) return false;
   Object.assign(block, createBlock(block.numberedRows.slice(0, -1)));
   return true;
 }
@@ -56,12 +65,16 @@ function extendNumbering(blocks: NumberedBlock[], side: Side, direction: -1 | 1)
 }
 
 /** One page between pages 4 and 6 is page 5, and one before page 2 is page 1. Any other gap stays open. */
-function fillExactGaps(blocks: NumberedBlock[]): void {
+function fillExactGaps(blocks: NumberedBlock[], linesPerPage: number): void {
+  // Part of a page could be the rest of its neighbour, cut off by unreadable line numbers.
+  const isWholePage = ({ firstRow, lastRow }: Block) =>
+    firstRow.number <= 2 && lastRow.number >= linesPerPage - 1;
   let previous = { index: -1, page: 0 };
   blocks.forEach(({ page }, index) => {
     if (page === null) return;
-    if (page - previous.page === index - previous.index) {
-      blocks.slice(previous.index + 1, index).forEach((block, offset) => {
+    const blocksBetween = blocks.slice(previous.index + 1, index);
+    if (page - previous.page === index - previous.index && blocksBetween.every(isWholePage)) {
+      blocksBetween.forEach((block, offset) => {
         block.page = previous.page + 1 + offset;
       });
     }
@@ -70,7 +83,7 @@ function fillExactGaps(blocks: NumberedBlock[]): void {
 }
 
 /** Returns the blocks in reading order, with their printed page numbers. */
-export function numberBlocks({ blocks, rows }: BlockLayout): NumberedBlock[] {
+export function numberBlocks({ blocks, rows, linesPerPage }: BlockLayout): NumberedBlock[] {
   const labeledBlocks = sortInReadingOrder(labelBlocks(blocks, rows));
   const { side, labels } = chooseSeries(labeledBlocks, rows);
   const numberedBlocks = labeledBlocks.map((block, index) => ({
@@ -79,6 +92,6 @@ export function numberBlocks({ blocks, rows }: BlockLayout): NumberedBlock[] {
   }));
   extendNumbering(numberedBlocks, side, 1);
   extendNumbering(numberedBlocks, side, -1);
-  fillExactGaps(numberedBlocks);
+  fillExactGaps(numberedBlocks, linesPerPage);
   return numberedBlocks;
 }

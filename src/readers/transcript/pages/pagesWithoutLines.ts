@@ -8,16 +8,16 @@ import type { NumberedBlock } from './numberBlocks';
  */
 export function findPagesWithoutLines(
   block: NumberedBlock,
-  previousBlock: NumberedBlock | undefined,
+  previousPage: number,
   rows: readonly Row[],
 ): number[] {
   const label = [...block.top, ...block.bottom].find(({ value }) => value === block.page);
-  const previousPage = previousBlock?.page ?? 0;
+
   if (!label || label.value === previousPage + 1) return [];
 
   const getWording = (row: Row) => row.text.replace(/[\d ]/g, '');
   const pages: number[] = [];
-  for (const row of rows.slice((previousBlock?.lastRow.index ?? -1) + 1, block.firstRow.index).reverse()) {
+  for (const row of rows.slice(block.marginStartIndex, block.firstRow.index).reverse()) {
     const page = label.value - pages.length - 1;
     const isLabel =
       getWording(row) === getWording(label.row) &&

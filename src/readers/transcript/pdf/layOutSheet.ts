@@ -1,5 +1,6 @@
 import type { Sheet } from '../lines/rows';
 import { getMedian } from '../statistics';
+import { splitIntoColumns } from './columns';
 import type { Fragment, SheetText } from './fragments';
 import { findGutters } from './gutters';
 
@@ -9,7 +10,6 @@ const MIN_WORD_GAP = 0.14;
 const MIN_WIDE_GAP = 0.9;
 const MAX_BASELINE_STEP = 0.45;
 const MAX_ROW_HEIGHT = 0.8;
-const GUTTER_CLEARANCE = 1;
 const MIN_WATERMARK_SIZE = 2.5;
 
 /** Bounds the padding for a fragment with absurd coordinates. */
@@ -84,16 +84,12 @@ export function layOutSheet(
   const fontSize = getMedian(sheetText.fragments.map((fragment) => fragment.fontSize)) || 1;
   const gutters = findGutters(sheetText, fontSize, previousGutters);
   const [firstGutter = 0] = gutters;
-  const edges = gutters.map((left) => left - fontSize * GUTTER_CLEARANCE);
-  const sheet = gutters.map((gutter, index) => {
-    const start = index === 0 ? -Infinity : (edges[index] ?? 0);
-    const end = edges[index + 1] ?? Infinity;
-    const fragments = sheetText.fragments.filter(
-      (fragment) =>
-        fragment.left >= start && fragment.left < end && fragment.fontSize < fontSize * MIN_WATERMARK_SIZE,
-    );
-    // Every column is shifted so that its line numbers are printed at the offset of the first column's.
-    return printColumn(fragments, gutter - firstGutter, fontSize);
-  });
+  const fragments = sheetText.fragments.filter(
+    (fragment) => fragment.fontSize < fontSize * MIN_WATERMARK_SIZE,
+  );
+  // Every column is shifted so that its line numbers are printed at the offset of the first column's.
+  const sheet = splitIntoColumns(fragments, gutters, fontSize).map((column, index) =>
+    printColumn(column, (gutters[index] ?? 0) - firstGutter, fontSize),
+  );
   return { sheet, gutters };
 }
