@@ -9,6 +9,8 @@ import { createSnippet, unfoldSpan, type FindPhrase, type Snippet, type TextSpan
 /** Counting stops here, in each transcript. */
 export const MAX_HIT_COUNT = 1000;
 const MIN_RUNNING_TITLE_COUNT = 4;
+/** No folded phrase holds it, so none matches across the missing pages of an excerpt. */
+const GAP_MARK = '\n';
 const STARTS_TURN = /^[QA][.: ]|:/;
 
 /** One transcript as one folded string, so that a phrase matches across lines and pages. */
@@ -38,7 +40,12 @@ export function buildTestimonyIndex(storedPages: readonly StoredPage[]): Testimo
   const pages: TestimonyIndex['pages'] = [];
   const foldedPages: string[] = [];
   let offset = 0;
-  for (const page of storedPages) {
+  for (const [index, page] of storedPages.entries()) {
+    const isAfterGap = page.page > (storedPages[index - 1]?.page ?? Infinity) + 1;
+    if (isAfterGap) {
+      foldedPages.push(GAP_MARK);
+      offset += GAP_MARK.length + 1;
+    }
     const texts = page.texts[0] === runningTitle ? [null, ...page.texts.slice(1)] : page.texts;
     const foldedPage = foldText(texts.filter(Boolean).join(' ')).trim();
     if (foldedPage === '') continue;

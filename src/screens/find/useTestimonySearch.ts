@@ -6,6 +6,7 @@ import { sortTranscripts } from '../../rules/transcriptLookup';
 import { createTestimonyIndexLoader } from '../../services/testimonyIndexes';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { Transcript } from '../../types/transcript';
+import { yieldToUi } from '../../utils/yieldToUi';
 
 /** How long the search may hold the UI thread, and how often it shows what it has found so far. */
 const TIME_SLICE_MS = 16;
@@ -70,7 +71,7 @@ export function useTestimonySearch(
           if (results.some(({ hitCount }) => hitCount > 0))
             nextPublishTime = Date.now() + PUBLISH_INTERVAL_MS;
         }
-        await new Promise((resolve) => setTimeout(resolve));
+        await yieldToUi();
         sliceEndTime = Date.now() + TIME_SLICE_MS;
       }
       if (isCurrent) publishResults(results);

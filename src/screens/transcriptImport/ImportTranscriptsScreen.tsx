@@ -22,10 +22,7 @@ export function ImportTranscriptsScreen({ navigation }: ScreenProps<'ImportTrans
   const { imports, refusedFiles, isBusy, addFiles, chooseFiles, updateImport, removeImport, saveImports } =
     useTranscriptImport();
   const hasImports = imports.length > 0;
-  const { requestClose, closeForm } = useLeaveGuard(
-    { isChanged: hasImports, draftStatus: 'ready', removeDraft: async () => {}, revertChanges: () => {} },
-    navigation.goBack,
-  );
+  const { requestClose, closeForm } = useLeaveGuard({ isChanged: hasImports }, navigation.goBack);
   useFileDrop(addFiles);
 
   const pendingTranscripts = imports.map(({ transcript }) => transcript);
