@@ -1,4 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
+import { TextDecoder } from 'node:util';
+
+// Under Node, the decoder polyfill takes the global decoder for a complete one, but Expo's reads only UTF-8.
+Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configurable: true, writable: true });
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
