@@ -10,7 +10,7 @@ export interface PaperColumn {
   isFlexible?: boolean;
 }
 
-export interface PaperSection {
+interface PaperSection {
   /** Empty for a table that has no subheadings. */
   heading: string;
   rows: string[][];

@@ -18,7 +18,7 @@ export interface PaperSubject {
   label: string;
 }
 
-export interface PaperRequest {
+interface PaperRequest {
   paperKey: string;
   /** Empty for a paper that has no subjects. */
   subjectId: string;

@@ -48,7 +48,7 @@ export function PaperDetail({ definition, onClose }: PaperDetailProps) {
   const preview = usePaperPreview(withholding, { definition, options, subjectId: chosenSubjectId });
 
   const { paper, errorMessage, subjects = [], omittedImpeachmentCount = 0 } = preview ?? {};
-  const subjectId = chosenSubjectId ?? preview?.subjectId ?? '';
+  const subjectId = subjects.find(({ id }) => id === chosenSubjectId)?.id ?? preview?.subjectId ?? '';
   const hasRows = paper !== undefined && listPaperRows(paper).length > 0;
   const offersImpeachment =
     optionNames.includes('includesImpeachment') &&

@@ -7,6 +7,7 @@ import type { CaseData } from '../../types/caseData';
 import type { Withholding } from '../../types/filteredCase';
 import type { ReportProgress } from '../../types/progress';
 import { CancelledError } from '../../utils/errors';
+import { yieldToUi } from '../../utils/yieldToUi';
 
 const YIELD_INTERVAL_MS = 30;
 
@@ -16,7 +17,7 @@ function createBackgroundProgress(isCancelled: () => boolean): ReportProgress {
   let nextYieldTime = Date.now() + YIELD_INTERVAL_MS;
   return async () => {
     if (Date.now() >= nextYieldTime) {
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToUi();
       nextYieldTime = Date.now() + YIELD_INTERVAL_MS;
     }
     if (isCancelled()) throw new CancelledError('The case changed or the screen lost focus.');
@@ -52,6 +53,8 @@ export function useWithholding(includesConfidential: boolean): Withholding | nul
         if (caseData === currentCase) return;
         currentCase = caseData;
         const isCancelled = () => currentCase !== caseData;
+        // The screen paints before the rule builds its indexes.
+        await yieldToUi();
         try {
           const withholding = await loadWithholding(
             caseData,

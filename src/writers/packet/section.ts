@@ -34,7 +34,8 @@ export function createTableSection<Item>({
     id,
     title,
     pieces: [
-      () => renderHtml`<div class="table"><table><thead><tr>${headerCells}</tr></thead><tbody>\n`,
+      () =>
+        renderHtml`<div class="table" tabindex="0"><table><thead><tr>${headerCells}</tr></thead><tbody>\n`,
       ...items.map((item, index) => () => renderRow(item, index)),
       () => renderHtml`</tbody></table></div>${summaryLine}\n`,
     ],
