@@ -114,7 +114,9 @@ export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: Atta
       <ActionBar>
         {plan.filesToStore.length > 0 ? (
           <Button
-            label={`Attach ${formatCount(plan.filesToStore.length, 'file')}`}
+            label={
+              status === 'saving' ? 'Saving…' : `Attach ${formatCount(plan.filesToStore.length, 'file')}`
+            }
             disabled={status === 'saving'}
             onPress={attachFiles}
           />

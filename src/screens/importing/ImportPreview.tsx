@@ -119,7 +119,11 @@ export function ImportPreview({ tables, onChooseAnother, onImported }: ImportPre
       </PreviewLayout>
       <ActionBar>
         {summary.importedCount > 0 ? (
-          <Button label={`Import ${countText}`} disabled={status === 'saving'} onPress={importRows} />
+          <Button
+            label={status === 'saving' ? 'Importing…' : `Import ${countText}`}
+            disabled={status === 'saving'}
+            onPress={importRows}
+          />
         ) : (
           <Button label="Choose another list" variant="outline" onPress={onChooseAnother} />
         )}
