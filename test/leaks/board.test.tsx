@@ -1,9 +1,11 @@
 import { isHiddenFromAccessibility, screen, waitFor } from '@testing-library/react-native';
+import { layOutStage } from '../screens/board/renderBoard';
 import { pressControl, renderCase } from '../screens/renderApp';
 import { createTestDevice } from '../standIns/testDevice';
 import { buildMarkedCase, CONFIDENTIAL_STEM, createMarker, findMarkers } from './markedCase';
 
-async function presentMarkedCase(device = createTestDevice()) {
+async function presentMarkedCase() {
+  const device = createTestDevice();
   const markedCase = await buildMarkedCase(device);
   await renderCase(markedCase, { device });
   await pressControl('Courtroom Board');
@@ -25,15 +27,14 @@ test('the board holds no confidential marker before Reveal', async () => {
   expect(findMarkers(readVisibleContent(), CONFIDENTIAL_STEM)).toEqual([]);
 });
 
-test('the board opens a confidential image only after Reveal', async () => {
-  const device = createTestDevice();
-  const openFileUri = jest.spyOn(device.files, 'openFileUri');
-  const { details, exhibits } = await presentMarkedCase(device);
-  const { storedName } = exhibits[1].attachment;
+test('the board renders a confidential image only after Reveal', async () => {
+  const { storedName } = (await presentMarkedCase()).exhibits[1].attachment;
   await pressControl('Next exhibit');
-  expect(openFileUri).not.toHaveBeenCalledWith(details.id, storedName);
+  expect(screen.queryByTestId('document-stage', { includeHiddenElements: true })).toBeNull();
+  expect(readVisibleContent()).not.toContain(storedName);
   await pressControl('Reveal');
-  await waitFor(() => expect(openFileUri).toHaveBeenCalledWith(details.id, storedName));
+  await layOutStage();
+  await waitFor(() => expect(readVisibleContent()).toContain(storedName));
 });
 
 test('control: the title marker is found after Reveal', async () => {

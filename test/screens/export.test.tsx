@@ -1,11 +1,7 @@
-import { TextDecoder } from 'node:util';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildCase, buildEvent, buildExhibit } from '../builders/caseRecords';
 import { createTestDevice } from '../standIns/testDevice';
 import { fillField, pressControl, renderCase } from './renderApp';
-
-// Where Node's Buffer exists, @exodus/bytes assumes a full TextDecoder, but the presets install Expo's UTF-8 one.
-Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configurable: true });
 
 const CONFIDENTIAL_SWITCH = 'Include confidential items';
 
