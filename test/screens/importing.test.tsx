@@ -1,12 +1,8 @@
-import { TextDecoder } from 'node:util';
 import { screen, waitFor } from '@testing-library/react-native';
 import { JPEG_BYTES } from '../builders/attachmentFiles';
 import { buildCase, buildExhibit, buildIssue, buildStep } from '../builders/caseRecords';
 import { createPickedFile } from '../standIns/memoryFiles';
 import { fillField, pressControl, renderCase } from './renderApp';
-
-// Beside Node's Buffer, @exodus/bytes needs a full TextDecoder, and Expo's reads UTF-8 only.
-Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configurable: true });
 
 const renderBinder = (collections) => renderCase(buildCase(collections), { tab: 'Exhibits' });
 

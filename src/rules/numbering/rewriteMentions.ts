@@ -3,7 +3,7 @@ import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from '.
 import { compareExhibitNumbers, getNumberKey } from '../exhibitNumbers';
 import type { NumberedCase } from './numberIndex';
 
-export interface RewriteOptions {
+interface RewriteOptions {
   /** For a document's own wording, where "Exhibit 3 to the lease" is no trial exhibit. */
   requiresPrefix?: boolean;
   /** Passages that stay as they are wherever the text quotes them, such as testimony. */
