@@ -6,6 +6,7 @@ import { CancelledError, UserError } from '../utils/errors';
 
 const MAX_ENTRY_COUNT = 50_000;
 const MAX_ENTRY_MEGABYTES = 500;
+const READ_AHEAD_BYTES = 512 * 1024;
 
 /** Metadata that macOS and Windows add when they compress a directory. */
 const SYSTEM_ENTRY_PATTERN = /^__MACOSX\/|(^|\/)(\.DS_Store|Thumbs\.db|desktop\.ini)$/;
@@ -23,6 +24,7 @@ interface ZipReadOptions {
 /** Replaces zip.js's `BlobReader`, because React Native's `Blob` cannot be created from bytes. */
 class PickedFileReader extends Reader<PickedFile> {
   private readonly file: PickedFile;
+  private buffer: { offset: number; bytes: Uint8Array } = { offset: 0, bytes: new Uint8Array() };
 
   constructor(file: PickedFile) {
     super(file);
@@ -30,8 +32,18 @@ class PickedFileReader extends Reader<PickedFile> {
     this.size = file.byteSize;
   }
 
-  readUint8Array(offset: number, length: number): Promise<Uint8Array> {
-    return this.file.readBytes(offset, offset + length);
+  // zip.js makes three reads for each entry, and one read from the device can serve many small entries.
+  async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
+    let { buffer } = this;
+    if (offset < buffer.offset || offset + length > buffer.offset + buffer.bytes.length) {
+      buffer = {
+        offset,
+        bytes: await this.file.readBytes(offset, offset + Math.max(length, READ_AHEAD_BYTES)),
+      };
+      this.buffer = buffer;
+    }
+    const start = offset - buffer.offset;
+    return new Uint8Array(buffer.bytes.subarray(start, start + length));
   }
 }
 
