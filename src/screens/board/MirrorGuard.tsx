@@ -1,3 +1,9 @@
+import {
+  CommonActions,
+  getFocusedRouteNameFromRoute,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -33,6 +39,14 @@ export function MirrorProvider({ children }: PropsWithChildren) {
 export function MirrorGuard({ children }: PropsWithChildren) {
   const isMirrored = useMirrorState((state) => state.isMirrored);
   const isCovered = useMirrorState((state) => state.isCovered);
+  const navigation = useNavigation();
+  const tabName = getFocusedRouteNameFromRoute(useRoute());
+
+  // An unmounted tab navigator loses its state. The `screen` param returns it to the same tab.
+  useEffect(() => {
+    if (isMirrored && tabName) navigation.dispatch(CommonActions.setParams({ screen: tabName }));
+  }, [isMirrored, tabName, navigation]);
+
   return (
     <>
       {!isMirrored && (

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { showErrorToast } from '../../../src/components/toast';
-import { PRIVATE_MARKER } from '../../builders/boardCase';
+import { buildBoardCase, PRIVATE_MARKER } from '../../builders/boardCase';
 import { createTestDevice } from '../../standIns/testDevice';
-import { pressControl, renderApp } from '../renderApp';
+import { pressControl, renderApp, renderCase } from '../renderApp';
 import { renderBoard } from './renderBoard';
 
 const COVER_HEADING = 'No exhibit on display';
@@ -59,6 +59,15 @@ test('after a restart, the case list stays covered until mirroring is stopped', 
   await pressControl('This screen is no longer mirrored');
   await pressControl('Yes, it’s private');
   expect(await screen.findByText('Smith v. Acme')).toBeOnTheScreen();
+});
+
+test('stopping mirroring returns to the tab where it started', async () => {
+  await renderCase(buildBoardCase().caseData, { tab: 'Trial Run' });
+  await pressControl('Start court day');
+  await pressControl('Start, screen is mirrored');
+  await pressControl('This screen is no longer mirrored');
+  await pressControl('Yes, it’s private');
+  expect(await screen.findByRole('tab', { name: 'Trial Run' })).toBeSelected();
 });
 
 test('after a restart, the cover reopens the board of the presented case', async () => {

@@ -53,10 +53,11 @@ export function PresenterPane({ pane, paneIndex, isOutlined }: PresenterPaneProp
         }
       : undefined,
   };
-  // A manual gesture never activates, so it observes each touch without competing for it.
-  const touch = Gesture.Manual()
+  // Nothing activates this gesture, so it observes each touch without competing for it.
+  const touch = Gesture.Pan()
     .runOnJS(true)
-    .onTouchesDown(() => board.activatePane(paneIndex));
+    .manualActivation(true)
+    .onBegin(() => board.activatePane(paneIndex));
 
   return (
     <GestureDetector gesture={touch} touchAction="pan-y">
