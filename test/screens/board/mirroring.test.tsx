@@ -63,6 +63,7 @@ test('after a restart, the case list stays covered until mirroring is stopped', 
 
 test('stopping mirroring returns to the tab where it started', async () => {
   await renderCase(buildBoardCase().caseData, { tab: 'Trial Run' });
+  await pressControl('Record', 'tab');
   await pressControl('Start court day');
   await pressControl('Start, screen is mirrored');
   await pressControl('This screen is no longer mirrored');

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { TextField } from '../../../components/inputs/TextField';
@@ -55,11 +55,8 @@ function CallUpList({ query, isSideBySide, onQueryChange, onClose }: CallUpListP
   const { callUpExhibit } = useBoardStore().getState();
   const confirmShow = useShowConfirmation();
   const [error, setError] = useState<string>();
-  const deferredQuery = useDeferredValue(query);
-  const { matches, exactMatch } = useMemo(
-    () => findCallUpMatches(caseData, deferredQuery),
-    [caseData, deferredQuery],
-  );
+  // Not deferred: FlashList stores `data` during render, so an interrupted render gives it undefined items.
+  const { matches, exactMatch } = useMemo(() => findCallUpMatches(caseData, query), [caseData, query]);
 
   async function openMatch(match: CallUpMatch) {
     const pageError = getCallUpError(match);
@@ -70,9 +67,7 @@ function CallUpList({ query, isSideBySide, onQueryChange, onClose }: CallUpListP
   }
 
   function submitQuery() {
-    // The list can be one keystroke behind the field.
-    const match = query === deferredQuery ? exactMatch : findCallUpMatches(caseData, query).exactMatch;
-    if (match) void openMatch(match);
+    if (exactMatch) void openMatch(exactMatch);
     else setError('That doesn’t name one exhibit. Check it, or choose from the list.');
   }
 
@@ -108,7 +103,7 @@ function CallUpList({ query, isSideBySide, onQueryChange, onClose }: CallUpListP
         ListEmptyComponent={
           <EmptyState
             icon="keypad-outline"
-            message={deferredQuery.trim() === '' ? 'Type a number.' : 'No exhibit matches.'}
+            message={query.trim() === '' ? 'Type a number.' : 'No exhibit matches.'}
           />
         }
       />
