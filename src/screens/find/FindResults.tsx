@@ -119,5 +119,5 @@ export const FindResults = memo(function FindResults({ query, scope }: FindResul
 
 const styles = StyleSheet.create({
   results: { flex: 1 },
-  status: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+  status: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
 });
