@@ -18,9 +18,6 @@ import { expect, test } from './support/fixtures';
 
 test.use({ serviceWorkers: 'allow' });
 
-/** Chromium ignores a tap that interrupts the fling after a quick drag. */
-const FLING_DURATION_MS = 1_500;
-
 const getControl = (page, role, name) => page.getByRole(role, { name, exact: true });
 const expectHeading = (page, name) => expect(getControl(page, 'heading', name)).toBeVisible();
 
@@ -134,7 +131,6 @@ test.describe('on a phone', () => {
     await examineAndShowContract(page, tapControl);
     await markPage(getExhibitPage(page, 'PX-1'), 'Callout', { activate: tapControl, drag: dragWithTouch });
     await expect(page.getByTestId('callout')).toBeVisible();
-    await page.waitForTimeout(FLING_DURATION_MS);
     await leaveBoard(page, tapControl);
     await offerContractAndUndoWrongRuling(page, tapControl);
     await reloadMidExamination(page);

@@ -81,6 +81,14 @@ describe('Run mode', () => {
     expect(await screen.findByText('A. I mailed it myself.')).toBeOnTheScreen();
   });
 
+  test('takes a step out of order', async () => {
+    const { readStoredCase } = await renderExamination();
+    await pressControl('More actions');
+    await pressControl(/Take a step out of order/);
+    await pressControl(/Direct of Sam Ortiz/, 'checkbox');
+    expect((await readStoredCase()).steps[0].title).toBe('Direct of Sam Ortiz');
+  });
+
   test('a mirrored court day covers the outline', async () => {
     await renderExamination();
     await pressControl('Start court day');
@@ -99,6 +107,14 @@ describe('Record', () => {
     await pressControl('Admitted for a limited purpose');
     expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Notice only');
+  });
+
+  test('asks before a typed note is dropped', async () => {
+    await renderRecordWithEntry('offered');
+    await pressControl(/Supply contract/);
+    await fillField('Note', 'Notice only');
+    await pressControl('Show');
+    expect(await screen.findByText('Discard note')).toBeOnTheScreen();
   });
 
   test('deleting a ruling puts the status back', async () => {
@@ -131,6 +147,16 @@ describe('Clock', () => {
     await fillField('Hours', '1');
     await pressControl('Save');
     expect(await screen.findByText('1:00 left, 2:15 planned, over by 1:15')).toBeOnTheScreen();
+  });
+
+  test('moves time charged to the wrong side', async () => {
+    const { readStoredCase } = await renderTrialRun();
+    await pressControl('Clock', 'tab');
+    await pressControl('Us', 'radio');
+    await pressControl('Correct Us: running');
+    await pressControl(/Move to Them/);
+    await screen.findByText('Moved the time to Them');
+    expect((await readStoredCase()).clockEntries).toMatchObject([{ side: 'them' }]);
   });
 
   test('asks when a clock left running overnight stopped', async () => {
