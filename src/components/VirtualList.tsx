@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/scales';
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
@@ -14,6 +14,7 @@ const SEPARATORS = { rows: RowSeparator, cards: CardSeparator, none: undefined }
 const getItemId = (item: { id: string }) => item.id;
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
+  renderItem: ListRenderItem<Item>;
   spacing?: keyof typeof SEPARATORS;
   ref?: Ref<FlashListRef<Item>>;
 }
@@ -21,10 +22,17 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
 /** A FlashList with the page's gutters. Rows are recycled, so they must hold no state of their own. */
 export function VirtualList<Item extends { id: string }>({
   spacing = 'rows',
+  renderItem,
   ...listProps
 }: VirtualListProps<Item>) {
+  // FlashList records row indexes while rendering, so an interrupted deferred render can leave one past `data`.
+  const renderExistingItem = useCallback<ListRenderItem<Item>>(
+    (row) => (row.item === undefined ? null : renderItem(row)),
+    [renderItem],
+  );
   return (
     <FlashList
+      renderItem={renderExistingItem}
       keyExtractor={getItemId}
       ItemSeparatorComponent={SEPARATORS[spacing]}
       contentContainerStyle={styles.content}
