@@ -2,12 +2,19 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '../types/device';
 import { parseJson } from '../utils/json';
 import { getDraftKey } from './caseStorage/keys';
-import { readText, writeJsonText } from './caseStorage/values';
+import { writeJsonText } from './caseStorage/values';
 
-const draftSchema = z.record(z.string(), z.unknown());
+const draftSchema = z.record(
+  z.string(),
+  z.object({
+    value: z.unknown(),
+    /** For a list field, the saved list that `value` was edited from. */
+    savedItems: z.array(z.unknown()).optional(),
+  }),
+);
 
 /** The fields of a form that differ from the saved record. */
-type Draft = z.infer<typeof draftSchema>;
+export type Draft = z.infer<typeof draftSchema>;
 
 interface DraftStorage {
   readDraft: () => Promise<Draft>;
@@ -23,7 +30,7 @@ export function createDraftStorage(
 ): DraftStorage {
   const key = getDraftKey(caseId, formKey);
   return {
-    readDraft: async () => draftSchema.safeParse(parseJson(await readText(storage, key))).data ?? {},
+    readDraft: async () => draftSchema.safeParse(parseJson(await storage.getItem(key))).data ?? {},
     writeDraft: (draft) =>
       Object.keys(draft).length === 0
         ? storage.removeItem(key)

@@ -1,8 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDevice } from '../../components/DeviceContext';
 import { createDraftStorage } from '../../services/drafts';
+import { applyDraft, createDraft } from './draftChanges';
 
 export interface DraftOptions<Values> {
   /** Null for the form that creates a case. */
@@ -23,16 +25,6 @@ export interface DraftState {
   revertChanges: () => void;
 }
 
-function pickChangedFields<Values extends FieldValues>(
-  values: FieldValues,
-  savedValues: Values,
-): Partial<Values> {
-  const changedEntries = Object.entries(values).filter(
-    ([name, value]) => name in savedValues && !isEqual(value, savedValues[name]),
-  );
-  return Object.fromEntries(changedEntries) as Partial<Values>;
-}
-
 /** Stores the changed fields of `form` on every change, and restores them when the form next opens. */
 export function useDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
@@ -45,42 +37,70 @@ export function useDraft<Values extends FieldValues>(
     [storage, caseId, draftKey],
   );
   const savedValuesRef = useRef(savedValues);
+  const ownsDraftRef = useRef(false);
+  const hasWriteErrorRef = useRef(false);
   const [draftStatus, setDraftStatus] = useState<DraftState['draftStatus']>('loading');
   const [isChanged, setIsChanged] = useState(false);
-  const isLoading = draftStatus === 'loading';
 
-  useEffect(() => {
-    void readDraft().then((draft) => {
-      const changes = pickChangedFields(draft, savedValuesRef.current);
-      const hasChanges = Object.keys(changes).length > 0;
-      if (hasChanges) reset({ ...savedValuesRef.current, ...changes });
-      setIsChanged(hasChanges);
-      setDraftStatus(hasChanges ? 'restored' : 'ready');
-    });
-  }, [readDraft, reset]);
+  // Links can open a second form on one record. The focused form takes over the draft from the other.
+  useFocusEffect(
+    useCallback(() => {
+      let isFocused = true;
+
+      async function restoreDraft() {
+        const draft = await readDraft().catch(() => null);
+        if (!isFocused) return;
+        const values =
+          draft && !hasWriteErrorRef.current ? applyDraft(draft, savedValuesRef.current) : getValues();
+        const isRestored = !isEqual(values, getValues());
+        const hasChanges = Object.keys(createDraft(values, savedValuesRef.current)).length > 0;
+        if (isRestored) {
+          reset(values);
+          setDraftStatus(hasChanges ? 'restored' : 'ready');
+        }
+        setDraftStatus((status) => (status === 'loading' ? 'ready' : status));
+        setIsChanged(hasChanges);
+        ownsDraftRef.current = true;
+      }
+
+      void restoreDraft();
+      return () => {
+        isFocused = false;
+        ownsDraftRef.current = false;
+      };
+    }, [readDraft, getValues, reset]),
+  );
 
   // The record can change while its form is open. Without this, Save would write the old values back.
   useEffect(() => {
     if (isEqual(savedValues, savedValuesRef.current)) return;
-    const changes = pickChangedFields(getValues(), savedValuesRef.current);
+    const draft = createDraft(getValues(), savedValuesRef.current);
     savedValuesRef.current = savedValues;
-    reset({ ...savedValues, ...changes }, { keepErrors: true });
+    reset(applyDraft(draft, savedValues), { keepErrors: true });
   }, [savedValues, getValues, reset]);
 
-  useEffect(() => {
-    if (isLoading) return;
-    return subscribe({
-      formState: { values: true },
-      callback: ({ values }) => {
-        const changes = pickChangedFields(values, savedValuesRef.current);
-        setIsChanged(Object.keys(changes).length > 0);
-        writeDraft(changes).then(
-          () => setDraftStatus((status) => (status === 'unsaved' ? 'ready' : status)),
-          () => setDraftStatus('unsaved'),
-        );
-      },
-    });
-  }, [isLoading, subscribe, writeDraft]);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          const draft = createDraft(values, savedValuesRef.current);
+          setIsChanged(Object.keys(draft).length > 0);
+          if (!ownsDraftRef.current) return;
+          writeDraft(draft).then(
+            () => {
+              hasWriteErrorRef.current = false;
+              setDraftStatus((status) => (status === 'unsaved' ? 'ready' : status));
+            },
+            () => {
+              hasWriteErrorRef.current = true;
+              setDraftStatus('unsaved');
+            },
+          );
+        },
+      }),
+    [subscribe, writeDraft],
+  );
 
   return {
     draftStatus,

@@ -1,0 +1,33 @@
+import isEqual from 'fast-deep-equal';
+import type { FieldValues } from 'react-hook-form';
+import type { Draft } from '../../services/drafts';
+
+export function createDraft(values: FieldValues, savedValues: FieldValues): Draft {
+  const draft: Draft = {};
+  for (const [name, savedValue] of Object.entries(savedValues)) {
+    if (!(name in values) || isEqual(values[name], savedValue)) continue;
+    draft[name] = { value: values[name], savedItems: Array.isArray(savedValue) ? savedValue : undefined };
+  }
+  return draft;
+}
+
+/** A link is its own id. An objection or a custody entry has none. */
+function getItemId(item: unknown): unknown {
+  if (typeof item !== 'object' || item === null) return item;
+  return 'id' in item ? item.id : undefined;
+}
+
+/** Items added to a saved list after `draft` was made are appended, so that saving it does not remove them. */
+export function applyDraft<Values extends FieldValues>(draft: Draft, savedValues: Values): Values {
+  const values: FieldValues = { ...savedValues };
+  for (const [name, { value, savedItems }] of Object.entries(draft)) {
+    const savedValue: unknown = savedValues[name];
+    if (savedItems && Array.isArray(value) && Array.isArray(savedValue)) {
+      const knownIds = new Set([undefined, ...savedItems, ...value].map(getItemId));
+      values[name] = [...value, ...savedValue.filter((item) => !knownIds.has(getItemId(item)))];
+    } else if (name in savedValues) {
+      values[name] = value;
+    }
+  }
+  return values as Values;
+}
