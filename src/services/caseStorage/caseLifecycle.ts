@@ -20,9 +20,8 @@ export async function runWithCaseLock<Result>(
 }
 
 /** The marker is removed last, so that an interrupted removal resumes at the next launch. */
-async function removeIncompleteCase({ storage, files }: Device, caseId: string): Promise<void> {
+async function removeCaseData({ storage, files }: Device, caseId: string): Promise<void> {
   const markerKey = getIncompleteMarkerKey(caseId);
-  if ((await storage.getItem(markerKey)) === null) return;
 
   const caseKeys = (await storage.getAllKeys()).filter(
     (key) => parseCaseId(key) === caseId && key !== markerKey,
@@ -30,6 +29,11 @@ async function removeIncompleteCase({ storage, files }: Device, caseId: string):
   await Promise.all(caseKeys.map((key) => storage.removeItem(key)));
   await files.deleteCaseDirectory(caseId);
   await storage.removeItem(markerKey);
+}
+
+async function removeIncompleteCase(device: Device, caseId: string): Promise<void> {
+  const marker = await device.storage.getItem(getIncompleteMarkerKey(caseId));
+  if (marker !== null) await removeCaseData(device, caseId);
 }
 
 /** Stores a case under an unused id, all or nothing. `writeFiles` writes the files that its records name. */
@@ -51,8 +55,9 @@ export function addCase(device: Device, caseData: CaseData, writeFiles?: () => P
 /** Removes every key, draft and file of a case. */
 export function deleteCase(device: Device, caseId: string): Promise<void> {
   return runWithCaseLock(device, caseId, async () => {
-    await device.storage.setItem(getIncompleteMarkerKey(caseId), 'deleting');
-    await removeIncompleteCase(device, caseId);
+    // A full disk rejects the marker, and deleting a case is how the user frees space.
+    await Promise.allSettled([device.storage.setItem(getIncompleteMarkerKey(caseId), 'deleting')]);
+    await removeCaseData(device, caseId);
   });
 }
 

@@ -22,6 +22,13 @@ test('deleting a case leaves no key, draft or file', async () => {
   expect([...entries.keys(), ...device.files.entries.keys()]).toEqual([]);
 });
 
+test('a case can be deleted on a full disk', async () => {
+  const { device, caseId, entries } = await openStoredCase();
+  device.storage.failWrites = true;
+  await deleteCase(device, caseId);
+  expect([...entries.keys(), ...device.files.entries.keys()]).toEqual([]);
+});
+
 test('an interrupted delete is finished at the next launch', async () => {
   const { device, caseId, entries } = await openStoredCase();
   await expect(
