@@ -4,21 +4,21 @@ import { useMirrorState } from '../stores/mirrorStore';
 import { useCaseEdits } from '../stores/useCaseEdits';
 import type { AppNavigation } from '../types/routes/navigation';
 
-/** Ctrl/Cmd-K opens Find. Ctrl/Cmd-Z undoes the last edit, except in a text field, which has its own undo. */
+/** Ctrl/Cmd-K opens Find. Ctrl/Cmd-Z undoes, and with Shift redoes, except in a text field, which has its own. */
 export function CaseShortcuts() {
   const navigation = useNavigation<AppNavigation>();
-  const { undoEdit } = useCaseEdits();
+  const { undoEdit, redoEdit } = useCaseEdits();
   // The screen under the neutral cover is still focused.
   const isCovered = useMirrorState((state) => state.isCovered);
 
   useKeyPress(({ key, hasCommandModifier, hasShiftModifier, isInTextField, preventDefault }) => {
-    if (isCovered || !hasCommandModifier || hasShiftModifier) return;
-    if (key.toLowerCase() === 'k') {
+    if (isCovered || !hasCommandModifier) return;
+    if (key.toLowerCase() === 'k' && !hasShiftModifier) {
       preventDefault();
       navigation.navigate('Find', undefined, { pop: true });
     } else if (key.toLowerCase() === 'z' && !isInTextField) {
       preventDefault();
-      void undoEdit();
+      void (hasShiftModifier ? redoEdit() : undoEdit());
     }
   });
   return null;

@@ -23,6 +23,11 @@ export interface Edit {
   isBookkeeping?: boolean;
 }
 
+type HistoryDirection = 'undo' | 'redo';
+
+/** For each direction, the cases that it returns to, nearest last. */
+type EditHistory = Record<HistoryDirection, { label: string; caseData: CaseData }[]>;
+
 export interface CaseState {
   /** The id passed to `openCase`, or null while no case is open. */
   caseId: string | null;
@@ -34,6 +39,8 @@ export interface CaseState {
   editCase: (edit: Edit) => Promise<void>;
   /** Resolves to the label of the undone edit, or to null when the history is empty. */
   undoEdit: () => Promise<string | null>;
+  /** Reverses `undoEdit`. Resolves to null when there is no undo since the last edit. */
+  redoEdit: () => Promise<string | null>;
   /** Makes a damaged case editable, keeping what could be read. */
   recoverCase: () => Promise<void>;
 }
@@ -46,7 +53,7 @@ export function createCaseStore(device: Device) {
   const enqueueOperation = createSerialQueue();
   /** Null unless the open case is sound, which is what makes every other status read-only. */
   let storedCase: StoredCase | null = null;
-  let undoHistory: { label: string; caseData: CaseData }[] = [];
+  let history: EditHistory = { undo: [], redo: [] };
   let releaseLock: (() => void) | null = null;
 
   return createStore<CaseState>((set, get) => {
@@ -54,7 +61,7 @@ export function createCaseStore(device: Device) {
       releaseLock?.();
       releaseLock = null;
       storedCase = null;
-      undoHistory = [];
+      history = { undo: [], redo: [] };
     }
 
     async function acquireAndLoadCase(caseId: string) {
@@ -85,6 +92,16 @@ export function createCaseStore(device: Device) {
       }
     }
 
+    async function moveInHistory(direction: HistoryDirection) {
+      const entry = history[direction].at(-1);
+      if (!entry) return null;
+      const { caseData } = getEditableCase();
+      await commitCase(setUpdatedAt(entry.caseData, createEditContext(device).now));
+      history[direction].pop();
+      history[direction === 'undo' ? 'redo' : 'undo'].push({ label: entry.label, caseData });
+      return entry.label;
+    }
+
     return {
       caseId: null,
       status: 'loading',
@@ -112,21 +129,18 @@ export function createCaseStore(device: Device) {
 
           if (isBookkeeping) {
             await commitCase(next);
-            undoHistory = undoHistory.map((entry) => ({ ...entry, caseData: rule(entry.caseData, context) }));
+            for (const entry of [...history.undo, ...history.redo])
+              entry.caseData = rule(entry.caseData, context);
           } else {
             await commitCase(setUpdatedAt(next, context.now));
-            undoHistory = [...undoHistory, { label, caseData: previous }].slice(-UNDO_HISTORY_LIMIT);
+            const undo = [...history.undo, { label, caseData: previous }].slice(-UNDO_HISTORY_LIMIT);
+            history = { undo, redo: [] };
           }
         }),
 
-      undoEdit: () =>
-        enqueueOperation(async () => {
-          const entry = undoHistory.at(-1);
-          if (!entry) return null;
-          await commitCase(setUpdatedAt(entry.caseData, createEditContext(device).now));
-          undoHistory.pop();
-          return entry.label;
-        }),
+      undoEdit: () => enqueueOperation(() => moveInHistory('undo')),
+
+      redoEdit: () => enqueueOperation(() => moveInHistory('redo')),
 
       recoverCase: () =>
         enqueueOperation(async () => {

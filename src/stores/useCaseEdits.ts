@@ -16,6 +16,7 @@ interface CaseEdits {
   /** Shows a failure in a toast and resolves to false. For toggles, links, reorders and deletes. */
   tryEditCase: (edit: UserEdit) => Promise<boolean>;
   undoEdit: () => Promise<void>;
+  redoEdit: () => Promise<void>;
 }
 
 /** The returned functions keep their identity between renders. */
@@ -23,21 +24,31 @@ export function useCaseEdits(): CaseEdits {
   const caseStore = useCaseStore();
 
   return useMemo(() => {
-    async function undoEdit() {
+    const showSaveError = (error: unknown) => showErrorToast(error, SAVE_FAILED_MESSAGE);
+
+    function redoEdit() {
       hideToast();
-      try {
-        const label = await caseStore.getState().undoEdit();
-        showToast(label === null ? 'Nothing to undo.' : `Undone: ${label}`);
-      } catch (error) {
-        showErrorToast(error, SAVE_FAILED_MESSAGE);
-      }
+      const showResult = (label: string | null) => showToast(label ? `Redone: ${label}` : 'Nothing to redo.');
+      return caseStore.getState().redoEdit().then(showResult, showSaveError);
     }
+
+    function undoLastEdit({ offersRedo }: { offersRedo: boolean }) {
+      hideToast();
+      const action = offersRedo ? { label: 'Redo', onPress: redoEdit } : undefined;
+      const showResult = (label: string | null) =>
+        label ? showToast(`Undone: ${label}`, action) : showToast('Nothing to undo.');
+      return caseStore.getState().undoEdit().then(showResult, showSaveError);
+    }
+
+    const undoEdit = () => undoLastEdit({ offersRedo: true });
+    // With Redo in the same position, a double tap on Undo would repeat the edit.
+    const undoAction = { label: 'Undo', onPress: () => undoLastEdit({ offersRedo: false }) };
 
     async function editCase(edit: UserEdit) {
       // An Undo toast left over from an earlier edit would undo this one.
       if (!edit.isBookkeeping) hideToast();
       await caseStore.getState().editCase(edit);
-      if (edit.offersUndo) showToast(edit.label, { label: 'Undo', onPress: undoEdit });
+      if (edit.offersUndo) showToast(edit.label, undoAction);
       // An edit queued before this one may have shown its toast in the meantime.
       else if (!edit.isBookkeeping) hideToast({ onlyWithAction: true });
     }
@@ -47,11 +58,11 @@ export function useCaseEdits(): CaseEdits {
         await editCase(edit);
         return true;
       } catch (error) {
-        showErrorToast(error, SAVE_FAILED_MESSAGE);
+        showSaveError(error);
         return false;
       }
     }
 
-    return { editCase, tryEditCase, undoEdit };
+    return { editCase, tryEditCase, undoEdit, redoEdit };
   }, [caseStore]);
 }

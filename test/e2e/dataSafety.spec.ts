@@ -89,6 +89,14 @@ test('Ctrl-Z undoes a removal', async ({ page }) => {
   await expect(getText(page, 'Breach')).toBeVisible();
 });
 
+test('Ctrl-Shift-Z brings back text that Ctrl-Z removed', async ({ page }) => {
+  await saveCourt(page, 'D. Or.');
+  await page.keyboard.press('Control+z');
+  await expect(getButton(page, 'Redo')).toBeVisible();
+  await page.keyboard.press('Control+Shift+z');
+  await expect(getText(page, 'D. Or.')).toBeVisible();
+});
+
 test('the next edit dismisses the Undo toast', async ({ page }) => {
   await removeFirstIssue(page);
   await expect(getButton(page, 'Undo')).toBeVisible();

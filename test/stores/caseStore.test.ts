@@ -33,6 +33,24 @@ test('undo brings back a deleted exhibit with its links and file', async () => {
   expect(await device.files.listFileNames(caseId)).toEqual([FILE_NAME]);
 });
 
+test('redo brings back undone edits in order', async () => {
+  const { store } = await openStoredCase();
+  const { editCase, undoEdit, redoEdit } = store.getState();
+  await editCase(createAddEdit(buildExhibit({ number: 2 })));
+  await editCase(createAddEdit(buildExhibit({ number: 3 })));
+  const { exhibits } = store.getState().caseData;
+  await Promise.all([undoEdit(), undoEdit(), redoEdit(), redoEdit()]);
+  expect(store.getState().caseData.exhibits).toBe(exhibits);
+});
+
+test('redo cannot overwrite an edit made after the undo', async () => {
+  const { store } = await openStoredCase();
+  await store.getState().editCase(DELETE_FIRST_EXHIBIT);
+  await store.getState().undoEdit();
+  await store.getState().editCase(createAddEdit(buildExhibit({ number: 2 })));
+  expect(await store.getState().redoEdit()).toBeNull();
+});
+
 test('undo skips a bookkeeping edit and keeps its result', async () => {
   const { store } = await openStoredCase();
   const rule = (caseData) => ({
