@@ -1,4 +1,4 @@
-import { parseCiteList } from '../../src/rules/citeLists/citeList';
+import { parseCiteList } from '../../src/rules/cites/citeList';
 import { UserError } from '../../src/utils/errors';
 
 export function runCommand([text]: string[]) {

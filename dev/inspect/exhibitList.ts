@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../src/constants/labels';
 import { readExhibitList } from '../../src/readers/exhibitList/readExhibitList';
-import { createEmptyCase } from '../../src/rules/emptyCase';
+import { createEmptyCase } from '../../src/rules/case/emptyCase';
 import {
   getDefaultImportOptions,
   getMappingError,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { listCaseFiles } from '../rules/caseFiles';
+import { listCaseFiles } from '../rules/case/caseFiles';
 import {
   backupManifestSchema,
   FILES_DIRECTORY,

@@ -1,5 +1,5 @@
-import { listCaseFiles } from '../rules/caseFiles';
-import { copyCase } from '../rules/copyCase';
+import { listCaseFiles } from '../rules/case/caseFiles';
+import { copyCase } from '../rules/case/copyCase';
 import type { Device } from '../types/device';
 import type { ReportProgress } from '../types/progress';
 import { UserError } from '../utils/errors';

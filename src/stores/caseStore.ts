@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { createEmptyCase } from '../rules/emptyCase';
+import { createEmptyCase } from '../rules/case/emptyCase';
 import { removeUnreferencedData } from '../services/caseStorage/cleanup';
 import { loadCase, type LoadResult } from '../services/caseStorage/loadCase';
 import { replaceDamagedCase } from '../services/caseStorage/recovery';

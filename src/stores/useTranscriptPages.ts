@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDevice } from '../components/DeviceContext';
-import { loadTranscriptPages } from '../services/transcriptFiles';
+import { loadTranscriptPages } from '../services/transcripts/transcriptFiles';
 import type { Transcript, TranscriptPage } from '../types/transcript';
 import { getUserMessage } from '../utils/errors';
 import { useCaseData } from './StoreProvider';

@@ -1,4 +1,4 @@
-import { listCaseFiles } from '../rules/caseFiles';
+import { listCaseFiles } from '../rules/case/caseFiles';
 import {
   BACKUP_APPLICATION,
   FILES_DIRECTORY,

@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../constants/labels';
-import { sortExhibits } from '../rules/exhibitNumbers';
+import { sortExhibits } from '../rules/numbering/exhibitNumbers';
 import { formatIssueCodes } from '../rules/papers/cells';
 import type { CaseData } from '../types/caseData';
 

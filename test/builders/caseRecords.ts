@@ -1,4 +1,4 @@
-import { createEmptyCase } from '../../src/rules/emptyCase';
+import { createEmptyCase } from '../../src/rules/case/emptyCase';
 import { BOARD_ITEM_DEFAULTS } from '../../src/types/boardItem';
 import { CLIP_DEFAULTS } from '../../src/types/clip';
 import { DESIGNATION_DEFAULTS } from '../../src/types/designation';

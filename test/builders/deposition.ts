@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { toStoredPage } from '../../src/rules/storedPages';
+import { toStoredPage } from '../../src/rules/transcripts/storedPages';
 import { TRANSCRIPT_FILE_VERSION } from '../../src/types/transcript';
 import { createTestId } from './caseRecords';
 

@@ -1,6 +1,6 @@
-import { createRecordEntry } from '../../src/rules/recordEntries';
+import { createRecordEntry } from '../../src/rules/trial/recordEntries';
 import { storeFile } from '../../src/services/storedFiles';
-import { storeTranscriptPages } from '../../src/services/transcriptFiles';
+import { storeTranscriptPages } from '../../src/services/transcripts/transcriptFiles';
 import { CLIP_DEFAULTS } from '../../src/types/clip';
 import { DESIGNATION_DEFAULTS } from '../../src/types/designation';
 import { EXHIBIT_DEFAULTS } from '../../src/types/exhibit';

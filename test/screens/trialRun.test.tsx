@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { logRecordEntry } from '../../src/rules/recordEntries';
+import { logRecordEntry } from '../../src/rules/trial/recordEntries';
 import { startClock } from '../../src/rules/trial/clockEdits';
 import { buildCase, buildEditContext, buildStep } from '../builders/caseRecords';
 import { writeCaseFiles } from '../builders/storedAttachments';

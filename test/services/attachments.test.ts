@@ -1,7 +1,7 @@
 import { PDF } from '@libpdf/core';
 import { createHash } from 'node:crypto';
 import { MAX_ATTACHMENT_BYTES } from '../../src/constants/attachments';
-import { shareAttachment, storeAttachment } from '../../src/services/attachments';
+import { shareAttachment, storeAttachment } from '../../src/services/attachments/attachments';
 import { buildBlankPdf, buildPng, JPEG_BYTES } from '../builders/attachmentFiles';
 import { createTestMedia } from '../standIns/exhibitMedia';
 import { createPickedFile } from '../standIns/memoryFiles';

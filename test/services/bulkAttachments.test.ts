@@ -1,5 +1,5 @@
 import { zipSync } from 'fflate';
-import { expandZips, storeAttachments } from '../../src/services/bulkAttachments';
+import { expandZips, storeAttachments } from '../../src/services/attachments/bulkAttachments';
 import { CancelledError } from '../../src/utils/errors';
 import { JPEG_BYTES } from '../builders/attachmentFiles';
 import { createPickedFile } from '../standIns/memoryFiles';

@@ -1,6 +1,6 @@
-import { buildFileReport } from '../../src/rules/fileReport';
-import { storeAttachment } from '../../src/services/attachments';
-import { verifyCaseFiles } from '../../src/services/fileChecks';
+import { buildFileReport } from '../../src/rules/exhibits/fileReport';
+import { storeAttachment } from '../../src/services/attachments/attachments';
+import { verifyCaseFiles } from '../../src/services/attachments/fileChecks';
 import { CancelledError } from '../../src/utils/errors';
 import { buildCase, buildExhibit } from '../builders/caseRecords';
 import { createPickedFile } from '../standIns/memoryFiles';

@@ -1,4 +1,4 @@
-import { formatOrdinal } from '../../rules/exhibitNumbers';
+import { formatOrdinal } from '../../rules/numbering/exhibitNumbers';
 import { findChild, findElements, getAttribute, getProperty, type XmlNode } from './wordXml';
 
 function indexElements(root: XmlNode | undefined, tagName: string, idAttribute: string) {

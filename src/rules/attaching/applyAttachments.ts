@@ -3,14 +3,14 @@ import type { EditContext } from '../../types/edit';
 import { EXHIBIT_DEFAULTS, type Attachment, type Exhibit } from '../../types/exhibit';
 import type { ExhibitNumber } from '../../types/numberSeries';
 import { removeExtension } from '../../utils/fileExtensions';
-import { getBatesError } from '../bates';
-import { upsertExhibits } from '../exhibitEdits';
+import { getBatesError } from '../exhibits/bates';
+import { upsertExhibits } from '../exhibits/exhibitEdits';
 import {
   createExhibitNumber,
   getNumberKey,
   parseExhibitNumber,
   suggestExhibitNumber,
-} from '../exhibitNumbers';
+} from '../numbering/exhibitNumbers';
 import { parseBatesCell } from '../importing/listBates';
 import { findRecord } from '../records';
 

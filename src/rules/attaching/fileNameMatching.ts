@@ -3,14 +3,14 @@ import type { ExhibitNumber } from '../../types/numberSeries';
 import { removeExtension } from '../../utils/fileExtensions';
 import { foldText } from '../../utils/foldText';
 import { groupItems } from '../../utils/groupItems';
-import { getBatesKey } from '../bates';
-import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from '../exhibitMentions';
+import { getBatesKey } from '../exhibits/bates';
+import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from '../numbering/exhibitMentions';
 import {
   createExhibitNumber,
   findExhibitByNumber,
   getNumberKey,
   parseExhibitNumber,
-} from '../exhibitNumbers';
+} from '../numbering/exhibitNumbers';
 import { listNumberKeys, parseLabel, type NumberedCase } from '../numbering/numberIndex';
 
 export interface NameMatch {

@@ -1,7 +1,7 @@
 import type { Exhibit } from '../../types/exhibit';
 
 import { groupItems } from '../../utils/groupItems';
-import { compareExhibitNumbers, sortExhibits } from '../exhibitNumbers';
+import { compareExhibitNumbers, sortExhibits } from '../numbering/exhibitNumbers';
 import { findRecord } from '../records';
 import type { AttachmentTarget } from './applyAttachments';
 import type { NamedFile } from './matchFiles';

@@ -7,7 +7,7 @@ import {
   findExhibitByNumber,
   parseExhibitNumber,
   sortExhibits,
-} from '../exhibitNumbers';
+} from '../numbering/exhibitNumbers';
 
 const RANGE_SEPARATOR = /[-\u2010-\u2015]|\b(?:to|through|thru)\b/gi;
 

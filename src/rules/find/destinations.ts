@@ -3,11 +3,11 @@ import type { CiteRange } from '../../types/cite';
 import type { Exhibit } from '../../types/exhibit';
 import type { Transcript } from '../../types/transcript';
 import { foldText } from '../../utils/foldText';
-import { getBatesPageNumber, parseBatesNumber } from '../bates';
-import { findCites } from '../citeParsing';
-import { findExhibitByNumber, parseExhibitNumber } from '../exhibitNumbers';
+import { getBatesPageNumber, parseBatesNumber } from '../exhibits/bates';
+import { findCites } from '../cites/citeParsing';
+import { findExhibitByNumber, parseExhibitNumber } from '../numbering/exhibitNumbers';
 import { findRecord } from '../records';
-import { sortTranscripts } from '../transcriptLookup';
+import { sortTranscripts } from '../transcripts/transcriptLookup';
 
 /** What a query names outright. `page` is set when the query is a Bates number. */
 export type Destination =

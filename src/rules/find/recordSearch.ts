@@ -1,7 +1,7 @@
 import type { CaseRecord } from '../../types/caseData';
 import { foldText } from '../../utils/foldText';
 import { memoizeByReference } from '../../utils/memoize';
-import { formatCite } from '../cites';
+import { formatCite } from '../cites/cites';
 import { createSnippet, unfoldSpan, type FindPhrase, type Snippet } from './phrase';
 
 export type SearchedCollection = 'exhibits' | 'witnesses' | 'clips' | 'events' | 'steps';

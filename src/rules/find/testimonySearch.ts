@@ -2,8 +2,8 @@ import type { CitePosition, CiteRange } from '../../types/cite';
 import type { StoredPage } from '../../types/transcript';
 import { foldText } from '../../utils/foldText';
 import { memoizeByReference } from '../../utils/memoize';
-import { createCiteRange } from '../cites';
-import { toTranscriptPage } from '../storedPages';
+import { createCiteRange } from '../cites/cites';
+import { toTranscriptPage } from '../transcripts/storedPages';
 import { createSnippet, unfoldSpan, type FindPhrase, type Snippet, type TextSpan } from './phrase';
 
 /** Counting stops here, in each transcript. */

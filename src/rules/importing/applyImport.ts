@@ -1,7 +1,7 @@
 import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
 import type { ImportOptions, ListTable } from '../../types/exhibitList';
-import { upsertExhibits } from '../exhibitEdits';
+import { upsertExhibits } from '../exhibits/exhibitEdits';
 import { upsertRecords } from '../links';
 import { isAcceptedRow, planImport } from './planImport';
 

@@ -1,7 +1,7 @@
 import type { CaseData } from '../../types/caseData';
 import type { ExhibitNumber, NumberSeries } from '../../types/numberSeries';
 import { groupItems } from '../../utils/groupItems';
-import { getSeriesStyle, hasDigitOrdinal, resolveExhibitNumber } from '../exhibitNumbers';
+import { getSeriesStyle, hasDigitOrdinal, resolveExhibitNumber } from '../numbering/exhibitNumbers';
 import { inferSeriesStyle, isPlausibleNumber } from './inferSeries';
 import type { NumberCell } from './listNumbers';
 

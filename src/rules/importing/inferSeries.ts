@@ -1,4 +1,4 @@
-import { hasDigitOrdinal, type SeriesStyle, type TypedNumber } from '../exhibitNumbers';
+import { hasDigitOrdinal, type SeriesStyle, type TypedNumber } from '../numbering/exhibitNumbers';
 
 /** No list has enough exhibits to reach three different letters, so "TBD" and "SEE" are words. */
 const LETTERS_PATTERN = /^([A-Z]{1,2}|([A-Z])\2+)$/;

@@ -1,5 +1,5 @@
 import type { Exhibit } from '../../types/exhibit';
-import { parseBatesNumber } from '../bates';
+import { parseBatesNumber } from '../exhibits/bates';
 
 type BatesFields = Pick<Exhibit, 'batesStart' | 'batesEnd'>;
 

@@ -1,7 +1,7 @@
 import { NUMBER_FIELDS } from '../../constants/exhibitList';
 import type { CaseData } from '../../types/caseData';
 import type { ListColumn, ListRow } from '../../types/exhibitList';
-import { splitExhibitNumber, type TypedNumber } from '../exhibitNumbers';
+import { splitExhibitNumber, type TypedNumber } from '../numbering/exhibitNumbers';
 import { getPartyPrefix, listPrefixes } from '../numbering/series';
 import { parseParty, type OfferingParty } from './listChoices';
 import { isPlaceholder, listCells } from './listColumns';

@@ -3,8 +3,8 @@ import type { Exhibit } from '../../types/exhibit';
 import type { ExhibitNumber } from '../../types/numberSeries';
 import { groupItems } from '../../utils/groupItems';
 import { foldText } from '../../utils/foldText';
-import { getBatesKey } from '../bates';
-import { findExhibitByNumber, getNumberKey } from '../exhibitNumbers';
+import { getBatesKey } from '../exhibits/bates';
+import { findExhibitByNumber, getNumberKey } from '../numbering/exhibitNumbers';
 import { listNumberKeys } from '../numbering/numberIndex';
 
 type DocumentFields = Partial<Pick<Exhibit, 'batesStart' | 'batesEnd' | 'title' | 'date'>>;

@@ -1,9 +1,9 @@
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import type { Exhibit } from '../../types/exhibit';
 import type { ImportOptions } from '../../types/exhibitList';
-import { getBatesKey } from '../bates';
+import { getBatesKey } from '../exhibits/bates';
 import { getHigherConfidentiality } from '../confidentiality';
-import { getStatusChangeKind } from '../recordEntries';
+import { getStatusChangeKind } from '../trial/recordEntries';
 
 export function lowersConfidentiality(previous: Exhibit, { confidentiality }: Partial<Exhibit>): boolean {
   return (

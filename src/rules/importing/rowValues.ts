@@ -2,7 +2,7 @@ import { CONFIDENTIALITY_LABELS } from '../../constants/labels';
 import type { Exhibit } from '../../types/exhibit';
 import type { DateOrder, ListColumn, ListField, ListRow } from '../../types/exhibitList';
 import type { Confidentiality } from '../../types/fields';
-import { MAX_ISSUE_CODE_LENGTH } from '../caseDetails';
+import { MAX_ISSUE_CODE_LENGTH } from '../case/caseDetails';
 import { getHigherConfidentiality } from '../confidentiality';
 import { WITHHELD_TEXT } from '../withholding/notes';
 import { expandBatesEnd, parseBatesCell } from './listBates';

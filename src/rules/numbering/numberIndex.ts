@@ -8,7 +8,7 @@ import {
   parseLetters,
   type NumberingSettings,
   type NumberParts,
-} from '../exhibitNumbers';
+} from './exhibitNumbers';
 
 export type NumberedCase = NumberingSettings & Pick<CaseData, 'exhibits'>;
 

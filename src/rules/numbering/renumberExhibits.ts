@@ -3,8 +3,8 @@ import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
 import type { ExhibitNumber } from '../../types/numberSeries';
 import { UserError } from '../../utils/errors';
-import { upsertExhibits } from '../exhibitEdits';
-import { getNumberKey } from '../exhibitNumbers';
+import { upsertExhibits } from '../exhibits/exhibitEdits';
+import { getNumberKey } from './exhibitNumbers';
 import { findRecord, findRecords } from '../records';
 import { createMentionRewriter, type RewriteText } from './rewriteMentions';
 

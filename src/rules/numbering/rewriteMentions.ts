@@ -1,6 +1,6 @@
 import type { ExhibitNumber } from '../../types/numberSeries';
-import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from '../exhibitMentions';
-import { compareExhibitNumbers, getNumberKey } from '../exhibitNumbers';
+import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from './exhibitMentions';
+import { compareExhibitNumbers, getNumberKey } from './exhibitNumbers';
 import type { NumberedCase } from './numberIndex';
 
 interface RewriteOptions {

@@ -12,7 +12,7 @@ import {
   sortExhibits,
   type NumberParts,
   type SeriesStyle,
-} from '../exhibitNumbers';
+} from './exhibitNumbers';
 import type { OfferingParty } from '../importing/listChoices';
 import { upsertRecord } from '../links';
 import type { NumberedCase } from './numberIndex';

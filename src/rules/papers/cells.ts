@@ -1,7 +1,7 @@
 import type { CaseData } from '../../types/caseData';
 import { formatCalendarDate } from '../../utils/calendarDates';
-import { formatCite } from '../cites';
-import { compareExhibitNumbers } from '../exhibitNumbers';
+import { formatCite } from '../cites/cites';
+import { compareExhibitNumbers } from '../numbering/exhibitNumbers';
 import { findRecord, findRecords } from '../records';
 
 export function formatOptionalDate(date: string | null): string {

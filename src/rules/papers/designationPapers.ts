@@ -3,8 +3,8 @@ import type { CourtCase, CourtDesignation, CourtScript, CourtTranscript } from '
 import type { CourtPaperDefinition, DataColumn, PaperSubject } from '../../types/paperDefinition';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { formatCount, joinFacts } from '../../utils/text';
-import { formatCiteRange } from '../cites';
-import { DESIGNATION_KIND_LABELS, formatRuling } from '../designationRulings';
+import { formatCiteRange } from '../cites/cites';
+import { DESIGNATION_KIND_LABELS, formatRuling } from '../designations/designationRulings';
 import { WITHHELD_TEXT } from '../withholding/notes';
 import { buildTable } from './columns';
 import { listConfidentialityLegends } from './legends';

@@ -1,7 +1,7 @@
 import { OFFERING_PARTY_LABELS, PLANNED_USE_LABELS, RECORD_ENTRY_LABELS } from '../../constants/labels';
 import type { CourtExhibit } from '../../types/courtCase';
 import type { DataColumn } from '../../types/paperDefinition';
-import { formatBatesRange } from '../bates';
+import { formatBatesRange } from '../exhibits/bates';
 import { formatOptionalDate } from './cells';
 
 export function isAdmitted({ ruling }: CourtExhibit): boolean {

@@ -4,10 +4,10 @@ import type { Exhibit } from '../../types/exhibit';
 import type { DataColumn, TeamPaperDefinition } from '../../types/paperDefinition';
 import type { TimelineEvent } from '../../types/timelineEvent';
 import { formatCalendarDate } from '../../utils/calendarDates';
-import { formatCite } from '../cites';
-import { sortExhibits } from '../exhibitNumbers';
-import { groupItemsByIssue } from '../linkedItems';
-import { sortEvents } from '../timeline';
+import { formatCite } from '../cites/cites';
+import { sortExhibits } from '../numbering/exhibitNumbers';
+import { groupItemsByIssue } from '../witnesses/linkedItems';
+import { sortEvents } from '../timeline/timeline';
 import {
   formatClipCites,
   formatExhibitLabels,

@@ -3,8 +3,8 @@ import type { PaperText } from '../../types/paper';
 import type { TeamPaperDefinition } from '../../types/paperDefinition';
 import type { Witness } from '../../types/witness';
 import { isBlank } from '../../utils/text';
-import { OTHER_ISSUE } from '../linkedItems';
-import { generateOutline } from '../outline';
+import { OTHER_ISSUE } from '../witnesses/linkedItems';
+import { generateOutline } from '../witnesses/outline';
 import { findRecord } from '../records';
 import { listTeamLegends, REPLACED_OUTLINE_NOTE, WITHHELD_NOTE } from './legends';
 

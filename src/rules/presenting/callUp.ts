@@ -3,11 +3,16 @@ import type { Exhibit } from '../../types/exhibit';
 import { foldText } from '../../utils/foldText';
 import { memoizeByReference } from '../../utils/memoize';
 import { formatCount } from '../../utils/text';
-import { parseBatesNumber } from '../bates';
-import { listBoardExhibits } from '../board';
+import { parseBatesNumber } from '../exhibits/bates';
+import { listBoardExhibits } from './board';
 import { isConfidential } from '../confidentiality';
-import { findExhibitByNumber, getNumberKey, parseExhibitNumber, sortExhibits } from '../exhibitNumbers';
-import { isActiveExhibit } from '../exhibitStatus';
+import {
+  findExhibitByNumber,
+  getNumberKey,
+  parseExhibitNumber,
+  sortExhibits,
+} from '../numbering/exhibitNumbers';
+import { isActiveExhibit } from '../exhibits/exhibitStatus';
 import { findBatesPage, getPageCount } from './pages';
 
 export interface CallUpMatch {

@@ -6,7 +6,7 @@ import type { Exhibit } from '../../types/exhibit';
 import type { Point } from '../../types/geometry';
 import { UserError } from '../../utils/errors';
 import { clampNumber, getBoundingBox, toPagePoint } from '../../utils/pageGeometry';
-import { addBoardItems } from '../board';
+import { addBoardItems } from './board';
 import { updateRecord } from '../records';
 
 /** In page coordinates. A smaller box is an accidental touch. */

@@ -2,7 +2,7 @@ import type { DisplayFile } from '../../types/board';
 import type { Attachment, Exhibit } from '../../types/exhibit';
 import { UserError } from '../../utils/errors';
 import { formatCount } from '../../utils/text';
-import { getBatesPageNumber, getBatesRange, parseBatesNumber, type BatesNumber } from '../bates';
+import { getBatesPageNumber, getBatesRange, parseBatesNumber, type BatesNumber } from '../exhibits/bates';
 
 export function getDisplayFile(caseId: string, attachment: Attachment): DisplayFile {
   const { storedName } = attachment.rendition ?? attachment;

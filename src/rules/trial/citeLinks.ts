@@ -4,8 +4,8 @@ import type { Clip } from '../../types/clip';
 import type { Transcript } from '../../types/transcript';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { memoizeByReference } from '../../utils/memoize';
-import { findCites } from '../citeParsing';
-import { compareRanges, containsRange, formatCite } from '../cites';
+import { findCites } from '../cites/citeParsing';
+import { compareRanges, containsRange, formatCite } from '../cites/cites';
 import { findNamedSourceKeys, getSourceKey } from './sourceNames';
 
 /** A clip typed by hand stands in for a transcript that was never imported. */

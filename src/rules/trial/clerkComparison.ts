@@ -1,6 +1,11 @@
 import type { Exhibit } from '../../types/exhibit';
 import type { ExhibitNumber } from '../../types/numberSeries';
-import { compareExhibitNumbers, findExhibitByNumber, getNumberKey, sortExhibits } from '../exhibitNumbers';
+import {
+  compareExhibitNumbers,
+  findExhibitByNumber,
+  getNumberKey,
+  sortExhibits,
+} from '../numbering/exhibitNumbers';
 import type { NumberedCase } from '../numbering/numberIndex';
 import { parseClerkList } from './clerkList';
 

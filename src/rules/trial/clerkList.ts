@@ -1,6 +1,6 @@
 import type { ExhibitNumber } from '../../types/numberSeries';
 import { foldText } from '../../utils/foldText';
-import { createExhibitNumber, parseExhibitNumber, type NumberingSettings } from '../exhibitNumbers';
+import { createExhibitNumber, parseExhibitNumber, type NumberingSettings } from '../numbering/exhibitNumbers';
 
 interface ListSettings extends NumberingSettings {
   knownPrefixes: ReadonlySet<string>;

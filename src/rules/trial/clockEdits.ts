@@ -5,7 +5,7 @@ import type { EditContext } from '../../types/edit';
 import type { ChargedSide, ClockEntry, ClockSide } from '../../types/trialClock';
 import { roundToMinutes } from '../../utils/durations';
 import { ValidationError } from '../../utils/errors';
-import { getCurrentStep } from '../cues';
+import { getCurrentStep } from '../readiness/cues';
 import { updateRecord } from '../records';
 import { getBudgetMin, getRunningInterval, getUsedMs } from './clockTotals';
 import { createIntegerField, parseFields } from './numberFields';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
 import type { CourtDay } from '../../types/trialRecord';
-import { getOpenCourtDay } from '../recordEntries';
+import { getOpenCourtDay } from './recordEntries';
 import { updateRecord } from '../records';
 import { stopClock } from './clockEdits';
 import { parseFields, trialDayField } from './numberFields';

@@ -1,6 +1,6 @@
 import type { Exhibit } from '../../types/exhibit';
-import { createMentionFinder } from '../exhibitMentions';
-import { getNumberKey } from '../exhibitNumbers';
+import { createMentionFinder } from '../numbering/exhibitMentions';
+import { getNumberKey } from '../numbering/exhibitNumbers';
 import { listNumberKeys, type NumberedCase } from '../numbering/numberIndex';
 
 /** Keeps a range such as "PX-1–500" from filling the screen with buttons. */

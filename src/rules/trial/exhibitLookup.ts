@@ -1,6 +1,6 @@
 import type { Exhibit } from '../../types/exhibit';
-import { parseExhibitNumber, sortExhibits } from '../exhibitNumbers';
-import { searchExhibits } from '../exhibitSearch';
+import { parseExhibitNumber, sortExhibits } from '../numbering/exhibitNumbers';
+import { searchExhibits } from '../exhibits/exhibitSearch';
 
 const NO_DEFAULT_PREFIX = { numberSeries: [], details: { defaultPrefix: '' } };
 

@@ -2,9 +2,9 @@ import type { CaseData } from '../../types/caseData';
 import type { Exhibit } from '../../types/exhibit';
 import type { Issue } from '../../types/issue';
 import type { Witness } from '../../types/witness';
-import { sortExhibits } from '../exhibitNumbers';
-import { getExhibitRecord } from '../exhibitRecord';
-import { isActiveExhibit } from '../exhibitStatus';
+import { sortExhibits } from '../numbering/exhibitNumbers';
+import { getExhibitRecord } from './exhibitRecord';
+import { isActiveExhibit } from '../exhibits/exhibitStatus';
 
 export interface RestChecklist {
   shownNotOffered: Exhibit[];

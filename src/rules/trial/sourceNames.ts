@@ -1,5 +1,5 @@
 import { foldText } from '../../utils/foldText';
-import type { CiteMatch } from '../citeParsing';
+import type { CiteMatch } from '../cites/citeParsing';
 
 const MAX_NAME_WORD_COUNT = 16;
 // "Ann" or "A." in "Ann Lee Dep.", which need not be the case's "Lee Dep."

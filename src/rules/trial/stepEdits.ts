@@ -1,7 +1,7 @@
 import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
 import type { TrialStep } from '../../types/trialStep';
-import { getCurrentStep } from '../cues';
+import { getCurrentStep } from '../readiness/cues';
 import { moveRecord, updateRecord } from '../records';
 import { startClock } from './clockEdits';
 import { getChargedSide, getRunningInterval } from './clockTotals';

@@ -1,5 +1,5 @@
 import type { Exhibit } from '../../types/exhibit';
-import { getBatesRange } from '../bates';
+import { getBatesRange } from '../exhibits/bates';
 import { listFoldedWords } from './words';
 
 interface BatesSpan {

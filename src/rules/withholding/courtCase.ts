@@ -1,7 +1,7 @@
 import type { CourtCase } from '../../types/courtCase';
 import type { ExportOptions } from '../../types/exportFormat';
 import type { Withholding } from '../../types/filteredCase';
-import { compareExhibitNumbers } from '../exhibitNumbers';
+import { compareExhibitNumbers } from '../numbering/exhibitNumbers';
 import { isUnofferedImpeachment, toCourtExhibit } from './courtExhibits';
 import { toCourtTranscripts } from './courtTranscripts';
 

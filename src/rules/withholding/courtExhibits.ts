@@ -3,7 +3,7 @@ import type { CourtExhibit, CourtFile, CourtRuling, ListingParty } from '../../t
 import type { Attachment, Exhibit } from '../../types/exhibit';
 import { isBlank } from '../../utils/text';
 import { isConfidential } from '../confidentiality';
-import { getExhibitRecord } from '../exhibitRecord';
+import { getExhibitRecord } from '../trial/exhibitRecord';
 import { findRecord } from '../records';
 
 const PARTY_PREFIX_PATTERNS: [ListingParty, RegExp][] = [

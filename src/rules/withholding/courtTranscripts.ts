@@ -5,9 +5,9 @@ import type { Designation } from '../../types/designation';
 import type { CourtStubs } from '../../types/filteredCase';
 import type { TranscriptPage } from '../../types/transcript';
 import { isBlank } from '../../utils/text';
-import { compareRanges, containsPosition } from '../cites';
-import { buildReadInScript, formatLineShares, SCRIPT_SIDE_LABELS } from '../readInScript';
-import { joinLineText } from '../transcriptLines';
+import { compareRanges, containsPosition } from '../cites/cites';
+import { buildReadInScript, formatLineShares, SCRIPT_SIDE_LABELS } from '../designations/readInScript';
+import { joinLineText } from '../transcripts/transcriptLines';
 import { WITHHELD_TEXT } from './notes';
 
 function toCourtDesignation(designation: Designation, isWithheld: boolean): CourtDesignation {

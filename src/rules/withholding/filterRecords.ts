@@ -4,7 +4,7 @@ import type { Designation } from '../../types/designation';
 import type { Issue } from '../../types/issue';
 import type { ReportProgress } from '../../types/progress';
 import type { RecordEntry } from '../../types/trialRecord';
-import { formatCite } from '../cites';
+import { formatCite } from '../cites/cites';
 import { isConfidential } from '../confidentiality';
 import { findRecord } from '../records';
 import { filterEvent, filterStep, filterWitness } from './linkedRecords';

@@ -2,7 +2,7 @@ import type { CaseData } from '../../types/caseData';
 import type { TimelineEvent } from '../../types/timelineEvent';
 import { TRIAL_STEP_DEFAULTS, type TrialStep } from '../../types/trialStep';
 import type { Witness } from '../../types/witness';
-import { generateOutline } from '../outline';
+import { generateOutline } from '../witnesses/outline';
 import { createNoteFilter, WITHHELD_TEXT, type WithholdingContext } from './notes';
 
 /** Text that names a withheld exhibit counts as a link to it. */

@@ -1,7 +1,7 @@
 import type { CaseData } from '../../types/caseData';
 import type { Exhibit } from '../../types/exhibit';
 import { isConfidential } from '../confidentiality';
-import { createMentionFinder } from '../exhibitMentions';
+import { createMentionFinder } from '../numbering/exhibitMentions';
 import { listNumberKeys } from '../numbering/numberIndex';
 import { appendBatesRangeEnds, createBatesMatcher } from './batesMatcher';
 import { createTitleMatcher } from './titleMatcher';

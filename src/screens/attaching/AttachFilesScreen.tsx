@@ -11,7 +11,7 @@ import { useLongTask } from '../../components/LongTaskProvider';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { showErrorToast } from '../../components/toast';
-import { expandZips } from '../../services/bulkAttachments';
+import { expandZips } from '../../services/attachments/bulkAttachments';
 import type { PickedFile } from '../../types/files';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { formatCount } from '../../utils/text';

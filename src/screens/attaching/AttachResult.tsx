@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Tile } from '../../components/Tile';
 import type { AttachmentPlan } from '../../rules/attaching/planAttachments';
-import type { StoreResult } from '../../services/bulkAttachments';
+import type { StoreResult } from '../../services/attachments/bulkAttachments';
 import { formatCount } from '../../utils/text';
 
 interface AttachResultProps extends PropsWithChildren {

@@ -11,7 +11,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { showErrorToast } from '../../components/toast';
-import { getBackupStatus, setLastBackupAt } from '../../rules/backupStatus';
+import { getBackupStatus, setLastBackupAt } from '../../rules/case/backupStatus';
 import { backUpCase, type BackupResult } from '../../services/backup/backUpCase';
 import { useCaseState } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Badge } from '../../components/Badge';
 import { Inline } from '../../components/Inline';
-import { listCaseFiles } from '../../rules/caseFiles';
+import { listCaseFiles } from '../../rules/case/caseFiles';
 import type { CaseData } from '../../types/caseData';
 import { formatByteSize } from '../../utils/byteSize';
 import { formatCount } from '../../utils/text';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { listCaseDifferences } from '../../rules/caseDifferences';
+import { listCaseDifferences } from '../../rules/case/caseDifferences';
 import type { LoadResult } from '../../services/caseStorage/loadCase';
 import type { CaseData } from '../../types/caseData';
 import { formatTimestamp } from '../../utils/calendarDates';

@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { isConfidential } from '../../rules/confidentiality';
-import { sortExhibits } from '../../rules/exhibitNumbers';
+import { sortExhibits } from '../../rules/numbering/exhibitNumbers';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { JurySetForm } from './JurySetForm';

@@ -1,7 +1,7 @@
 import { useConfirm } from '../../components/ConfirmProvider';
 import { showToast } from '../../components/toast';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
-import { addBoardItems } from '../../rules/board';
+import { addBoardItems } from '../../rules/presenting/board';
 import {
   addIssues,
   linkExhibitsToWitness,
@@ -9,7 +9,7 @@ import {
   sortExhibitIds,
   updateExhibits,
   type GetExhibitChanges,
-} from '../../rules/bulkEdits';
+} from '../../rules/exhibits/bulkEdits';
 import { getHigherConfidentiality } from '../../rules/confidentiality';
 import { deleteRecords } from '../../rules/links';
 import { findRecords } from '../../rules/records';

@@ -2,7 +2,7 @@ import type { Control } from 'react-hook-form';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { FieldPair } from '../../components/inputs/FieldPair';
 import { PARTY_LABELS } from '../../constants/labels';
-import type { CaseFormValues } from '../../rules/caseDetails';
+import type { CaseFormValues } from '../../rules/case/caseDetails';
 import { FormField } from '../forms/FormField';
 import { FormTextField } from '../forms/FormTextField';
 

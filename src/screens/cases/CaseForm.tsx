@@ -2,7 +2,7 @@ import { Card } from '../../components/Card';
 import { FoldedCard } from '../../components/FoldedCard';
 import { DateField } from '../../components/inputs/DateField';
 import { FieldPair } from '../../components/inputs/FieldPair';
-import type { CaseFormValues } from '../../rules/caseDetails';
+import type { CaseFormValues } from '../../rules/case/caseDetails';
 import { FormField } from '../forms/FormField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';

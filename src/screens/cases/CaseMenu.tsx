@@ -7,7 +7,7 @@ import { useLongTask } from '../../components/LongTaskProvider';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Sheet } from '../../components/Sheet';
 import { showErrorToast } from '../../components/toast';
-import { getCaseNameError } from '../../rules/caseDetails';
+import { getCaseNameError } from '../../rules/case/caseDetails';
 import type { CaseSummary } from '../../services/caseStorage/caseIndex';
 import { deleteCase } from '../../services/caseStorage/caseLifecycle';
 import { duplicateCase, renameCase } from '../../services/closedCases';

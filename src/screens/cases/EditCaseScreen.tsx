@@ -1,5 +1,5 @@
 import { Card } from '../../components/Card';
-import { saveCaseDetails, toCaseFormValues } from '../../rules/caseDetails';
+import { saveCaseDetails, toCaseFormValues } from '../../rules/case/caseDetails';
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { ScreenProps } from '../../types/routes/navigation';

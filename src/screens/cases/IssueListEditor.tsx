@@ -9,7 +9,7 @@ import { useDevice } from '../../components/DeviceContext';
 import { IconButton } from '../../components/IconButton';
 import { FieldPair } from '../../components/inputs/FieldPair';
 import { SPACE } from '../../constants/scales';
-import { countIssueUses, type CaseFormValues } from '../../rules/caseDetails';
+import { countIssueUses, type CaseFormValues } from '../../rules/case/caseDetails';
 import { useCaseStore } from '../../stores/StoreProvider';
 import { formatCount } from '../../utils/text';
 import { FormTextField } from '../forms/FormTextField';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDevice } from '../../components/DeviceContext';
-import { saveCaseDetails, toCaseFormValues } from '../../rules/caseDetails';
-import { createEmptyCase } from '../../rules/emptyCase';
+import { saveCaseDetails, toCaseFormValues } from '../../rules/case/caseDetails';
+import { createEmptyCase } from '../../rules/case/emptyCase';
 import { addCase } from '../../services/caseStorage/caseLifecycle';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { useRecordForm } from '../forms/useRecordForm';

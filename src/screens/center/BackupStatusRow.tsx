@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Tile } from '../../components/Tile';
-import { getBackupStatus } from '../../rules/backupStatus';
+import { getBackupStatus } from '../../rules/case/backupStatus';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/routes/navigation';
 

@@ -6,7 +6,7 @@ import { Tile } from '../../components/Tile';
 import { Touchable } from '../../components/Touchable';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
-import { listOpenFlags } from '../../rules/flags';
+import { listOpenFlags } from '../../rules/readiness/flags';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation, TabName } from '../../types/routes/navigation';
 

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { defineStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACE } from '../../constants/scales';
-import { getIssueCoverage, type IssueCoverage } from '../../rules/coverage';
+import { getIssueCoverage, type IssueCoverage } from '../../rules/readiness/coverage';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/routes/navigation';
 import { formatCount, joinFacts } from '../../utils/text';

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { TabStrip } from '../../components/TabStrip';
 import { Tile } from '../../components/Tile';
 import { VirtualList } from '../../components/VirtualList';
-import { listOpenFlags, type OpenFlag } from '../../rules/flags';
+import { listOpenFlags, type OpenFlag } from '../../rules/readiness/flags';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { formatCount, joinFacts } from '../../utils/text';

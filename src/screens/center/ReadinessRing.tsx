@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { usePalette } from '../../components/theme';
-import { formatScore } from '../../rules/readiness';
+import { formatScore } from '../../rules/readiness/readiness';
 
 const DIAMETER = 104;
 const STROKE_WIDTH = 8;

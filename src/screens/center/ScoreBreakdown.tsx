@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { Inline } from '../../components/Inline';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SPACE } from '../../constants/scales';
-import { getReadiness } from '../../rules/readiness';
+import { getReadiness } from '../../rules/readiness/readiness';
 import { useCaseData } from '../../stores/StoreProvider';
 
 export function ScoreBreakdown() {

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Inline } from '../../components/Inline';
 import { IssueTags } from '../../components/IssueTags';
 import { RecordCard } from '../../components/RecordCard';
-import { formatCite } from '../../rules/cites';
+import { formatCite } from '../../rules/cites/cites';
 import { isConfidential } from '../../rules/confidentiality';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { Clip } from '../../types/clip';

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { DetailPane } from '../../components/useDetailPane';
 import { VirtualList } from '../../components/VirtualList';
-import { filterClips, type ClipFilter } from '../../rules/clips';
+import { filterClips, type ClipFilter } from '../../rules/clips/clips';
 import { useCaseData } from '../../stores/StoreProvider';
 import { WITNESS_SOURCE } from '../forms/pickerSources';
 import { ClipCard } from './ClipCard';

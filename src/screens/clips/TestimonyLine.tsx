@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SPACE } from '../../constants/scales';
-import { formatCitePosition } from '../../rules/cites';
+import { formatCitePosition } from '../../rules/cites/cites';
 import type { CitedLine } from '../../types/cite';
 import { LINE_ROLE_COLORS } from './lineRoleColors';
 

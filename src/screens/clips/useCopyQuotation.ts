@@ -1,6 +1,6 @@
 import { useDevice } from '../../components/DeviceContext';
 import { showErrorToast, showToast } from '../../components/toast';
-import { formatQuotation } from '../../rules/clips';
+import { formatQuotation } from '../../rules/clips/clips';
 import type { CiteRange } from '../../types/cite';
 
 export function useCopyQuotation() {

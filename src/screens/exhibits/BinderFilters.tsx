@@ -4,7 +4,7 @@ import { ChipScroller } from '../../components/ChipScroller';
 import { SearchBox } from '../../components/SearchBox';
 import { EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import { SPACE } from '../../constants/scales';
-import type { ExhibitFilter } from '../../rules/exhibitSearch';
+import type { ExhibitFilter } from '../../rules/exhibits/exhibitSearch';
 import { listKeys, toggleItem } from '../../utils/collections';
 
 /** In a lower window, such as a phone in landscape, the search box and the chips share a row. */

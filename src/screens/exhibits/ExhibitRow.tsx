@@ -8,7 +8,7 @@ import { Tile } from '../../components/Tile';
 import { EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import { SPACE } from '../../constants/scales';
 import { EXHIBIT_STATUS_TONES } from '../../constants/tones';
-import { formatBatesRange } from '../../rules/bates';
+import { formatBatesRange } from '../../rules/exhibits/bates';
 import { isConfidential } from '../../rules/confidentiality';
 import type { Exhibit } from '../../types/exhibit';
 import { formatCalendarDate } from '../../utils/calendarDates';

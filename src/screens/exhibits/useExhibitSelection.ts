@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { sortExhibits } from '../../rules/exhibitNumbers';
+import { sortExhibits } from '../../rules/numbering/exhibitNumbers';
 import type { Exhibit } from '../../types/exhibit';
 import { toggleItem } from '../../utils/collections';
 

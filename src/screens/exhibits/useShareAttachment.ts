@@ -2,7 +2,7 @@ import { useConfirm } from '../../components/ConfirmProvider';
 import { useDevice } from '../../components/DeviceContext';
 import { showErrorToast } from '../../components/toast';
 import { CONFIDENTIALITY_LABELS } from '../../constants/labels';
-import { shareAttachment } from '../../services/attachments';
+import { shareAttachment } from '../../services/attachments/attachments';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { Attachment } from '../../types/exhibit';
 import type { Confidentiality } from '../../types/fields';

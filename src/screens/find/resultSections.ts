@@ -1,13 +1,13 @@
 import type { ComponentProps } from 'react';
 import type { Tile } from '../../components/Tile';
 import { STEP_TYPE_LABELS } from '../../constants/labels';
-import { formatCite, formatCiteRange } from '../../rules/cites';
-import { sortExhibits } from '../../rules/exhibitNumbers';
+import { formatCite, formatCiteRange } from '../../rules/cites/cites';
+import { sortExhibits } from '../../rules/numbering/exhibitNumbers';
 import type { Destination } from '../../rules/find/destinations';
 import type { FindPhrase, Snippet } from '../../rules/find/phrase';
 import { RECORD_SEARCHES, type SearchedCollection } from '../../rules/find/recordSearch';
 import { describeTestimonyHit, MAX_HIT_COUNT } from '../../rules/find/testimonySearch';
-import { sortEvents } from '../../rules/timeline';
+import { sortEvents } from '../../rules/timeline/timeline';
 import type { CaseData, CaseRecord } from '../../types/caseData';
 import type { CiteRange } from '../../types/cite';
 import type { AppNavigation } from '../../types/routes/navigation';

@@ -1,9 +1,9 @@
 import type { PickerSource } from '../../components/inputs/PickerSheet';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS, WITNESS_SIDE_LABELS } from '../../constants/labels';
-import { formatBatesRange } from '../../rules/bates';
-import { formatCite } from '../../rules/cites';
+import { formatBatesRange } from '../../rules/exhibits/bates';
+import { formatCite } from '../../rules/cites/cites';
 import { isConfidential } from '../../rules/confidentiality';
-import { searchExhibits } from '../../rules/exhibitSearch';
+import { searchExhibits } from '../../rules/exhibits/exhibitSearch';
 import type { Clip } from '../../types/clip';
 import type { Exhibit } from '../../types/exhibit';
 import type { Witness } from '../../types/witness';

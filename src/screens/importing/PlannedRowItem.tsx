@@ -6,7 +6,7 @@ import { Row } from '../../components/Row';
 import { Tile } from '../../components/Tile';
 import { EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import { EXHIBIT_STATUS_TONES } from '../../constants/tones';
-import { formatBatesRange } from '../../rules/bates';
+import { formatBatesRange } from '../../rules/exhibits/bates';
 import { isConfidential } from '../../rules/confidentiality';
 import { describeChanges, type LinkTargets } from '../../rules/importing/describeChanges';
 import { isAcceptedRow } from '../../rules/importing/planImport';

@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
 import { Tile } from '../../components/Tile';
 import { useLayoutSize } from '../../components/useLayoutSize';
-import { filterItemsByIssue, listWitnessItems, OTHER_ISSUE } from '../../rules/linkedItems';
+import { filterItemsByIssue, listWitnessItems, OTHER_ISSUE } from '../../rules/witnesses/linkedItems';
 import { findRecord } from '../../rules/records';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { Clip } from '../../types/clip';

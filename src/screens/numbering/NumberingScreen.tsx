@@ -8,7 +8,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Tile } from '../../components/Tile';
-import { suggestExhibitNumber } from '../../rules/exhibitNumbers';
+import { suggestExhibitNumber } from '../../rules/numbering/exhibitNumbers';
 import { formatSeriesExample, listPrefixes, listSeriesExhibits } from '../../rules/numbering/series';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { ScreenProps } from '../../types/routes/navigation';

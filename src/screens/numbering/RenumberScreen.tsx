@@ -9,7 +9,7 @@ import { TextField, type TextFieldProps } from '../../components/inputs/TextFiel
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
-import { getSeriesStyle } from '../../rules/exhibitNumbers';
+import { getSeriesStyle } from '../../rules/numbering/exhibitNumbers';
 import { planRenumbering, type RenumberValues } from '../../rules/numbering/planRenumbering';
 import { renumberExhibits } from '../../rules/numbering/renumberExhibits';
 import { listPrefixes } from '../../rules/numbering/series';

@@ -4,7 +4,7 @@ import { DateField } from '../../components/inputs/DateField';
 import type { FieldProps } from '../../components/inputs/LabeledField';
 import { TextField } from '../../components/inputs/TextField';
 import { SPACE } from '../../constants/scales';
-import { splitDate, type DateParts } from '../../rules/eventForm';
+import { splitDate, type DateParts } from '../../rules/timeline/eventForm';
 import type { TimelineEvent } from '../../types/timelineEvent';
 
 const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];

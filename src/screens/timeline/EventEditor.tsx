@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
-import { saveEventForm, toEventFormValues } from '../../rules/eventForm';
+import { saveEventForm, toEventFormValues } from '../../rules/timeline/eventForm';
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import { DeleteRecordButton } from '../forms/DeleteRecordButton';

@@ -3,7 +3,7 @@ import { Badge } from '../../components/Badge';
 import { Inline } from '../../components/Inline';
 import { IssueTags } from '../../components/IssueTags';
 import { SPACE } from '../../constants/scales';
-import { formatCite } from '../../rules/cites';
+import { formatCite } from '../../rules/cites/cites';
 import { isConfidential } from '../../rules/confidentiality';
 import { findRecords } from '../../rules/records';
 import { useCaseData } from '../../stores/StoreProvider';

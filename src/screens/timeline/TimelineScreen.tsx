@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { useDetailPane } from '../../components/useDetailPane';
 import { VirtualList } from '../../components/VirtualList';
-import { filterEvents, type EventFilter } from '../../rules/timeline';
+import { filterEvents, type EventFilter } from '../../rules/timeline/timeline';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/routes/navigation';
 import { formatCount } from '../../utils/text';

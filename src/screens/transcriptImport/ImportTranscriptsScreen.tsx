@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { useFileDrop } from '../../components/useFileDrop';
 import { findRecord } from '../../rules/records';
-import { getNameError } from '../../rules/transcriptImport/pendingImport';
+import { getNameError } from '../../rules/transcripts/pendingImport';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { formatCount } from '../../utils/text';

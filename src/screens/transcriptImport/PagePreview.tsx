@@ -5,7 +5,7 @@ import { Inline } from '../../components/Inline';
 import { LabeledField } from '../../components/inputs/LabeledField';
 import { defineStyles } from '../../components/theme';
 import { RADIUS, SPACE } from '../../constants/scales';
-import { listCitedLines } from '../../rules/transcriptLines';
+import { listCitedLines } from '../../rules/transcripts/transcriptLines';
 import type { TranscriptPage } from '../../types/transcript';
 import { TestimonyLine } from '../clips/TestimonyLine';
 

@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { CONFIDENTIALITY_LABELS } from '../../constants/labels';
-import { formatBatesRange } from '../../rules/bates';
+import { formatBatesRange } from '../../rules/exhibits/bates';
 import { isConfidential } from '../../rules/confidentiality';
 import { getDisplayFile, parsePageParam } from '../../rules/presenting/pages';
 import { findRecord } from '../../rules/records';

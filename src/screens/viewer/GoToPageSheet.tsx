@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/inputs/TextField';
 import { ModalPanel } from '../../components/ModalPanel';
 import { REFERENCE_INPUT_PROPS } from '../../constants/board';
-import { formatBatesRange } from '../../rules/bates';
+import { formatBatesRange } from '../../rules/exhibits/bates';
 import { getPageCount, parsePageReference } from '../../rules/presenting/pages';
 import type { Exhibit } from '../../types/exhibit';
 import { getUserMessage } from '../../utils/errors';

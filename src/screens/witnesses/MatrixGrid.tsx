@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { VirtualList } from '../../components/VirtualList';
-import { listMatrixCells, listMatrixColumns } from '../../rules/prepMatrix';
+import { listMatrixCells, listMatrixColumns } from '../../rules/witnesses/prepMatrix';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/routes/navigation';
 import type { Witness } from '../../types/witness';

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { EXAM_TYPE_LABELS, PREP_STATUS_LABELS, WITNESS_SIDE_LABELS } from '../../constants/labels';
 import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
 import { PREP_STATUS_TONES } from '../../constants/tones';
-import type { MatrixCell } from '../../rules/prepMatrix';
+import type { MatrixCell } from '../../rules/witnesses/prepMatrix';
 import type { Witness } from '../../types/witness';
 import { formatCount, joinFacts } from '../../utils/text';
 

@@ -1,4 +1,4 @@
-import { describeStoredFiles, setLastBackupAt } from '../../rules/backupStatus';
+import { describeStoredFiles, setLastBackupAt } from '../../rules/case/backupStatus';
 import type { CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
 import type { ReportProgress } from '../../types/progress';

@@ -1,6 +1,6 @@
-import { describeStoredFiles } from '../../rules/backupStatus';
-import { listCaseFiles } from '../../rules/caseFiles';
-import { copyCase } from '../../rules/copyCase';
+import { describeStoredFiles } from '../../rules/case/backupStatus';
+import { listCaseFiles } from '../../rules/case/caseFiles';
+import { copyCase } from '../../rules/case/copyCase';
 import type { VerifiedBackup } from '../../types/backup';
 import type { CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';

@@ -1,4 +1,4 @@
-import { listCaseFiles } from '../../rules/caseFiles';
+import { listCaseFiles } from '../../rules/case/caseFiles';
 import type { Device } from '../../types/device';
 import { getDraftKey, getPageKey, listPageIds } from './keys';
 import type { StoredCase } from './storedCase';

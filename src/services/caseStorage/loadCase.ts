@@ -1,4 +1,4 @@
-import { createEmptyCase } from '../../rules/emptyCase';
+import { createEmptyCase } from '../../rules/case/emptyCase';
 import { removeDanglingLinks } from '../../rules/links';
 import {
   caseCollectionsSchema,

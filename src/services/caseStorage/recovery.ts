@@ -1,4 +1,4 @@
-import { listCaseFiles } from '../../rules/caseFiles';
+import { listCaseFiles } from '../../rules/case/caseFiles';
 import type { CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
 import { writeAndShareFile } from '../sharing';

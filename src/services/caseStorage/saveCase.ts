@@ -1,4 +1,4 @@
-import { getReadiness } from '../../rules/readiness';
+import { getReadiness } from '../../rules/readiness/readiness';
 import { COLLECTION_NAMES, FORMAT_VERSION, type CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
 import { getHeadKey, getPageKey } from './keys';

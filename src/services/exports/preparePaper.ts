@@ -2,7 +2,7 @@ import { toCourtScript } from '../../rules/withholding/courtTranscripts';
 import type { Device } from '../../types/device';
 import type { Paper } from '../../types/paper';
 import type { PaperSubject, SourcePaperDefinition } from '../../types/paperDefinition';
-import { loadTranscriptPages } from '../transcriptFiles';
+import { loadTranscriptPages } from '../transcripts/transcriptFiles';
 
 interface PaperInput {
   device: Device;

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
-import { findAdjacentBoardExhibit, isOnBoard } from '../../rules/board';
-import { isActiveExhibit } from '../../rules/exhibitStatus';
+import { findAdjacentBoardExhibit, isOnBoard } from '../../rules/presenting/board';
+import { isActiveExhibit } from '../../rules/exhibits/exhibitStatus';
 import { getPageCount } from '../../rules/presenting/pages';
 import { isConcealed } from '../../rules/presenting/publicContent';
 import * as scenes from '../../rules/presenting/scenes';

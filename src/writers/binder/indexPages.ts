@@ -1,7 +1,7 @@
 import '../../utils/polyfills';
 import { PdfArray, type PdfRef } from '@libpdf/core';
 import { RECORD_ENTRY_LABELS } from '../../constants/labels';
-import { formatBatesRange } from '../../rules/bates';
+import { formatBatesRange } from '../../rules/exhibits/bates';
 import type { CourtExhibit } from '../../types/courtCase';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { createPageCanvas, LINE_HEIGHT_RATIO, type PageCanvas } from '../pdf/pageCanvas';

@@ -1,6 +1,6 @@
 import '../../utils/polyfills';
 import { Matrix, PdfArray, type PDF, type PdfRef } from '@libpdf/core';
-import { formatBatesRange } from '../../rules/bates';
+import { formatBatesRange } from '../../rules/exhibits/bates';
 import type { CourtExhibit } from '../../types/courtCase';
 import { createPageCanvas } from '../pdf/pageCanvas';
 import type { PdfFonts } from '../pdf/pdfFonts';

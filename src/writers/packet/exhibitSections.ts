@@ -1,8 +1,8 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
-import { formatBatesRange } from '../../rules/bates';
+import { formatBatesRange } from '../../rules/exhibits/bates';
 import { isConfidential } from '../../rules/confidentiality';
-import { sortExhibits } from '../../rules/exhibitNumbers';
+import { sortExhibits } from '../../rules/numbering/exhibitNumbers';
 import { formatIssueCodes } from '../../rules/papers/cells';
 import type { CaseData } from '../../types/caseData';
 import type { Attachment, Exhibit } from '../../types/exhibit';

@@ -2,7 +2,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { DISCLAIMER } from '../../constants/labels';
 import { formatOptionalDate } from '../../rules/papers/cells';
 import { formatLegends, listTeamLegends, WITHHELD_NOTE } from '../../rules/papers/legends';
-import { formatScore } from '../../rules/readiness';
+import { formatScore } from '../../rules/readiness/readiness';
 import type { WriteChunk } from '../../types/files';
 import type { FilteredCase } from '../../types/filteredCase';
 import type { ReportProgress } from '../../types/progress';

@@ -5,9 +5,9 @@ import {
   STEP_TYPE_LABELS,
   WITNESS_SIDE_LABELS,
 } from '../../constants/labels';
-import { formatCite } from '../../rules/cites';
+import { formatCite } from '../../rules/cites/cites';
 import { isConfidential } from '../../rules/confidentiality';
-import { groupItemsByIssue } from '../../rules/linkedItems';
+import { groupItemsByIssue } from '../../rules/witnesses/linkedItems';
 import {
   formatClipCites,
   formatExhibitLabels,
@@ -17,7 +17,7 @@ import {
 } from '../../rules/papers/cells';
 import { REPLACED_OUTLINE_NOTE } from '../../rules/papers/legends';
 import { listOutlineParagraphs } from '../../rules/papers/witnessOutline';
-import { sortEvents } from '../../rules/timeline';
+import { sortEvents } from '../../rules/timeline/timeline';
 import type { CaseData } from '../../types/caseData';
 import type { Clip } from '../../types/clip';
 import type { FilteredCase } from '../../types/filteredCase';

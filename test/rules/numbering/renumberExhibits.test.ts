@@ -1,4 +1,4 @@
-import { parseExhibitNumber } from '../../../src/rules/exhibitNumbers';
+import { parseExhibitNumber } from '../../../src/rules/numbering/exhibitNumbers';
 import { renumberExhibits } from '../../../src/rules/numbering/renumberExhibits';
 import {
   buildCase,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { upsertExhibits } from '../../../src/rules/exhibitEdits';
-import { getExhibitRecord, getStandingEntry } from '../../../src/rules/exhibitRecord';
-import { deleteRecordEntry, getOpenCourtDay, logRecordEntry } from '../../../src/rules/recordEntries';
+import { upsertExhibits } from '../../../src/rules/exhibits/exhibitEdits';
+import { getExhibitRecord, getStandingEntry } from '../../../src/rules/trial/exhibitRecord';
+import { deleteRecordEntry, getOpenCourtDay, logRecordEntry } from '../../../src/rules/trial/recordEntries';
 import { endCourtDay, startCourtDay, suggestTrialDay } from '../../../src/rules/trial/courtDays';
 import { saveRecordEntry, toEntryFormValues } from '../../../src/rules/trial/entryForm';
 import { searchExhibitsByNumberFirst } from '../../../src/rules/trial/exhibitLookup';

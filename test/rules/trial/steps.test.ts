@@ -1,4 +1,4 @@
-import { listNextSteps } from '../../../src/rules/cues';
+import { listNextSteps } from '../../../src/rules/readiness/cues';
 import { makeStepCurrent, resetRun, setStepDone } from '../../../src/rules/trial/stepEdits';
 import { saveStep, toStepFormValues } from '../../../src/rules/trial/stepForm';
 import { getStepTotals } from '../../../src/rules/trial/stepTotals';

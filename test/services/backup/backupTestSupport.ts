@@ -1,7 +1,7 @@
 import { reviewBackup } from '../../../src/services/backup/restoreBackup';
 import { addCase } from '../../../src/services/caseStorage/caseLifecycle';
 import { loadCase } from '../../../src/services/caseStorage/loadCase';
-import { listCaseFiles } from '../../../src/rules/caseFiles';
+import { listCaseFiles } from '../../../src/rules/case/caseFiles';
 import { writeCaseFiles } from '../../builders/storedAttachments';
 import { createPickedFile } from '../../standIns/memoryFiles';
 import { createTestDevice, ignoreProgress } from '../../standIns/testDevice';

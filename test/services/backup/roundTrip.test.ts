@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
-import { setLastBackupAt } from '../../../src/rules/backupStatus';
-import { listCaseFiles } from '../../../src/rules/caseFiles';
+import { setLastBackupAt } from '../../../src/rules/case/backupStatus';
+import { listCaseFiles } from '../../../src/rules/case/caseFiles';
 import { backUpCase } from '../../../src/services/backup/backUpCase';
 import { addCaseFromBackup } from '../../../src/services/backup/restoreBackup';
 import { CancelledError } from '../../../src/utils/errors';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { SPACE } from '../../../constants/scales';
-import { listBoardExhibits } from '../../../rules/board';
+import { listBoardExhibits } from '../../../rules/presenting/board';
 import { getActivePane } from '../../../rules/presenting/scenes';
 import { useBoardState, useBoardStore } from '../../../stores/board/boardStore';
 import { useMirroring } from '../../../stores/mirrorStore';

@@ -10,7 +10,7 @@ import { REFERENCE_INPUT_PROPS } from '../../../constants/board';
 import { CONFIDENTIALITY_LABELS } from '../../../constants/labels';
 import { SPACE } from '../../../constants/scales';
 import { isConfidential } from '../../../rules/confidentiality';
-import { isActiveExhibit } from '../../../rules/exhibitStatus';
+import { isActiveExhibit } from '../../../rules/exhibits/exhibitStatus';
 import {
   findCallUpMatches,
   getCallUpError,

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { listBoardExhibits } from '../../../rules/board';
-import { isActiveExhibit } from '../../../rules/exhibitStatus';
+import { listBoardExhibits } from '../../../rules/presenting/board';
+import { isActiveExhibit } from '../../../rules/exhibits/exhibitStatus';
 import { parsePageParam } from '../../../rules/presenting/pages';
 import { getActivePane } from '../../../rules/presenting/scenes';
 import { findRecord } from '../../../rules/records';

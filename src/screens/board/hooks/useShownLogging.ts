@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { logExhibitShown } from '../../../rules/board';
+import { logExhibitShown } from '../../../rules/presenting/board';
 import { listShownExhibits } from '../../../rules/presenting/publicContent';
-import { getOpenCourtDay } from '../../../rules/recordEntries';
+import { getOpenCourtDay } from '../../../rules/trial/recordEntries';
 import { useBoardState } from '../../../stores/board/boardStore';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';

@@ -6,7 +6,7 @@ import { Row } from '../../../components/Row';
 import { Tile } from '../../../components/Tile';
 import { EXHIBIT_STATUS_LABELS } from '../../../constants/labels';
 import { isConfidential } from '../../../rules/confidentiality';
-import { isActiveExhibit } from '../../../rules/exhibitStatus';
+import { isActiveExhibit } from '../../../rules/exhibits/exhibitStatus';
 import { getMarksForFile } from '../../../rules/presenting/markup';
 import type { BoardItem } from '../../../types/boardItem';
 import type { Exhibit } from '../../../types/exhibit';

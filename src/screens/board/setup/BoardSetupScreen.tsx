@@ -11,7 +11,7 @@ import { PickerSheet } from '../../../components/inputs/PickerSheet';
 import { Screen } from '../../../components/Screen';
 import { VirtualList } from '../../../components/VirtualList';
 import { MAX_FORM_WIDTH } from '../../../constants/scales';
-import { addBoardItems } from '../../../rules/board';
+import { addBoardItems } from '../../../rules/presenting/board';
 import { deleteRecords } from '../../../rules/links';
 import { findRecord, moveRecord } from '../../../rules/records';
 import { useCaseData } from '../../../stores/StoreProvider';

@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form';
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { CONFIDENTIALITY_LABELS } from '../../../constants/labels';
-import type { ClipFormValues } from '../../../rules/clipForm';
+import type { ClipFormValues } from '../../../rules/clips/clipForm';
 import { getHigherConfidentiality } from '../../../rules/confidentiality';
 import { FormField } from '../../forms/FormField';
 import { useClipTranscript } from './useClipTranscript';

@@ -1,7 +1,7 @@
 import { Card } from '../../../components/Card';
-import { formatCite } from '../../../rules/cites';
-import { saveClipForm, toClipFormValues, type ClipFormValues } from '../../../rules/clipForm';
-import { findClipTranscript } from '../../../rules/transcriptLookup';
+import { formatCite } from '../../../rules/cites/cites';
+import { saveClipForm, toClipFormValues, type ClipFormValues } from '../../../rules/clips/clipForm';
+import { findClipTranscript } from '../../../rules/transcripts/transcriptLookup';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';

@@ -1,6 +1,6 @@
 import { useWatch, type Control } from 'react-hook-form';
-import type { ClipFormValues } from '../../../rules/clipForm';
-import { findClipTranscript } from '../../../rules/transcriptLookup';
+import type { ClipFormValues } from '../../../rules/clips/clipForm';
+import { findClipTranscript } from '../../../rules/transcripts/transcriptLookup';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { Transcript } from '../../../types/transcript';
 

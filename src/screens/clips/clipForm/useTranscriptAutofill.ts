@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import type { ClipFormValues } from '../../../rules/clipForm';
-import { hasSameWords } from '../../../rules/clips';
+import type { ClipFormValues } from '../../../rules/clips/clipForm';
+import { hasSameWords } from '../../../rules/clips/clips';
 import { getHigherConfidentiality } from '../../../rules/confidentiality';
 import type { Transcript } from '../../../types/transcript';
 import { isBlank } from '../../../utils/text';

@@ -1,8 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { FONT_FAMILY } from '../../../constants/scales';
-import { addDesignations } from '../../../rules/designationEdits';
-import { listAcceptedEntries, type DesignationListValues } from '../../../rules/designationPaste';
+import { addDesignations } from '../../../rules/designations/designationEdits';
+import {
+  listAcceptedEntries,
+  type DesignationListValues,
+} from '../../../rules/designations/designationPaste';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { ScreenProps } from '../../../types/routes/navigation';

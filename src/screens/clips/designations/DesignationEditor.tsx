@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../../components/Card';
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
-import { formatCite } from '../../../rules/cites';
-import { saveDesignationForm, toDesignationFormValues } from '../../../rules/designationEdits';
-import { formatDesignationKind, RULING_LABELS } from '../../../rules/designationRulings';
+import { formatCite } from '../../../rules/cites/cites';
+import { saveDesignationForm, toDesignationFormValues } from '../../../rules/designations/designationEdits';
+import { formatDesignationKind, RULING_LABELS } from '../../../rules/designations/designationRulings';
 import { findRecord } from '../../../rules/records';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';

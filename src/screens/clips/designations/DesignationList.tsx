@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import type { DetailPane } from '../../../components/useDetailPane';
 import { VirtualList } from '../../../components/VirtualList';
 import { PARTY_LABELS } from '../../../constants/labels';
-import { listDesignationRows, type DesignationFilter } from '../../../rules/designationList';
+import { listDesignationRows, type DesignationFilter } from '../../../rules/designations/designationList';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { AppNavigation } from '../../../types/routes/navigation';
 import { listKeys } from '../../../utils/collections';

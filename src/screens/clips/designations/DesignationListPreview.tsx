@@ -6,10 +6,13 @@ import { SwitchField } from '../../../components/inputs/SwitchField';
 import { Row } from '../../../components/Row';
 import { Tile } from '../../../components/Tile';
 import { TruncatedList } from '../../../components/TruncatedList';
-import { formatCiteRange } from '../../../rules/cites';
-import { parseDesignationList, type DesignationListValues } from '../../../rules/designationPaste';
+import { formatCiteRange } from '../../../rules/cites/cites';
+import {
+  parseDesignationList,
+  type DesignationListValues,
+} from '../../../rules/designations/designationPaste';
 import { findRecord } from '../../../rules/records';
-import { getRangeText } from '../../../rules/transcriptLines';
+import { getRangeText } from '../../../rules/transcripts/transcriptLines';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useTranscriptPages } from '../../../stores/useTranscriptPages';
 import { formatCount, joinFacts } from '../../../utils/text';

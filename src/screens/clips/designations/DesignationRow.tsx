@@ -5,13 +5,13 @@ import { Row } from '../../../components/Row';
 import { Tile } from '../../../components/Tile';
 import { PARTY_LABELS } from '../../../constants/labels';
 import type { Tone } from '../../../constants/palette';
-import { formatCiteRange } from '../../../rules/cites';
+import { formatCiteRange } from '../../../rules/cites/cites';
 import {
   formatDesignationKind,
   formatRuling,
   isRulingPending,
   RULING_LABELS,
-} from '../../../rules/designationRulings';
+} from '../../../rules/designations/designationRulings';
 import type { Designation } from '../../../types/designation';
 import { isBlank, joinFacts } from '../../../utils/text';
 import { SIDE_TONES } from './sideTones';

@@ -1,7 +1,7 @@
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
 import { PARTY_LABELS } from '../../../constants/labels';
-import { DESIGNATION_KIND_LABELS } from '../../../rules/designationRulings';
+import { DESIGNATION_KIND_LABELS } from '../../../rules/designations/designationRulings';
 import type { Designator } from '../../../types/designation';
 
 interface DesignatorFieldProps {

@@ -3,8 +3,8 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ConfidentialityBadge } from '../../../components/ConfidentialityBadge';
 import { Notice } from '../../../components/Notice';
-import { formatCiteRanges } from '../../../rules/cites';
-import { formatLineShares, type ReadInScript } from '../../../rules/readInScript';
+import { formatCiteRanges } from '../../../rules/cites/cites';
+import { formatLineShares, type ReadInScript } from '../../../rules/designations/readInScript';
 import type { Confidentiality } from '../../../types/fields';
 import { formatCount } from '../../../utils/text';
 

@@ -1,5 +1,5 @@
 import type { Tone } from '../../../constants/palette';
-import type { ScriptPassage } from '../../../rules/readInScript';
+import type { ScriptPassage } from '../../../rules/designations/readInScript';
 
 export const SIDE_TONES: Record<ScriptPassage['side'], Tone> = {
   plaintiff: 'teal',

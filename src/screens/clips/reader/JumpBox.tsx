@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { SearchBox } from '../../../components/SearchBox';
 import { defineStyles } from '../../../components/theme';
 import { MAX_FORM_WIDTH, SPACE } from '../../../constants/scales';
-import { resolveJumpTarget } from '../../../rules/readerJump';
+import { resolveJumpTarget } from '../../../rules/transcripts/readerJump';
 import type { CiteRange } from '../../../types/cite';
 import type { TranscriptPage } from '../../../types/transcript';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
 import { ChipScroller } from '../../../components/ChipScroller';
-import { containsRange, formatCiteRange } from '../../../rules/cites';
-import { formatDesignationKind } from '../../../rules/designationRulings';
-import type { MarkSources } from '../../../rules/lineMarks';
+import { containsRange, formatCiteRange } from '../../../rules/cites/cites';
+import { formatDesignationKind } from '../../../rules/designations/designationRulings';
+import type { MarkSources } from '../../../rules/transcripts/lineMarks';
 import type { CiteRange } from '../../../types/cite';
 import type { AppNavigation } from '../../../types/routes/navigation';
 

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, type ViewToken } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { containsPosition } from '../../../rules/cites';
-import type { MarkSources } from '../../../rules/lineMarks';
+import { containsPosition } from '../../../rules/cites/cites';
+import type { MarkSources } from '../../../rules/transcripts/lineMarks';
 import type { CitedLine, CiteRange } from '../../../types/cite';
 import { computeReaderLayout } from './readerLayout';
 import { ReaderLine } from './ReaderLine';

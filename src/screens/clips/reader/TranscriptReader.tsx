@@ -4,10 +4,14 @@ import { ActionBar } from '../../../components/ActionBar';
 import { AppText } from '../../../components/AppText';
 import { Screen } from '../../../components/Screen';
 import { useKeyPress } from '../../../components/useKeyPress';
-import { getRangeStart } from '../../../rules/cites';
-import { listTranscriptDesignations } from '../../../rules/designationList';
-import type { MarkSources } from '../../../rules/lineMarks';
-import { findLineIndex, getMissingRangeError, listCitedLines } from '../../../rules/transcriptLines';
+import { getRangeStart } from '../../../rules/cites/cites';
+import { listTranscriptDesignations } from '../../../rules/designations/designationList';
+import type { MarkSources } from '../../../rules/transcripts/lineMarks';
+import {
+  findLineIndex,
+  getMissingRangeError,
+  listCitedLines,
+} from '../../../rules/transcripts/transcriptLines';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { CitedLine, CitePosition, CiteRange } from '../../../types/cite';
 import type { LoadedTranscript } from '../transcripts/TranscriptGate';

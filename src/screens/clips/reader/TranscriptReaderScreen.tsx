@@ -1,4 +1,4 @@
-import { parseCiteRange } from '../../../rules/citeParsing';
+import { parseCiteRange } from '../../../rules/cites/citeParsing';
 import type { ScreenProps } from '../../../types/routes/navigation';
 import { TranscriptGate } from '../transcripts/TranscriptGate';
 import { TranscriptReader } from './TranscriptReader';

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { comparePositions, createCiteRange, getRangeStart, isSingleLine } from '../../../rules/cites';
+import { comparePositions, createCiteRange, getRangeStart, isSingleLine } from '../../../rules/cites/cites';
 import type { CitePosition, CiteRange } from '../../../types/cite';
 
 /** The first tap selects a line, the second completes the range in either direction, and a third starts over. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
-import { formatCiteRange } from '../../../rules/cites';
+import { formatCiteRange } from '../../../rules/cites/cites';
 import type { CiteRange } from '../../../types/cite';
 import type { AppNavigation } from '../../../types/routes/navigation';
 

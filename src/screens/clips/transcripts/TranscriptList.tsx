@@ -4,7 +4,7 @@ import { AddButton } from '../../../components/AddButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchBox } from '../../../components/SearchBox';
 import { VirtualList } from '../../../components/VirtualList';
-import { searchTranscripts } from '../../../rules/transcriptLookup';
+import { searchTranscripts } from '../../../rules/transcripts/transcriptLookup';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { AppNavigation } from '../../../types/routes/navigation';
 import { FilterBand } from '../filters/FilterBand';

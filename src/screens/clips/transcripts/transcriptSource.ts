@@ -1,6 +1,6 @@
 import type { PickerSource } from '../../../components/inputs/PickerSheet';
 import { isConfidential } from '../../../rules/confidentiality';
-import { formatPageSpan, searchTranscripts } from '../../../rules/transcriptLookup';
+import { formatPageSpan, searchTranscripts } from '../../../rules/transcripts/transcriptLookup';
 import type { Transcript } from '../../../types/transcript';
 import { formatCalendarDate } from '../../../utils/calendarDates';
 import { joinFacts } from '../../../utils/text';

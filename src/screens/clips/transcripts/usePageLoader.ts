@@ -1,6 +1,6 @@
 import { useDevice } from '../../../components/DeviceContext';
-import { requireTranscript } from '../../../rules/transcriptLookup';
-import { loadTranscriptPages } from '../../../services/transcriptFiles';
+import { requireTranscript } from '../../../rules/transcripts/transcriptLookup';
+import { loadTranscriptPages } from '../../../services/transcripts/transcriptFiles';
 import { useCaseStore } from '../../../stores/StoreProvider';
 
 /** For Save handlers, which must wait for a transcript's pages before they can validate a cite. */

@@ -9,7 +9,7 @@ import { LabeledField } from '../../../components/inputs/LabeledField';
 import { useFileDrop } from '../../../components/useFileDrop';
 import { MAX_ATTACHMENT_BYTES } from '../../../constants/attachments';
 import { getHigherConfidentiality } from '../../../rules/confidentiality';
-import type { ExhibitFormValues } from '../../../rules/exhibitForm';
+import type { ExhibitFormValues } from '../../../rules/exhibits/exhibitForm';
 import type { Exhibit } from '../../../types/exhibit';
 import { formatByteSize } from '../../../utils/byteSize';
 import type { RecordForm } from '../../forms/useRecordForm';

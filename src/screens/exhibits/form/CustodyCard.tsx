@@ -2,7 +2,7 @@ import { useFieldArray, type Control } from 'react-hook-form';
 import { useDevice } from '../../../components/DeviceContext';
 import { DateField } from '../../../components/inputs/DateField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
-import type { ExhibitFormValues } from '../../../rules/exhibitForm';
+import type { ExhibitFormValues } from '../../../rules/exhibits/exhibitForm';
 import { toCalendarDate } from '../../../utils/calendarDates';
 import { FormField } from '../../forms/FormField';
 import { FormTextField } from '../../forms/FormTextField';

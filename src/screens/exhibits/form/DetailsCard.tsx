@@ -3,7 +3,7 @@ import { Card } from '../../../components/Card';
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { DateField } from '../../../components/inputs/DateField';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../../constants/labels';
-import { suggestNumberForLabel, type ExhibitFormValues } from '../../../rules/exhibitForm';
+import { suggestNumberForLabel, type ExhibitFormValues } from '../../../rules/exhibits/exhibitForm';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { FormField } from '../../forms/FormField';
 import { FormTextField } from '../../forms/FormTextField';

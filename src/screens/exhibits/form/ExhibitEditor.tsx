@@ -6,8 +6,8 @@ import {
   saveExhibitForm,
   toExhibitFormValues,
   type ExhibitFormValues,
-} from '../../../rules/exhibitForm';
-import { parseExhibitNumber, suggestExhibitNumber } from '../../../rules/exhibitNumbers';
+} from '../../../rules/exhibits/exhibitForm';
+import { parseExhibitNumber, suggestExhibitNumber } from '../../../rules/numbering/exhibitNumbers';
 import { useCaseData, useCaseStore } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { CaseData } from '../../../types/caseData';

@@ -2,8 +2,8 @@ import { useWatch, type Control } from 'react-hook-form';
 import { Card } from '../../../components/Card';
 import { FieldPair } from '../../../components/inputs/FieldPair';
 import { Notice } from '../../../components/Notice';
-import type { ExhibitFormValues } from '../../../rules/exhibitForm';
-import { listExhibitWarnings } from '../../../rules/exhibitWarnings';
+import type { ExhibitFormValues } from '../../../rules/exhibits/exhibitForm';
+import { listExhibitWarnings } from '../../../rules/exhibits/exhibitWarnings';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { FormTextField } from '../../forms/FormTextField';
 

@@ -1,5 +1,5 @@
 import { useFieldArray, type Control } from 'react-hook-form';
-import type { ExhibitFormValues } from '../../../rules/exhibitForm';
+import type { ExhibitFormValues } from '../../../rules/exhibits/exhibitForm';
 import { FormTextField } from '../../forms/FormTextField';
 import { EntryListCard } from './EntryListCard';
 

@@ -2,7 +2,7 @@ import type { Control } from 'react-hook-form';
 import { FoldedCard } from '../../../components/FoldedCard';
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { OFFERING_PARTY_LABELS, PLANNED_USE_LABELS } from '../../../constants/labels';
-import type { ExhibitFormValues } from '../../../rules/exhibitForm';
+import type { ExhibitFormValues } from '../../../rules/exhibits/exhibitForm';
 import { FormField } from '../../forms/FormField';
 import { FormTextField } from '../../forms/FormTextField';
 import { WitnessLinkField } from '../../forms/linkFields';

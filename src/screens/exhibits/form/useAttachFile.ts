@@ -1,8 +1,8 @@
 import { useDevice } from '../../../components/DeviceContext';
 import { useLongTask } from '../../../components/LongTaskProvider';
 import { showErrorToast } from '../../../components/toast';
-import type { ExhibitFormValues } from '../../../rules/exhibitForm';
-import { storeAttachment } from '../../../services/attachments';
+import type { ExhibitFormValues } from '../../../rules/exhibits/exhibitForm';
+import { storeAttachment } from '../../../services/attachments/attachments';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { PickedFile } from '../../../types/files';
 import { removeExtension } from '../../../utils/fileExtensions';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { SPACE } from '../../../constants/scales';
-import { getOpenCourtDay } from '../../../rules/recordEntries';
+import { getOpenCourtDay } from '../../../rules/trial/recordEntries';
 import { getRunningInterval } from '../../../rules/trial/clockTotals';
 import { endCourtDay } from '../../../rules/trial/courtDays';
 import { getOvernightStart, keepOvernightClock } from '../../../rules/trial/overnightClock';

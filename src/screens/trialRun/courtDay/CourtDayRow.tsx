@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { SPACE } from '../../../constants/scales';
-import { getOpenCourtDay } from '../../../rules/recordEntries';
+import { getOpenCourtDay } from '../../../rules/trial/recordEntries';
 import { endCourtDay } from '../../../rules/trial/courtDays';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';

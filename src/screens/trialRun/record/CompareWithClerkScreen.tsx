@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { DetailHeader } from '../../../components/DetailHeader';
 import { Screen } from '../../../components/Screen';
-import { findExhibitByNumber } from '../../../rules/exhibitNumbers';
+import { findExhibitByNumber } from '../../../rules/numbering/exhibitNumbers';
 import { compareWithClerk } from '../../../rules/trial/clerkComparison';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { CaseData } from '../../../types/caseData';

@@ -3,7 +3,7 @@ import { Card } from '../../../components/Card';
 import { DateField } from '../../../components/inputs/DateField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
 import { RECORD_ENTRY_LABELS } from '../../../constants/labels';
-import { deleteRecordEntry } from '../../../rules/recordEntries';
+import { deleteRecordEntry } from '../../../rules/trial/recordEntries';
 import { findRecord } from '../../../rules/records';
 import { saveRecordEntry, toEntryFormValues } from '../../../rules/trial/entryForm';
 import { useCaseData } from '../../../stores/StoreProvider';

@@ -4,7 +4,7 @@ import { Inline } from '../../../components/Inline';
 import { Row } from '../../../components/Row';
 import { Tile } from '../../../components/Tile';
 import { isConfidential } from '../../../rules/confidentiality';
-import { getStandingEntry } from '../../../rules/exhibitRecord';
+import { getStandingEntry } from '../../../rules/trial/exhibitRecord';
 import { findRecord } from '../../../rules/records';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { Exhibit } from '../../../types/exhibit';

@@ -1,6 +1,6 @@
 import { Badge } from '../../../components/Badge';
 import { RECORD_ENTRY_TONES, SHORT_ENTRY_LABELS } from '../../../constants/trialLabels';
-import { getStandingEntry } from '../../../rules/exhibitRecord';
+import { getStandingEntry } from '../../../rules/trial/exhibitRecord';
 import { useCaseData } from '../../../stores/StoreProvider';
 
 interface RecordStateBadgeProps {

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Inline } from '../../../components/Inline';
 import { Sheet } from '../../../components/Sheet';
-import { formatCite, formatCiteRange } from '../../../rules/cites';
+import { formatCite, formatCiteRange } from '../../../rules/cites/cites';
 import { getSourceName, isTranscript, type CiteLink } from '../../../rules/trial/citeLinks';
 import type { AppNavigation } from '../../../types/routes/navigation';
 import { useSheetActions } from '../useSheetActions';

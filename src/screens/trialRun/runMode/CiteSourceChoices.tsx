@@ -3,7 +3,7 @@ import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Tile } from '../../../components/Tile';
 import { TruncatedList } from '../../../components/TruncatedList';
-import { formatCite } from '../../../rules/cites';
+import { formatCite } from '../../../rules/cites/cites';
 import { findRecord } from '../../../rules/records';
 import { isTranscript, type CiteSource } from '../../../rules/trial/citeLinks';
 import { useCaseData } from '../../../stores/StoreProvider';

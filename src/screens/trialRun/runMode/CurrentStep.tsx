@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { VirtualList } from '../../../components/VirtualList';
 import { SPACE } from '../../../constants/scales';
-import { listNextSteps } from '../../../rules/cues';
+import { listNextSteps } from '../../../rules/readiness/cues';
 import type { OutlineLine } from '../../../rules/trial/outlineLines';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { TrialStep } from '../../../types/trialStep';

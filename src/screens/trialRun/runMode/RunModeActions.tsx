@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
-import { getCurrentStep } from '../../../rules/cues';
+import { getCurrentStep } from '../../../rules/readiness/cues';
 import { setTickKeys } from '../../../rules/trial/outlineProgress';
 import { setStepDone } from '../../../rules/trial/stepEdits';
 import { resetStopwatch } from '../../../rules/trial/stopwatch';

@@ -4,13 +4,13 @@ import { EmptyState } from '../../../components/EmptyState';
 import { defineStyles, usePalette } from '../../../components/theme';
 import { VirtualList } from '../../../components/VirtualList';
 import { SPACE } from '../../../constants/scales';
-import { compareRanges, containsPosition, formatCitePosition } from '../../../rules/cites';
+import { compareRanges, containsPosition, formatCitePosition } from '../../../rules/cites/cites';
 import {
   expandToQuestionAndAnswer,
   findRangeIndexes,
   getMissingRangeError,
   listCitedLines,
-} from '../../../rules/transcriptLines';
+} from '../../../rules/transcripts/transcriptLines';
 import { formatSpokenRange } from '../../../rules/trial/citeLinks';
 import { useTranscriptPages } from '../../../stores/useTranscriptPages';
 import type { CiteRange } from '../../../types/cite';

@@ -8,7 +8,7 @@ import { useConfirm } from '../../../components/ConfirmProvider';
 import { TextField } from '../../../components/inputs/TextField';
 import { Notice } from '../../../components/Notice';
 import { TEXT_STYLES } from '../../../constants/scales';
-import { generateOutline } from '../../../rules/outline';
+import { generateOutline } from '../../../rules/witnesses/outline';
 import {
   appendNewOutlineLines,
   createOutlineDraft,
@@ -16,8 +16,8 @@ import {
   isOutlineEdited,
   listNewOutlineSections,
   type OutlineDraft,
-} from '../../../rules/outlineEdits';
-import type { WitnessFormValues } from '../../../rules/witnessEdits';
+} from '../../../rules/witnesses/outlineEdits';
+import type { WitnessFormValues } from '../../../rules/witnesses/witnessEdits';
 import { useCaseData } from '../../../stores/StoreProvider';
 
 interface OutlineCardProps {

@@ -10,7 +10,7 @@ import {
   PREP_STATUS_LABELS,
   WITNESS_SIDE_LABELS,
 } from '../../../constants/labels';
-import { saveWitnessForm, toWitnessFormValues } from '../../../rules/witnessEdits';
+import { saveWitnessForm, toWitnessFormValues } from '../../../rules/witnesses/witnessEdits';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { WITNESS_DEFAULTS } from '../../../types/witness';

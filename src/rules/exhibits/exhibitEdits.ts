@@ -1,0 +1,39 @@
+import type { CaseData } from '../../types/caseData';
+import type { EditContext } from '../../types/edit';
+import type { Exhibit } from '../../types/exhibit';
+import type { FieldErrors } from '../../utils/errors';
+import { isBlank } from '../../utils/text';
+import { getBatesError } from './bates';
+import { findExhibitByNumber } from '../numbering/exhibitNumbers';
+import { upsertRecords } from '../links';
+import { createRecordEntry, getStatusChangeKind } from '../trial/recordEntries';
+import { findRecord } from '../records';
+
+/** The checks that the Exhibit Form and the list import share. */
+export function validateExhibit(exhibits: readonly Exhibit[], exhibit: Exhibit): FieldErrors {
+  const errors: FieldErrors = {};
+  const numberHolder = findExhibitByNumber(exhibits, exhibit);
+  if (numberHolder && numberHolder.id !== exhibit.id) errors.label = 'Number already used.';
+  if (isBlank(exhibit.title)) errors.title = 'Title is required.';
+  const batesError = getBatesError(exhibit);
+  if (batesError) errors.batesEnd = batesError;
+  return errors;
+}
+
+/** Every form, bulk edit and import writes exhibits through this, so that status and record never disagree. */
+export function upsertExhibits(
+  caseData: CaseData,
+  exhibits: readonly Exhibit[],
+  context: EditContext,
+): CaseData {
+  const entries = exhibits.flatMap(({ id, status }) => {
+    const kind = getStatusChangeKind(findRecord(caseData.exhibits, id)?.status, status);
+    return kind ? createRecordEntry(caseData, { exhibitId: id, kind }, context) : [];
+  });
+  const next = upsertRecords(
+    caseData,
+    'exhibits',
+    exhibits.map((exhibit) => ({ ...exhibit, updatedAt: context.now })),
+  );
+  return upsertRecords(next, 'recordEntries', entries);
+}

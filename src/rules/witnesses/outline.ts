@@ -1,0 +1,43 @@
+import { EXHIBIT_STATUS_LABELS } from '../../constants/labels';
+import type { CaseData } from '../../types/caseData';
+import type { Clip } from '../../types/clip';
+import type { Exhibit } from '../../types/exhibit';
+import { formatCiteRange } from '../cites/cites';
+import { isActiveExhibit } from '../exhibits/exhibitStatus';
+import { groupItemsByIssue, listWitnessItems, type WitnessLinks } from './linkedItems';
+
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** "p.45:3–20: I signed it. (Lee Dep.)" */
+function formatClipLine(clip: Clip): string {
+  const line = `p.${formatCiteRange(clip)}: ${collapseWhitespace(clip.text)}`;
+  const source = collapseWhitespace(clip.source);
+  return source === '' ? line : `${line} (${source})`;
+}
+
+/** "PX-4 Invoice [Excluded] – Business record" */
+function formatExhibitLine(exhibit: Exhibit): string {
+  const statusMark = isActiveExhibit(exhibit) ? '' : ` [${EXHIBIT_STATUS_LABELS[exhibit.status]}]`;
+  const line = `${exhibit.label} ${collapseWhitespace(exhibit.title)}${statusMark}`;
+  const notes = collapseWhitespace(exhibit.foundationNotes);
+  return notes === '' ? line : `${line} – ${notes}`;
+}
+
+/**
+ * Returns one section for each issue: its code, then a "• " line for each clip and exhibit. A blank line
+ * separates sections. The result is empty when nothing is linked.
+ */
+export function generateOutline(
+  caseData: Pick<CaseData, 'issues' | 'exhibits' | 'clips'>,
+  witness: WitnessLinks,
+): string {
+  return groupItemsByIssue(caseData.issues, listWitnessItems(caseData, witness))
+    .filter(({ clips, exhibits }) => clips.length + exhibits.length > 0)
+    .map(({ issue, clips, exhibits }) => {
+      const lines = [...clips.map(formatClipLine), ...exhibits.map(formatExhibitLine)];
+      return [issue.code, ...lines.map((line) => `• ${line}`)].join('\n');
+    })
+    .join('\n\n');
+}

@@ -1,0 +1,112 @@
+import { MAX_ATTACHMENT_BYTES, MAX_DIRECT_PNG_PIXELS, MIME_TYPES } from '../../constants/attachments';
+import { detectFileFormat, type ImageFormat } from '../../readers/attachments/fileFormat';
+import { declaresTransparency, isImageTruncated } from '../../readers/attachments/imageStructure';
+import { canEmbedPng, readPngStructure } from '../../readers/attachments/pngStructure';
+import type { Device } from '../../types/device';
+import type { Attachment } from '../../types/exhibit';
+import type { PickedFile } from '../../types/files';
+import type { StoredFile } from '../../types/storedFile';
+import { formatByteSize } from '../../utils/byteSize';
+import { UserError } from '../../utils/errors';
+import { getExtension, removeExtension } from '../../utils/fileExtensions';
+import { toSafeFileName } from '../../utils/fileNames';
+import { writeAndShareFile } from '../sharing';
+import { storeFile } from '../storedFiles';
+
+/** A file with one of these extensions and unrecognized content is damaged, not of another kind. */
+const VERIFIED_EXTENSIONS = ['pdf', 'jpg', 'jpeg', 'png'];
+
+function createDamagedFileError(fileName: string): UserError {
+  return new UserError(`${fileName} is damaged and can’t be opened. Get a new copy of it.`);
+}
+
+async function readPickedFile(file: PickedFile): Promise<Uint8Array> {
+  if (file.byteSize > MAX_ATTACHMENT_BYTES) {
+    throw new UserError(`${file.name} is over the limit of ${formatByteSize(MAX_ATTACHMENT_BYTES)} a file.`);
+  }
+  const bytes = await file.readBytes();
+  if (bytes.length === 0) throw new UserError(`${file.name} is empty.`);
+  return bytes;
+}
+
+async function countPdfPages(bytes: Uint8Array, fileName: string): Promise<number> {
+  const { inspectPdf } = await import('../../readers/attachments/inspectPdf');
+  const inspection = await inspectPdf(bytes);
+  if (inspection.status === 'readable') return inspection.pageCount;
+  if (inspection.status === 'damaged') throw createDamagedFileError(fileName);
+  throw new UserError(`${fileName} needs a password. Save a copy without the password and attach that.`);
+}
+
+/** Resolves to null when the device cannot decode the image, as Chromium cannot decode HEIC. */
+async function storeRendition(
+  device: Device,
+  caseId: string,
+  original: StoredFile,
+): Promise<StoredFile | null> {
+  const source = await device.files.openFileUri(caseId, original.storedName);
+  if (!source) throw new Error(`Stored file ${original.storedName} is missing after its write.`);
+  const jpegBytes = await device.media.convertToJpeg(source.uri).catch(() => null);
+  source.release();
+  return jpegBytes && storeFile(device, caseId, jpegBytes, 'jpg');
+}
+
+function shouldConvertImage(device: Device, bytes: Uint8Array, format: ImageFormat): boolean {
+  if (format === 'jpg') return false;
+  if (format === 'png') {
+    const png = readPngStructure(bytes);
+    if (png.width * png.height <= MAX_DIRECT_PNG_PIXELS && canEmbedPng(png)) return false;
+  }
+  return device.media.canFlattenTransparency || !declaresTransparency(bytes, format);
+}
+
+/**
+ * Copies the bytes of `file`, unchanged, into the case's directory. Rejects with a `UserError` that names
+ * the file when it is empty, over the size limit, damaged or needs a password.
+ */
+export async function storeAttachment(device: Device, caseId: string, file: PickedFile): Promise<Attachment> {
+  const bytes = await readPickedFile(file);
+  const extension = getExtension(file.name);
+  const format = detectFileFormat(bytes, extension);
+
+  async function storeOriginal(): Promise<Attachment> {
+    return {
+      ...(await storeFile(device, caseId, bytes, format ?? extension)),
+      originalName: file.name,
+      mimeType: MIME_TYPES.get(format ?? extension) ?? 'application/octet-stream',
+      kind: 'other',
+      pageCount: null,
+      rendition: null,
+    };
+  }
+
+  if (format === null) {
+    if (VERIFIED_EXTENSIONS.includes(extension)) throw createDamagedFileError(file.name);
+    return storeOriginal();
+  }
+
+  if (format === 'pdf') {
+    const pageCount = await countPdfPages(bytes, file.name);
+    return { ...(await storeOriginal()), kind: 'pdf', pageCount };
+  }
+
+  if (isImageTruncated(bytes, format)) throw createDamagedFileError(file.name);
+  const original = await storeOriginal();
+  const rendition = shouldConvertImage(device, bytes, format)
+    ? await storeRendition(device, caseId, original)
+    : null;
+  const isDisplayable = format === 'jpg' || format === 'png' || rendition !== null;
+  return isDisplayable ? { ...original, kind: 'image', pageCount: 1, rendition } : original;
+}
+
+/** Shares the original bytes under the name that the file was attached with. */
+export async function shareAttachment(device: Device, caseId: string, attachment: Attachment): Promise<void> {
+  const { storedName, originalName, mimeType } = attachment;
+  const bytes = await device.files.readFile(caseId, storedName);
+  if (!bytes) throw new UserError('This file is missing from the device. Attach it again.');
+  const extension = getExtension(originalName) || getExtension(storedName);
+  await writeAndShareFile(device, {
+    fileName: `${toSafeFileName(removeExtension(originalName))}.${extension}`,
+    mimeType,
+    writeContent: (writeChunk) => writeChunk(bytes),
+  });
+}
