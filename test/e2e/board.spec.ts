@@ -64,6 +64,12 @@ test('a Bates number calls up its page, and a reload returns to it', async ({ pa
   await expectPagePainted(page, 'PX-1', 3);
 });
 
+test('typing on the board calls up the whole typed reference', async ({ page }) => {
+  await page.keyboard.type('1 p. 3');
+  await page.keyboard.press('Enter');
+  await expectPagePainted(page, 'PX-1', 3);
+});
+
 test('a clicker turns the page and blanks the screen', async ({ page }) => {
   await page.keyboard.press('PageDown');
   await expectPagePainted(page, 'PX-1', 2);

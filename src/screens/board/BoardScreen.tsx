@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../../components/DeviceContext';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
@@ -30,11 +30,16 @@ export function BoardScreen(screenProps: ScreenProps<'Board'>) {
     return () => subscription.remove();
   }, [boardStore]);
 
+  // Each page turn changes the route, which renders this screen again. The element is memoized and not the
+  // component, because React 19.2 leaves `useEffectEvent` callbacks stale inside `memo`.
+  const { goBack } = screenProps.navigation;
+  const boardView = useMemo(() => <BoardView onLeave={goBack} />, [goBack]);
+
   return (
     <PaletteContext value={DARK_PALETTE}>
       <BoardStoreContext value={boardStore}>
         <FocusedStatusBar hidden style="light" />
-        <BoardView onLeave={screenProps.navigation.goBack} />
+        {boardView}
       </BoardStoreContext>
     </PaletteContext>
   );

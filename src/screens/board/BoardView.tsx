@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { defineStyles } from '../../components/theme';
@@ -21,8 +21,7 @@ interface BoardViewProps {
   onLeave: () => void;
 }
 
-/** Memoized, because each page turn changes the route and so renders the screen again. */
-export const BoardView = memo(function BoardView({ onLeave }: BoardViewProps) {
+export function BoardView({ onLeave }: BoardViewProps) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const hasRail = width > height && height < MIN_HEIGHT_FOR_BOTTOM_TOOLBAR;
@@ -76,7 +75,7 @@ export const BoardView = memo(function BoardView({ onLeave }: BoardViewProps) {
       />
     </SafeAreaView>
   );
-});
+}
 
 const useStyles = defineStyles((palette) => ({
   board: { flex: 1, backgroundColor: palette.page },
