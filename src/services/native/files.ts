@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage } from '../../types/files';
+import { appendFileBytes, readFileBytes } from './fileBytes';
 
 // plugins/withBackupExclusion.js excludes the `cases` directory from iCloud backups by this name.
 function getCaseDirectory(caseId: string): Directory {
@@ -14,12 +15,12 @@ export const nativeFiles: FileStorage = {
   writeFile: async (caseId, storedName, bytes) => {
     const file = getCaseFile(caseId, storedName);
     file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    appendFileBytes(file, bytes);
   },
 
   readFile: async (caseId, storedName) => {
     const file = getCaseFile(caseId, storedName);
-    return file.exists ? file.bytes() : null;
+    return file.exists ? readFileBytes(file) : null;
   },
 
   openFileUri: async (caseId, storedName) => {

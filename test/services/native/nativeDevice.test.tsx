@@ -24,8 +24,8 @@ jest.mock('react-native-pdf-light', () => ({}));
 const device = createDevice();
 const BYTES = new Uint8Array([1, 2, 3, 4]);
 
-async function shareExport() {
-  const exportFile = await device.createExportFile('Manifest.csv', 'text/csv');
+async function shareExport(fileName = 'Manifest.csv') {
+  const exportFile = await device.createExportFile(fileName, 'text/csv');
   await exportFile.writeChunk(BYTES.slice(0, 2));
   await exportFile.writeChunk(BYTES.slice(2));
   await exportFile.share();
@@ -57,6 +57,18 @@ test('an export is written to the cache in chunks and shared', async () => {
   const sharedFile = await shareExport();
   expect(sharedFile.uri.startsWith(Paths.cache.uri)).toBe(true);
   expect(await sharedFile.bytes()).toEqual(BYTES);
+});
+
+test('an export’s URI escapes brackets and accents', async () => {
+  const sharedFile = await shareExport('Peña [2027]^.csv');
+  expect(sharedFile.uri).toMatch(/\/Pe%C3%B1a%20%5B2027%5D%5E\.csv$/);
+});
+
+test('clearing the cache removes the copies made by the iOS document picker', async () => {
+  const inboxFile = new File(Paths.document.parentDirectory, 'tmp/app.casebound-Inbox/Sealed.pdf');
+  inboxFile.create({ intermediates: true });
+  await device.clearCache();
+  expect(inboxFile.exists).toBe(false);
 });
 
 test('clearing the cache removes exports', async () => {

@@ -1,6 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { nativeMedia } from '../../src/services/native/exhibitMedia';
+import { nativeMedia } from '../../../src/services/native/exhibitMedia';
 
 const mockDeletedUris = [];
 
