@@ -4,6 +4,8 @@ import type { PagedDocument, PageProps } from '../../types/presentation';
 export async function openPdf(uri: string): Promise<PagedDocument> {
   // The library strips "file://" but does not percent-decode the path.
   const source = decodeURIComponent(uri);
+  // On iOS, getPageSizes crashes the app when Core Graphics finds no pages in the file.
+  if ((await PdfUtil.getPageCount(source)) === 0) throw new Error(`The PDF at ${source} has no pages.`);
   const pageSizes = await PdfUtil.getPageSizes(source);
 
   function Page({ pageNumber, width, height, onLoad, onError }: PageProps) {

@@ -1,11 +1,13 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { PdfUtil } from 'react-native-pdf-light';
 import { nativePresentation } from '../../../src/services/native/presentation';
 
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 jest.mock('react-native-pdf-light', () => ({
   PdfView: 'PdfView',
   PdfUtil: {
+    getPageCount: jest.fn(async () => 2),
     getPageSizes: async () => [
       { width: 612, height: 792 },
       { width: 792, height: 612 },
@@ -31,4 +33,9 @@ test('the native view gets a decoded path and a zero-based page index', async ()
 test('each page has its own size', async () => {
   const { getPageSize } = await nativePresentation.openPdf('file:///a.pdf');
   expect(await getPageSize(2)).toEqual({ width: 792, height: 612 });
+});
+
+test('a PDF in which the system finds no pages is refused', async () => {
+  PdfUtil.getPageCount.mockResolvedValueOnce(0);
+  await expect(nativePresentation.openPdf('file:///a.pdf')).rejects.toThrow('has no pages');
 });
