@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,13 +38,15 @@ export function ModalPanel({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isSheet = useLayoutSize() === 'phone';
+  // On iOS, onModalHide fires before the view controller is dismissed, which dismisses a picker opened then.
+  const hiddenEventProps = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
     <Modal
       isVisible={isOpen}
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...hiddenEventProps}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={ANIMATION_MS}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -20,6 +20,17 @@ export function ProgressOverlay({ title, fraction, onCancel }: ProgressOverlayPr
   const { presentation } = useDevice();
   // A phone suspends the app, and so the task, when its screen locks.
   useEffect(() => presentation.keepScreenAwake(), [presentation]);
+  // The keyboard would cover Cancel.
+  useEffect(() => Keyboard.dismiss(), []);
+  // Back would otherwise close the screen under the overlay, and leave its task running.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onCancel();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onCancel]);
 
   const percent = (
     <AppText variant="label" color="secondary" isFigure>

@@ -16,6 +16,9 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 /** The title shows in the browser's tab and history, so it never holds case text. */
 const DOCUMENT_TITLE = { formatter: () => 'Casebound' };
 
+/** iOS gives a back swipe that the case's own stack declines, as on the board, to this stack. */
+const CASE_OPTIONS = { gestureEnabled: false };
+
 export function RootNavigator() {
   const palette = usePalette();
   const theme = useMemo(
@@ -35,7 +38,7 @@ export function RootNavigator() {
           <Stack.Screen name="Restore" component={RestoreScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Group>
-        <Stack.Screen name="Case" component={CaseNavigator} />
+        <Stack.Screen name="Case" component={CaseNavigator} options={CASE_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );
