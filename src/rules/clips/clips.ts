@@ -1,7 +1,8 @@
+import type { CiteRange } from '../../types/cite';
 import type { Clip } from '../../types/clip';
+import { groupItems } from '../../utils/groupItems';
 import { memoizeByReference } from '../../utils/memoize';
 import { createTextSearch } from '../../utils/textSearch';
-import type { CiteRange } from '../../types/cite';
 import { compareRanges, formatCite } from '../cites/cites';
 import { filterByIssues } from '../issueFilter';
 
@@ -14,12 +15,9 @@ export interface ClipFilter {
 }
 
 const sortClips = memoizeByReference((clips: readonly Clip[]): readonly Clip[] => {
-  const sources = [...new Set(clips.map(({ source }) => source))].sort((first, second) =>
-    first.localeCompare(second),
-  );
-  const clipsBySource = new Map(sources.map((source): [string, Clip[]] => [source, []]));
-  for (const clip of clips) clipsBySource.get(clip.source)?.push(clip);
-  return [...clipsBySource.values()].flatMap((sourceClips) => sourceClips.sort(compareRanges));
+  return [...groupItems(clips, ({ source }) => source)]
+    .sort(([firstSource], [secondSource]) => firstSource.localeCompare(secondSource))
+    .flatMap(([, sourceClips]) => sourceClips.sort(compareRanges));
 });
 
 const searchClips = createTextSearch((clip: Clip) => [formatCite(clip.source, clip), clip.text, clip.note]);

@@ -1,16 +1,16 @@
 import type { Designation } from '../../types/designation';
 import type { Party } from '../../types/fields';
 import type { Transcript } from '../../types/transcript';
+import { groupItems } from '../../utils/groupItems';
 import { memoizeByReference } from '../../utils/memoize';
 import { compareRanges } from '../cites/cites';
-import { isRulingPending } from './designationRulings';
 import { sortTranscripts } from '../transcripts/transcriptLookup';
+import { isRulingPending } from './designationRulings';
 
 const NO_DESIGNATIONS: readonly Designation[] = [];
 
 const groupByTranscript = memoizeByReference((designations: readonly Designation[]) => {
-  const groups = new Map(designations.map(({ transcriptId }): [string, Designation[]] => [transcriptId, []]));
-  for (const designation of designations) groups.get(designation.transcriptId)?.push(designation);
+  const groups = groupItems(designations, ({ transcriptId }) => transcriptId);
   for (const group of groups.values()) group.sort(compareRanges);
   return groups;
 });

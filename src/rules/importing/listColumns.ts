@@ -1,5 +1,6 @@
 import { NUMBER_FIELDS } from '../../constants/exhibitList';
 import type { ListColumn, ListField, ListRow } from '../../types/exhibitList';
+import { groupItems } from '../../utils/groupItems';
 import { memoizeByReference } from '../../utils/memoize';
 
 export interface ListCell {
@@ -36,14 +37,10 @@ export function isPlaceholder(text: string): boolean {
 }
 
 const indexColumnsByField = memoizeByReference((columns: readonly ListColumn[]) => {
-  const columnsByField = new Map<ListField | null, Omit<ListCell, 'text'>[]>();
   const rankedColumns = columns
     .map((column, columnIndex) => ({ ...column, columnIndex }))
     .sort((first, second) => first.rank - second.rank);
-  for (const { field, heading, columnIndex } of rankedColumns) {
-    columnsByField.set(field, [...(columnsByField.get(field) ?? []), { heading, columnIndex }]);
-  }
-  return columnsByField;
+  return groupItems(rankedColumns, ({ field }) => field);
 });
 
 export function hasField(columns: readonly ListColumn[], field: ListField): boolean {

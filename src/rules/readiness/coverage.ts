@@ -1,6 +1,7 @@
 import type { CaseData } from '../../types/caseData';
 import type { Exhibit } from '../../types/exhibit';
 import type { Issue } from '../../types/issue';
+import { countOccurrences } from '../../utils/collections';
 import { memoizeByReference } from '../../utils/memoize';
 import { isActiveExhibit } from '../exhibits/exhibitStatus';
 
@@ -14,13 +15,9 @@ export interface IssueCoverage {
   hasGap: boolean;
 }
 
-const countByIssue = memoizeByReference((records: readonly { issueIds: string[] }[]) => {
-  const counts = new Map<string, number>();
-  for (const record of records) {
-    for (const issueId of record.issueIds) counts.set(issueId, (counts.get(issueId) ?? 0) + 1);
-  }
-  return counts;
-});
+const countByIssue = memoizeByReference((records: readonly { issueIds: string[] }[]) =>
+  countOccurrences(records.flatMap(({ issueIds }) => issueIds)),
+);
 
 const listInactiveExhibits = memoizeByReference((exhibits: readonly Exhibit[]) =>
   exhibits.filter((exhibit) => !isActiveExhibit(exhibit)),

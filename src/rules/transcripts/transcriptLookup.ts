@@ -4,6 +4,7 @@ import type { Confidentiality } from '../../types/fields';
 import type { Transcript } from '../../types/transcript';
 import { UserError } from '../../utils/errors';
 import { foldText } from '../../utils/foldText';
+import { groupItems } from '../../utils/groupItems';
 import { memoizeByReference } from '../../utils/memoize';
 import { createTextSearch } from '../../utils/textSearch';
 import { getHigherConfidentiality } from '../confidentiality';
@@ -16,14 +17,9 @@ function getNameKey(name: string): string {
 
 type ClipOrigin = Pick<Clip, 'source' | 'transcriptId'>;
 
-const indexTranscriptsByName = memoizeByReference((transcripts: readonly Transcript[]) => {
-  const index = new Map<string, Transcript[]>();
-  for (const transcript of transcripts) {
-    const key = getNameKey(transcript.name);
-    index.set(key, [...(index.get(key) ?? []), transcript]);
-  }
-  return index;
-});
+const indexTranscriptsByName = memoizeByReference((transcripts: readonly Transcript[]) =>
+  groupItems(transcripts, ({ name }) => getNameKey(name)),
+);
 
 export function listTranscriptsNamed(transcripts: readonly Transcript[], name: string): Transcript[] {
   return indexTranscriptsByName(transcripts).get(getNameKey(name)) ?? [];

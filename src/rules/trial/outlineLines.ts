@@ -1,3 +1,5 @@
+import { countOccurrences } from '../../utils/collections';
+
 export interface OutlineLine {
   /** Unique within the outline. */
   id: string;
@@ -17,12 +19,6 @@ function hashText(text: string): string {
     hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
   }
   return `${text.length}.${(hash >>> 0).toString(36)}`;
-}
-
-function countOccurrences(values: readonly string[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return counts;
 }
 
 /**

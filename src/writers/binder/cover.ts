@@ -3,6 +3,7 @@ import { getHigherConfidentiality } from '../../rules/confidentiality';
 import type { Binder } from '../../types/binder';
 import type { CourtExhibit } from '../../types/courtCase';
 import type { Confidentiality } from '../../types/fields';
+import { groupItems } from '../../utils/groupItems';
 import { formatCount } from '../../utils/text';
 import { createPageCanvas } from '../pdf/pageCanvas';
 import { drawCaption } from '../pdf/pdfCaption';
@@ -27,8 +28,8 @@ export interface Volume {
 
 /** "12 exhibits: DX-101; PX-1 to PX-11" */
 function describeExhibits(exhibits: readonly CourtExhibit[]): string {
-  const ranges = [...new Set(exhibits.map(({ prefix }) => prefix))].map((prefix) => {
-    const labels = exhibits.filter((exhibit) => exhibit.prefix === prefix).map(({ label }) => label);
+  const ranges = [...groupItems(exhibits, ({ prefix }) => prefix).values()].map((seriesExhibits) => {
+    const labels = seriesExhibits.map(({ label }) => label);
     return labels.length === 1 ? labels[0] : `${labels[0]} to ${labels.at(-1)}`;
   });
   return `${formatCount(exhibits.length, 'exhibit')}: ${ranges.join('; ')}`;

@@ -1,3 +1,4 @@
+import { countOccurrences } from '../../../utils/collections';
 import type { Label, LabeledBlock, Side } from './labels';
 
 /** One reading of the page numbers: the labels of one form on one side of the pages. */
@@ -15,11 +16,9 @@ export function listLabels(series: Series): Label[] {
 
 /** Removes numbers that most pages repeat, such as the reporter's postal code. */
 function removeConstants(candidates: Label[][]): Label[][] {
-  const counts = new Map<number, number>();
-  for (const labels of candidates) {
-    for (const value of new Set(labels.map((label) => label.value)))
-      counts.set(value, (counts.get(value) ?? 0) + 1);
-  }
+  const counts = countOccurrences(
+    candidates.flatMap((labels) => [...new Set(labels.map(({ value }) => value))]),
+  );
   const maxCount = Math.max(1, candidates.length / 2);
   return candidates.map((labels) => labels.filter(({ value }) => (counts.get(value) ?? 0) <= maxCount));
 }
