@@ -1,4 +1,5 @@
 import type { PagePlacement, Point, Rectangle, Size, StageGeometry, Viewport } from '../types/geometry';
+import { clampNumber } from './numbers';
 
 export const MAX_ZOOM = 6;
 const ZOOM_STEP = 1.5;
@@ -6,10 +7,6 @@ export const FIT_VIEWPORT: Viewport = { zoom: 1, center: { x: 0.5, y: 0.5 }, rot
 
 /** The largest fraction of the stage's width or height that a callout fills. */
 const CALLOUT_STAGE_FRACTION = 0.92;
-
-export function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 function rotateVector({ x, y }: Point, degrees: number): Point {
   const cosine = Math.round(Math.cos((degrees * Math.PI) / 180));

@@ -11,3 +11,12 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function joinFacts(parts: readonly (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Compares by code unit, so the order is the same in every locale. */
+export function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+export function escapeRegExp(text: string): string {
+  return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+}

@@ -1,4 +1,5 @@
 import { foldText } from '../../utils/foldText';
+import { escapeRegExp } from '../../utils/text';
 
 /** `end` is exclusive. */
 export interface TextSpan {
@@ -30,7 +31,7 @@ export function createPhraseFinder(query: string): FindPhrase | null {
   if (phrase.length < MIN_PHRASE_LENGTH) return null;
 
   const [firstPart = '', ...laterParts] = phrase.split(DASH);
-  const escapedParts = laterParts.map((part) => DASH.source + part.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
+  const escapedParts = laterParts.map((part) => DASH.source + escapeRegExp(part));
   const remainderPattern = new RegExp(escapedParts.join(''), 'y');
   // Without a JIT, `indexOf` scans many times faster than a pattern, which then checks only the remainder.
   const anchor = firstPart || '-';

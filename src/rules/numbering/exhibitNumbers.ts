@@ -3,6 +3,7 @@ import type { Exhibit } from '../../types/exhibit';
 import type { ExhibitNumber, NumberSeries } from '../../types/numberSeries';
 import { foldText } from '../../utils/foldText';
 import { memoizeByReference } from '../../utils/memoize';
+import { compareText } from '../../utils/text';
 
 export type SeriesStyle = Omit<NumberSeries, 'id' | 'prefix'>;
 export type NumberParts = Omit<ExhibitNumber, 'label'>;
@@ -121,10 +122,6 @@ export function findExhibitByNumber(
   exhibitNumber: NumberParts | null,
 ): Exhibit | undefined {
   return exhibitNumber ? indexExhibitsByNumber(exhibits).get(getNumberKey(exhibitNumber)) : undefined;
-}
-
-export function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
 }
 
 /** A shorter suffix sorts first, which puts 12 before 12A, .2 before .10, and Z before AA. */

@@ -1,9 +1,9 @@
 import type { Exhibit } from '../../types/exhibit';
 import type { FieldErrors } from '../../utils/errors';
 import { groupItems } from '../../utils/groupItems';
-import { isBlank } from '../../utils/text';
+import { compareText, isBlank } from '../../utils/text';
 import { getBatesRange } from '../exhibits/bates';
-import { compareText, getSeriesStyle, suggestExhibitNumber } from './exhibitNumbers';
+import { getSeriesStyle, suggestExhibitNumber } from './exhibitNumbers';
 import type { NumberedCase } from './numberIndex';
 import type { NumberChange } from './renumberExhibits';
 import { createSeriesNumber, listSeriesExhibits, parseFirstNumber } from './series';

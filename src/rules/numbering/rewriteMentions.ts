@@ -1,4 +1,5 @@
 import type { ExhibitNumber } from '../../types/numberSeries';
+import { escapeRegExp } from '../../utils/text';
 import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from './exhibitMentions';
 import { compareExhibitNumbers, getNumberKey } from './exhibitNumbers';
 import type { NumberedCase } from './numberIndex';
@@ -14,10 +15,7 @@ export type RewriteText = (text: string, options?: RewriteOptions) => string;
 
 function findQuotedSpans(text: string, quotations: readonly string[]): { start: number; end: number }[] {
   return quotations.flatMap((quotation) => {
-    const source = quotation
-      .trim()
-      .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
-      .replace(/\s+/g, '\\s+');
+    const source = escapeRegExp(quotation.trim()).replace(/\s+/g, '\\s+');
     return Array.from(text.matchAll(new RegExp(source, 'g')), (match) => ({
       start: match.index,
       end: match.index + match[0].length,

@@ -5,9 +5,10 @@ import type { EditContext } from '../../types/edit';
 import type { Exhibit } from '../../types/exhibit';
 import type { Point } from '../../types/geometry';
 import { UserError } from '../../utils/errors';
-import { clampNumber, getBoundingBox, toPagePoint } from '../../utils/pageGeometry';
-import { addBoardItems } from './board';
+import { clampNumber } from '../../utils/numbers';
+import { getBoundingBox, toPagePoint } from '../../utils/pageGeometry';
 import { updateRecord } from '../records';
+import { addBoardItems } from './board';
 
 /** In page coordinates. A smaller box is an accidental touch. */
 const MIN_BOX_SIZE = 0.005;

@@ -1,5 +1,6 @@
 import type { TimelineEvent } from '../../types/timelineEvent';
 import { memoizeByReference } from '../../utils/memoize';
+import { compareText } from '../../utils/text';
 import { createTextSearch } from '../../utils/textSearch';
 import { filterByIssues } from '../issueFilter';
 
@@ -16,7 +17,7 @@ function getSortKey({ date, precision }: TimelineEvent): string {
 export const sortEvents = memoizeByReference((events: readonly TimelineEvent[]): readonly TimelineEvent[] =>
   events
     .map((event) => ({ event, key: getSortKey(event) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => compareText(first.key, second.key))
     .map(({ event }) => event),
 );
 

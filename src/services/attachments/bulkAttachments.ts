@@ -1,9 +1,9 @@
 import type { AttachmentTarget, StoredAttachment } from '../../rules/attaching/applyAttachments';
-import { compareText } from '../../rules/numbering/exhibitNumbers';
 import type { Device } from '../../types/device';
 import type { PickedFile } from '../../types/files';
 import type { ReportProgress } from '../../types/progress';
 import { CancelledError, getUserMessage } from '../../utils/errors';
+import { compareText } from '../../utils/text';
 import { storeAttachment } from './attachments';
 
 interface AttachmentJob extends AttachmentTarget {

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
+import { clampNumber } from '../../../utils/numbers';
 
 /** The list scrolls while the dragged row's centre is within this distance of its edge. */
 const AUTO_SCROLL_MARGIN = 80;
@@ -26,8 +27,6 @@ export interface DragHandlers {
   endDrag: (isDropped: boolean) => void;
 }
 
-const clamp = (value: number, min: number, max: number) => Math.min(Math.max(value, min), max);
-
 function getRowCenter({ startTop, translationY, rowHeight }: DragGeometry): number {
   return startTop + translationY + rowHeight / 2;
 }
@@ -48,7 +47,7 @@ function findTargetIndex<Item>(list: FlashListRef<Item>, geometry: DragGeometry)
 function scrollNearEdge<Item>(list: FlashListRef<Item>, geometry: DragGeometry): void {
   const center = getRowCenter(geometry);
   const overshoot =
-    center - clamp(center, AUTO_SCROLL_MARGIN, list.getWindowSize().height - AUTO_SCROLL_MARGIN);
+    center - clampNumber(center, AUTO_SCROLL_MARGIN, list.getWindowSize().height - AUTO_SCROLL_MARGIN);
   // A row picked up inside the margin must not scroll the list until it moves towards that edge.
   if (overshoot * geometry.translationY <= 0) return;
   const offset = Math.max(0, list.getAbsoluteLastScrollOffset() + overshoot * AUTO_SCROLL_RATE);
