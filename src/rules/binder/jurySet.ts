@@ -2,6 +2,7 @@ import { OFFERING_PARTY_LABELS } from '../../constants/labels';
 import type { CourtCase, CourtExhibit } from '../../types/courtCase';
 import type { StoredFile } from '../../types/storedFile';
 import { toSafeFileName } from '../../utils/fileNames';
+import { isAdmitted } from '../trial/exhibitRecord';
 
 interface JurySetEntry {
   exhibit: CourtExhibit;
@@ -11,7 +12,7 @@ interface JurySetEntry {
 }
 
 export function listAdmittedExhibits({ exhibits }: CourtCase): CourtExhibit[] {
-  return exhibits.filter(({ ruling }) => ruling?.kind === 'admitted' || ruling?.kind === 'admittedLimited');
+  return exhibits.filter(isAdmitted);
 }
 
 function isLettered({ label, prefix }: CourtExhibit): boolean {

@@ -2,11 +2,8 @@ import { OFFERING_PARTY_LABELS, PLANNED_USE_LABELS, RECORD_ENTRY_LABELS } from '
 import type { CourtExhibit } from '../../types/courtCase';
 import type { DataColumn } from '../../types/paperDefinition';
 import { formatBatesRange } from '../exhibits/bates';
+import { isAdmitted } from '../trial/exhibitRecord';
 import { formatOptionalDate } from './cells';
-
-export function isAdmitted({ ruling }: CourtExhibit): boolean {
-  return ruling?.kind === 'admitted' || ruling?.kind === 'admittedLimited';
-}
 
 function formatRulingCell({ ruling }: CourtExhibit): string {
   return ruling ? `${RECORD_ENTRY_LABELS[ruling.kind]}\n${formatOptionalDate(ruling.date)}`.trim() : '';

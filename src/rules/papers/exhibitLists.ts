@@ -4,8 +4,9 @@ import { partySchema } from '../../types/fields';
 import type { CourtPaperDefinition, DataColumn, PaperSubject } from '../../types/paperDefinition';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { listKeys } from '../../utils/collections';
+import { isAdmitted } from '../trial/exhibitRecord';
 import { buildTable } from './columns';
-import { isAdmitted, selectExhibitColumns } from './exhibitColumns';
+import { selectExhibitColumns } from './exhibitColumns';
 
 interface ExhibitSection {
   heading: string;

@@ -22,15 +22,19 @@ const EMPTY_RECORD: ExhibitRecord = {
   isAwaitingRuling: false,
 };
 
+/** True of an admission for a limited purpose too. */
+export function isAdmitted({ ruling }: { ruling: Pick<RecordEntry, 'kind'> | null }): boolean {
+  return ruling?.kind === 'admitted' || ruling?.kind === 'admittedLimited';
+}
+
 function getRecordChanges(record: ExhibitRecord, entry: RecordEntry): Partial<ExhibitRecord> {
-  const isAdmitted = record.ruling?.kind === 'admitted' || record.ruling?.kind === 'admittedLimited';
   switch (entry.kind) {
     case 'shown':
       return { firstShown: record.firstShown ?? entry };
     case 'offered':
-      return { offer: record.offer ?? entry, isAwaitingRuling: !isAdmitted };
+      return { offer: record.offer ?? entry, isAwaitingRuling: !isAdmitted(record) };
     case 'reserved':
-      return { ruling: record.ruling ?? entry, isAwaitingRuling: !isAdmitted };
+      return { ruling: record.ruling ?? entry, isAwaitingRuling: !isAdmitted(record) };
     case 'reopened':
       return { ruling: null, isAwaitingRuling: record.offer !== null };
     default:
