@@ -15,7 +15,7 @@ export interface BatesRange {
   last: number;
 }
 
-type BatesFields = Pick<Exhibit, 'batesStart' | 'batesEnd'>;
+export type BatesFields = Pick<Exhibit, 'batesStart' | 'batesEnd'>;
 
 const MAX_BATES_LENGTH = 100;
 
@@ -54,11 +54,7 @@ export function getBatesError({ batesStart, batesEnd }: BatesFields): string | n
   if (batesStart === '') return 'A Bates end needs a Bates start.';
   const start = parseBatesNumber(batesStart);
   const end = parseBatesNumber(batesEnd);
-  const isReversed =
-    start &&
-    end &&
-    start.prefix === end.prefix &&
-    (end.number - start.number || end.subNumber - start.subNumber) < 0;
+  const isReversed = start && end && start.prefix === end.prefix && compareBatesNumbers(end, start) < 0;
   return isReversed ? 'Bates end must not be below Bates start.' : null;
 }
 
@@ -87,4 +83,15 @@ export function getBatesPageNumber(exhibit: BatesFields, { prefix, number }: Bat
 
 export function formatBatesRange({ batesStart, batesEnd }: BatesFields): string {
   return batesEnd === '' || batesEnd === batesStart ? batesStart : `${batesStart}–${batesEnd}`;
+}
+
+/** Like `getBatesPageNumber`, but digits with no prefix take the exhibit's own, as they do when spoken. */
+export function findBatesPage(exhibit: Exhibit, batesNumber: BatesNumber | null): number | null {
+  const range = getBatesRange(exhibit);
+  if (!range || !batesNumber) return null;
+  return getBatesPageNumber(exhibit, { ...batesNumber, prefix: batesNumber.prefix || range.prefix });
+}
+
+export function compareBatesNumbers(first: BatesNumber, second: BatesNumber): number {
+  return first.number - second.number || first.subNumber - second.subNumber;
 }

@@ -2,7 +2,7 @@ import type { Exhibit } from '../../types/exhibit';
 import { groupItems } from '../../utils/groupItems';
 import { memoizeByReference } from '../../utils/memoize';
 import { formatCount } from '../../utils/text';
-import { parseBatesNumber, type BatesNumber } from './bates';
+import { compareBatesNumbers, parseBatesNumber, type BatesNumber } from './bates';
 
 type CheckedExhibit = Pick<Exhibit, 'id' | 'batesStart' | 'batesEnd' | 'attachment'>;
 
@@ -20,10 +20,6 @@ interface BatesOverlap {
 
 /** A warning names at most this many other exhibits. */
 const MAX_NAMED_COUNT = 3;
-
-function compareBatesNumbers(first: BatesNumber, second: BatesNumber): number {
-  return first.number - second.number || first.subNumber - second.subNumber;
-}
 
 /** Unlike `getBatesRange`, this keeps sub-numbers, so that ABC100.001 does not overlap ABC100.002. */
 const getBatesBounds = memoizeByReference(({ batesStart, batesEnd }: CheckedExhibit): BatesBounds | null => {

@@ -3,9 +3,9 @@ import type { CiteRange } from '../../types/cite';
 import type { Exhibit } from '../../types/exhibit';
 import type { Transcript } from '../../types/transcript';
 import { foldText } from '../../utils/foldText';
-import { getBatesPageNumber, parseBatesNumber } from '../exhibits/bates';
 import { findCites } from '../cites/citeParsing';
-import { findExhibitByNumber, parseExhibitNumber } from '../numbering/exhibitNumbers';
+import { getBatesPageNumber, parseBatesNumber } from '../exhibits/bates';
+import { findExhibitByTypedNumber } from '../numbering/exhibitNumbers';
 import { findRecord } from '../records';
 import { sortTranscripts } from '../transcripts/transcriptLookup';
 
@@ -13,7 +13,6 @@ import { sortTranscripts } from '../transcripts/transcriptLookup';
 export type Destination =
   { exhibit: Exhibit; page: number | null } | { transcript: Transcript; range: CiteRange };
 
-const EXHIBIT_WORD = /^(?:exhibit|ex\.?) /;
 // The words of "Lee Dep. Tr. at 45:12" that need not be in the transcript's name
 const CITE_WORD = /^(?:at|dep|depo|deposition|tr|transcript)$/;
 
@@ -24,10 +23,7 @@ function listWords(text: string): string[] {
 }
 
 function findExhibitDestinations(caseData: CaseData, query: string): Destination[] {
-  const exhibit = findExhibitByNumber(
-    caseData.exhibits,
-    parseExhibitNumber(query.replace(EXHIBIT_WORD, ''), caseData),
-  );
+  const exhibit = findExhibitByTypedNumber(caseData, query);
   if (exhibit) return [{ exhibit, page: null }];
 
   const batesNumber = parseBatesNumber(query);

@@ -1,7 +1,4 @@
-import type { Exhibit } from '../../types/exhibit';
-import { parseBatesNumber } from '../exhibits/bates';
-
-type BatesFields = Pick<Exhibit, 'batesStart' | 'batesEnd'>;
+import { parseBatesNumber, type BatesFields } from '../exhibits/bates';
 
 const MAX_RANGE_TEXT_LENGTH = 200;
 const RANGE_SEPARATOR_PATTERN = / (?:to|through|thru) | ?[\u2010-\u2015\u2212/-]+ ?| /gi;

@@ -124,6 +124,11 @@ export function findExhibitByNumber(
   return exhibitNumber ? indexExhibitsByNumber(exhibits).get(getNumberKey(exhibitNumber)) : undefined;
 }
 
+/** Finds the exhibit whose number is `text`, in any spelling: "px 12", "Exhibit 012". */
+export function findExhibitByTypedNumber(caseData: CaseData, text: string): Exhibit | undefined {
+  return findExhibitByNumber(caseData.exhibits, parseExhibitNumber(text, caseData));
+}
+
 /** A shorter suffix sorts first, which puts 12 before 12A, .2 before .10, and Z before AA. */
 export function compareExhibitNumbers(first: NumberParts, second: NumberParts): number {
   return (

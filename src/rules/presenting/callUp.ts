@@ -3,17 +3,12 @@ import type { Exhibit } from '../../types/exhibit';
 import { foldText } from '../../utils/foldText';
 import { memoizeByReference } from '../../utils/memoize';
 import { formatCount } from '../../utils/text';
-import { parseBatesNumber } from '../exhibits/bates';
-import { listBoardExhibits } from './board';
 import { isConfidential } from '../confidentiality';
-import {
-  findExhibitByNumber,
-  getNumberKey,
-  parseExhibitNumber,
-  sortExhibits,
-} from '../numbering/exhibitNumbers';
+import { findBatesPage, parseBatesNumber } from '../exhibits/bates';
 import { isActiveExhibit } from '../exhibits/exhibitStatus';
-import { findBatesPage, getPageCount } from './pages';
+import { findExhibitByTypedNumber, getNumberKey, sortExhibits } from '../numbering/exhibitNumbers';
+import { listBoardExhibits } from './board';
+import { getPageCount } from './pages';
 
 export interface CallUpMatch {
   id: string;
@@ -50,12 +45,10 @@ function createMatch(exhibit: Exhibit, pageNumber = 1): CallUpMatch {
 }
 
 function findNumberMatch(caseData: CaseData, text: string): CallUpMatch | undefined {
-  const findExhibit = (numberText: string) =>
-    findExhibitByNumber(caseData.exhibits, parseExhibitNumber(numberText, caseData));
-  const exhibit = findExhibit(text);
+  const exhibit = findExhibitByTypedNumber(caseData, text);
   if (exhibit) return createMatch(exhibit);
   const [, numberText = '', pageText] = PAGE_SUFFIX_PATTERN.exec(text) ?? [];
-  const pagedExhibit = findExhibit(numberText);
+  const pagedExhibit = findExhibitByTypedNumber(caseData, numberText);
   return pagedExhibit && createMatch(pagedExhibit, Number(pageText));
 }
 

@@ -2,7 +2,7 @@ import type { DisplayFile } from '../../types/board';
 import type { Attachment, Exhibit } from '../../types/exhibit';
 import { UserError } from '../../utils/errors';
 import { formatCount } from '../../utils/text';
-import { getBatesPageNumber, getBatesRange, parseBatesNumber, type BatesNumber } from '../exhibits/bates';
+import { findBatesPage, parseBatesNumber } from '../exhibits/bates';
 
 export function getDisplayFile(caseId: string, attachment: Attachment): DisplayFile {
   const { storedName } = attachment.rendition ?? attachment;
@@ -19,13 +19,6 @@ export function parsePageParam(exhibit: Exhibit, page: string | undefined): numb
   return Number.isInteger(pageNumber) && pageNumber >= 1 && pageNumber <= getPageCount(exhibit)
     ? pageNumber
     : 1;
-}
-
-/** Like `getBatesPageNumber`, but digits with no prefix take the exhibit's own, as they do when spoken. */
-export function findBatesPage(exhibit: Exhibit, batesNumber: BatesNumber | null): number | null {
-  const range = getBatesRange(exhibit);
-  if (!range || !batesNumber) return null;
-  return getBatesPageNumber(exhibit, { ...batesNumber, prefix: batesNumber.prefix || range.prefix });
 }
 
 /** Reads a page number ("3", "p. 3") or a Bates number. Digits with a leading zero are a Bates number. */
