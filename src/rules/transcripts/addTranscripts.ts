@@ -6,8 +6,9 @@ import { foldText } from '../../utils/foldText';
 import { upsertClips } from '../clips/clipEdits';
 import { upsertRecords } from '../links';
 import { findRecord } from '../records';
+import type { PendingImport } from './pendingImport';
+import { getTranscriptNameError } from './transcriptEdits';
 import { findClipTranscript } from './transcriptLookup';
-import { getNameError, type PendingImport } from './pendingImport';
 
 /** Adds the transcripts and their new witnesses. Typed clips that name one are raised to its level. */
 export function addTranscripts(
@@ -36,7 +37,7 @@ export function addTranscripts(
   const nextCase = upsertRecords(caseWithWitnesses, 'transcripts', transcripts);
 
   for (const { transcript, fileName } of imports) {
-    const nameError = getNameError(transcript, nextCase.transcripts);
+    const nameError = getTranscriptNameError(transcript, nextCase.transcripts);
     if (nameError) throw new UserError(`${fileName}: ${nameError}`);
   }
 

@@ -2,8 +2,7 @@ import type { CaseData } from '../../types/caseData';
 import type { StoredFile } from '../../types/storedFile';
 import type { ParsedTranscript, Transcript, TranscriptCover, TranscriptPage } from '../../types/transcript';
 import { formatCalendarDate } from '../../utils/calendarDates';
-import { isBlank } from '../../utils/text';
-import { findClipTranscript } from './transcriptLookup';
+import { getTranscriptNameError } from './transcriptEdits';
 import { getSurname, matchWitness } from './witnessMatch';
 
 /** A file that has been read and waits for the user to confirm its details. */
@@ -25,14 +24,6 @@ interface ReadFile extends ParsedTranscript {
 
 const PROCEEDING_ABBREVIATIONS = { deposition: 'Dep.', trial: 'Trial Tr.', hearing: 'Hearing Tr.' };
 
-/** `transcripts` includes `transcript`. Returns null when its name is fit for cites. */
-export function getNameError(transcript: Transcript, transcripts: readonly Transcript[]): string | null {
-  if (isBlank(transcript.name)) return 'Name is required.';
-  const isUnique =
-    findClipTranscript(transcripts, { source: transcript.name, transcriptId: null }) !== undefined;
-  return isUnique ? null : 'Another transcript has this name, so cites would be ambiguous.';
-}
-
 function suggestName({ witnessName, proceeding }: TranscriptCover, fileName: string): string {
   if (witnessName)
     return `${getSurname(witnessName)} ${proceeding ? PROCEEDING_ABBREVIATIONS[proceeding] : 'Tr.'}`;
@@ -48,7 +39,8 @@ function suggestName({ witnessName, proceeding }: TranscriptCover, fileName: str
 /** A second "Lee Dep." becomes "Lee Dep. (May 9, 2026)", or else "Lee Dep. (2)". */
 function makeNameUnique(transcript: Transcript, others: readonly Transcript[]): Transcript {
   const { name, date } = transcript;
-  const isTaken = (candidate: Transcript) => getNameError(candidate, [...others, candidate]) !== null;
+  const isTaken = (candidate: Transcript) =>
+    getTranscriptNameError(candidate, [...others, candidate]) !== null;
   let candidate = transcript;
   if (date && isTaken(candidate))
     candidate = { ...transcript, name: `${name} (${formatCalendarDate(date)})` };

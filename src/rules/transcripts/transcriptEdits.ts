@@ -3,9 +3,10 @@ import type { CaseData } from '../../types/caseData';
 import type { Clip } from '../../types/clip';
 import type { Transcript } from '../../types/transcript';
 import { ValidationError } from '../../utils/errors';
+import { isBlank } from '../../utils/text';
 import { raiseClipsToTranscriptLevels, upsertClips } from '../clips/clipEdits';
 import { upsertRecord } from '../links';
-import { findClipTranscript, listTranscriptsNamed, requireTranscript } from './transcriptLookup';
+import { findClipTranscript, requireTranscript } from './transcriptLookup';
 
 export type TranscriptFormValues = Pick<Transcript, 'name' | 'date' | 'witnessId' | 'confidentiality'>;
 
@@ -23,14 +24,10 @@ function applyTranscriptChanges(clip: Clip, previous: Transcript, next: Transcri
 export function saveTranscriptForm(caseData: CaseData, id: string, values: TranscriptFormValues): CaseData {
   const previous = requireTranscript(caseData, id);
   const next = { ...previous, ...values, name: values.name.trim() };
-  if (next.name === '') throw new ValidationError({ name: 'Name is required.' });
-  if (
-    next.name !== previous.name &&
-    listTranscriptsNamed(caseData.transcripts, next.name).some((other) => other !== previous)
-  )
-    throw new ValidationError({ name: 'Another transcript has this name, so cites would be ambiguous.' });
-
   const nextCase = upsertRecord(caseData, 'transcripts', next);
+  const nameError = next.name === previous.name ? null : getTranscriptNameError(next, nextCase.transcripts);
+  if (nameError) throw new ValidationError({ name: nameError });
+
   const changedClips = caseData.clips
     .filter((clip) => clip.transcriptId === id || findClipTranscript(caseData.transcripts, clip) === previous)
     .flatMap((clip) => {
@@ -38,4 +35,15 @@ export function saveTranscriptForm(caseData: CaseData, id: string, values: Trans
       return isEqual(nextClip, clip) ? [] : nextClip;
     });
   return raiseClipsToTranscriptLevels(upsertClips(nextCase, changedClips));
+}
+
+/** `transcripts` includes `transcript`. Returns null when its name is fit for cites. */
+export function getTranscriptNameError(
+  transcript: Transcript,
+  transcripts: readonly Transcript[],
+): string | null {
+  if (isBlank(transcript.name)) return 'Name is required.';
+  const isUnique =
+    findClipTranscript(transcripts, { source: transcript.name, transcriptId: null }) !== undefined;
+  return isUnique ? null : 'Another transcript has this name, so cites would be ambiguous.';
 }

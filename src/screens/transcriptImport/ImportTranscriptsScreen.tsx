@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { useFileDrop } from '../../components/useFileDrop';
 import { findRecord } from '../../rules/records';
-import { getNameError } from '../../rules/transcripts/pendingImport';
+import { getTranscriptNameError } from '../../rules/transcripts/transcriptEdits';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { formatCount } from '../../utils/text';
@@ -52,7 +52,7 @@ export function ImportTranscriptsScreen({ navigation }: ScreenProps<'ImportTrans
           <PendingImportCard
             key={pendingImport.transcript.id}
             pendingImport={pendingImport}
-            nameError={getNameError(pendingImport.transcript, allTranscripts)}
+            nameError={getTranscriptNameError(pendingImport.transcript, allTranscripts)}
             startsWithPreview={imports.length === 1}
             onChange={updateImport}
             onRemove={removeImport}
