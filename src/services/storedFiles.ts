@@ -13,3 +13,13 @@ export async function storeFile(
   await device.files.writeFile(caseId, storedName, bytes);
   return { storedName, byteSize: bytes.byteLength, sha256 };
 }
+
+/** Resolves to null when the file is missing or its SHA-256 differs from `file.sha256`. */
+export async function readVerifiedFile(
+  device: Device,
+  caseId: string,
+  file: StoredFile,
+): Promise<Uint8Array | null> {
+  const bytes = await device.files.readFile(caseId, file.storedName);
+  return bytes && (await device.computeSha256(bytes)) === file.sha256 ? bytes : null;
+}

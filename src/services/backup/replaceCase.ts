@@ -9,6 +9,7 @@ import { getDraftKey } from '../caseStorage/keys';
 import { loadCase } from '../caseStorage/loadCase';
 import { replaceDamagedCase } from '../caseStorage/recovery';
 import { saveCase } from '../caseStorage/saveCase';
+import { readVerifiedFile } from '../storedFiles';
 
 function renameStoredFiles(caseData: CaseData, newNames: ReadonlyMap<unknown, string>): CaseData {
   if (newNames.size === 0) return caseData;
@@ -18,8 +19,7 @@ function renameStoredFiles(caseData: CaseData, newNames: ReadonlyMap<unknown, st
 }
 
 async function hasIdenticalFile(device: Device, caseId: string, file: StoredFile): Promise<boolean> {
-  const bytes = await device.files.readFile(caseId, file.storedName).catch(() => null);
-  return bytes !== null && (await device.computeSha256(bytes)) === file.sha256;
+  return (await readVerifiedFile(device, caseId, file).catch(() => null)) !== null;
 }
 
 /**

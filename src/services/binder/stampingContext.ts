@@ -1,15 +1,7 @@
-import type { ReadExhibitFile } from '../../types/binder';
-import type { Device } from '../../types/device';
 import type { ExportContext } from '../../types/exportFormat';
 import type { StampingContext } from '../../writers/binder/exhibitStamper';
 import { loadPdfFontFiles } from '../exports/pdfFontFiles';
-
-function createExhibitFileReader(device: Device, caseId: string): ReadExhibitFile {
-  return async ({ storedName, sha256 }) => {
-    const bytes = await device.files.readFile(caseId, storedName).catch(() => null);
-    return bytes && (await device.computeSha256(bytes)) === sha256 ? bytes : null;
-  };
-}
+import { readVerifiedFile } from '../storedFiles';
 
 export async function loadStampingContext(
   caseId: string,
@@ -17,7 +9,7 @@ export async function loadStampingContext(
 ): Promise<StampingContext> {
   return {
     fontFiles: await loadPdfFontFiles(device),
-    readFile: createExhibitFileReader(device, caseId),
+    readFile: (file) => readVerifiedFile(device, caseId, file).catch(() => null),
     reportProgress,
   };
 }

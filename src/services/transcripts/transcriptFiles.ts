@@ -11,7 +11,7 @@ import {
 } from '../../types/transcript';
 import { UserError } from '../../utils/errors';
 import { memoizeByReference } from '../../utils/memoize';
-import { storeFile } from '../storedFiles';
+import { readVerifiedFile, storeFile } from '../storedFiles';
 
 const CACHED_TRANSCRIPT_LIMIT = 8;
 
@@ -34,8 +34,8 @@ export async function readStoredPages(
   caseId: string,
   { name, textFile }: Pick<Transcript, 'name' | 'textFile'>,
 ): Promise<StoredPage[]> {
-  const bytes = await device.files.readFile(caseId, textFile.storedName);
-  if (!bytes || (await device.computeSha256(bytes)) !== textFile.sha256) {
+  const bytes = await readVerifiedFile(device, caseId, textFile);
+  if (!bytes) {
     throw new UserError(
       `The text of ${name} is missing or damaged. Restore a backup, or import the transcript again.`,
     );
