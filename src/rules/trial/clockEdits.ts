@@ -5,10 +5,10 @@ import type { EditContext } from '../../types/edit';
 import type { ChargedSide, ClockEntry, ClockSide } from '../../types/trialClock';
 import { roundToMinutes } from '../../utils/durations';
 import { ValidationError } from '../../utils/errors';
-import { getCurrentStep } from '../readiness/cues';
 import { updateRecord } from '../records';
 import { getBudgetMin, getRunningInterval, getUsedMs } from './clockTotals';
 import { createIntegerField, parseFields } from './numberFields';
+import { getCurrentStep } from './steps';
 
 export interface DurationValues {
   hours: string;

@@ -2,9 +2,9 @@ import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
 import type { ExhibitStatus } from '../../types/exhibit';
 import type { CourtDay, RecordEntry } from '../../types/trialRecord';
-import { getCurrentStep } from '../readiness/cues';
-import { getExhibitRecord } from './exhibitRecord';
 import { findRecord, updateRecord } from '../records';
+import { getExhibitRecord } from './exhibitRecord';
+import { getCurrentStep } from './steps';
 
 type NewEntry = Pick<RecordEntry, 'exhibitId' | 'kind'> & Partial<Pick<RecordEntry, 'note' | 'witnessId'>>;
 

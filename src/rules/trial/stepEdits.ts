@@ -1,10 +1,10 @@
 import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
 import type { TrialStep } from '../../types/trialStep';
-import { getCurrentStep } from '../readiness/cues';
 import { moveRecord, updateRecord } from '../records';
 import { startClock } from './clockEdits';
 import { getChargedSide, getRunningInterval } from './clockTotals';
+import { getCurrentStep } from './steps';
 import { CLEARED_STOPWATCH, findTimedStep, startStopwatch, stopStopwatch } from './stopwatch';
 
 /** When an edit changes the current step, a running stopwatch and a running clock move on to the new one. */

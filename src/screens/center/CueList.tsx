@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Tile } from '../../components/Tile';
 import { STEP_TYPE_LABELS } from '../../constants/labels';
-import { listNextSteps } from '../../rules/readiness/cues';
+import { listNextSteps } from '../../rules/trial/steps';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/routes/navigation';
 import { joinFacts } from '../../utils/text';

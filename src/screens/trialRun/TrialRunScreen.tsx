@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { TabStrip } from '../../components/TabStrip';
 import { useDetailPane } from '../../components/useDetailPane';
-import { getStepTotals } from '../../rules/trial/stepTotals';
+import { getStepTotals } from '../../rules/trial/steps';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/routes/navigation';
 import { ClockView } from './clock/ClockView';

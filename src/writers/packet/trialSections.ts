@@ -7,7 +7,6 @@ import {
 } from '../../constants/labels';
 import { formatCite } from '../../rules/cites/cites';
 import { isConfidential } from '../../rules/confidentiality';
-import { groupItemsByIssue } from '../../rules/witnesses/linkedItems';
 import {
   formatClipCites,
   formatExhibitLabels,
@@ -18,6 +17,8 @@ import {
 import { REPLACED_OUTLINE_NOTE } from '../../rules/papers/legends';
 import { listOutlineParagraphs } from '../../rules/papers/witnessOutline';
 import { sortEvents } from '../../rules/timeline/timeline';
+import { getStepTotals } from '../../rules/trial/steps';
+import { groupItemsByIssue } from '../../rules/witnesses/linkedItems';
 import type { CaseData } from '../../types/caseData';
 import type { Clip } from '../../types/clip';
 import type { FilteredCase } from '../../types/filteredCase';
@@ -96,11 +97,10 @@ export function createTimelineSection(caseData: CaseData): PacketSection {
 
 export function createTrialRunSection(caseData: CaseData): PacketSection {
   const { steps } = caseData;
-  const plannedMinutes = steps.reduce((total, { plannedMin }) => total + plannedMin, 0);
   return createTableSection({
     id: 'trial-run',
     title: 'Trial run',
-    summary: `${formatCount(plannedMinutes, 'minute')} planned`,
+    summary: `${formatCount(getStepTotals(steps).plannedMin, 'minute')} planned`,
     widthsByHeading: { 'No.': 6, Step: 41, Type: 11, Minutes: 14, Evidence: 21, Done: 7 },
     items: steps,
     listCells: (step, index) => [

@@ -1,7 +1,6 @@
-import { listNextSteps } from '../../../src/rules/readiness/cues';
 import { makeStepCurrent, resetRun, setStepDone } from '../../../src/rules/trial/stepEdits';
 import { saveStep, toStepFormValues } from '../../../src/rules/trial/stepForm';
-import { getStepTotals } from '../../../src/rules/trial/stepTotals';
+import { getStepTotals, listNextSteps } from '../../../src/rules/trial/steps';
 import { getStopwatchMs, startStopwatch, stopStopwatch } from '../../../src/rules/trial/stopwatch';
 import { buildCase, buildEditContext, buildStep } from '../../builders/caseRecords';
 
