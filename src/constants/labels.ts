@@ -1,5 +1,6 @@
 import type { Exhibit, ExhibitStatus } from '../types/exhibit';
 import type { Confidentiality, Party } from '../types/fields';
+import type { ChargedSide, ClockSide } from '../types/trialClock';
 import type { RecordEntry } from '../types/trialRecord';
 import type { TrialStep } from '../types/trialStep';
 import type { Witness } from '../types/witness';
@@ -76,4 +77,13 @@ export const RECORD_ENTRY_LABELS: Record<RecordEntry['kind'], string> = {
   excluded: 'Excluded',
   withdrawn: 'Withdrawn',
   reopened: 'Ruling cleared',
+};
+
+export const SHORT_ENTRY_LABELS = { ...RECORD_ENTRY_LABELS, admittedLimited: 'Admitted, limited' };
+
+export const CLOCK_SIDE_LABELS: Record<ClockSide, string> = { us: 'Us', them: 'Them' };
+
+export const CHARGED_SIDE_LABELS: Record<ChargedSide, string> = {
+  ...CLOCK_SIDE_LABELS,
+  notCharged: 'Not charged',
 };

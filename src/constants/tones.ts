@@ -1,4 +1,5 @@
 import type { ExhibitStatus } from '../types/exhibit';
+import type { RecordEntry } from '../types/trialRecord';
 import type { Witness } from '../types/witness';
 import type { Tone } from './palette';
 
@@ -23,3 +24,14 @@ const ISSUE_TONES: Tone[] = ['info', 'warning', 'success', 'danger', 'teal', 'co
 export function getIssueTone(issueIndex: number): Tone {
   return ISSUE_TONES[issueIndex % ISSUE_TONES.length] ?? 'neutral';
 }
+
+export const RECORD_ENTRY_TONES: Record<RecordEntry['kind'], Tone> = {
+  shown: 'teal',
+  offered: 'warning',
+  admitted: 'info',
+  admittedLimited: 'info',
+  reserved: 'warning',
+  excluded: 'danger',
+  withdrawn: 'neutral',
+  reopened: 'neutral',
+};

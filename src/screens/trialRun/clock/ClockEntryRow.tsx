@@ -1,7 +1,7 @@
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Tile } from '../../../components/Tile';
-import { CHARGED_SIDE_LABELS } from '../../../constants/trialLabels';
+import { CHARGED_SIDE_LABELS } from '../../../constants/labels';
 import { findRecord } from '../../../rules/records';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { ClockEntry } from '../../../types/trialClock';

@@ -4,7 +4,7 @@ import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
 import { TextField } from '../../../components/inputs/TextField';
 import { Sheet } from '../../../components/Sheet';
-import { CLOCK_SIDE_LABELS } from '../../../constants/trialLabels';
+import { CLOCK_SIDE_LABELS } from '../../../constants/labels';
 import { applyClerkFigure, setBudget, type ClerkFigureValues } from '../../../rules/trial/clockEdits';
 import type { ClockSide } from '../../../types/trialClock';
 import { useSheetForm } from '../useSheetForm';

@@ -6,8 +6,8 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Inline } from '../../../components/Inline';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { CLOCK_SIDE_LABELS } from '../../../constants/labels';
 import { SPACE } from '../../../constants/scales';
-import { CLOCK_SIDE_LABELS } from '../../../constants/trialLabels';
 import {
   formatClockHeadline,
   getRunningInterval,

@@ -5,7 +5,7 @@ import { usePalette } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { RECORD_ENTRY_LABELS } from '../../../constants/labels';
 import { RADIUS, SPACE } from '../../../constants/scales';
-import { RECORD_ENTRY_TONES } from '../../../constants/trialLabels';
+import { RECORD_ENTRY_TONES } from '../../../constants/tones';
 import type { RecordEntry } from '../../../types/trialRecord';
 
 /** Above this text scale two labels no longer fit side by side. */

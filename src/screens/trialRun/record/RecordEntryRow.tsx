@@ -3,7 +3,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Tile } from '../../../components/Tile';
 import { RECORD_ENTRY_LABELS } from '../../../constants/labels';
-import { RECORD_ENTRY_TONES } from '../../../constants/trialLabels';
+import { RECORD_ENTRY_TONES } from '../../../constants/tones';
 import { findRecord } from '../../../rules/records';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { RecordEntry } from '../../../types/trialRecord';

@@ -1,5 +1,6 @@
 import { Badge } from '../../../components/Badge';
-import { RECORD_ENTRY_TONES, SHORT_ENTRY_LABELS } from '../../../constants/trialLabels';
+import { SHORT_ENTRY_LABELS } from '../../../constants/labels';
+import { RECORD_ENTRY_TONES } from '../../../constants/tones';
 import { getStandingEntry } from '../../../rules/trial/exhibitRecord';
 import { useCaseData } from '../../../stores/StoreProvider';
 
