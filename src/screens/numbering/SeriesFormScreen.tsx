@@ -11,7 +11,7 @@ import {
   saveSeries,
   toSeriesFormValues,
   type SeriesFormValues,
-} from '../../rules/numbering/series';
+} from '../../rules/numbering/seriesForm';
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { NumberSeries } from '../../types/numberSeries';

@@ -1,5 +1,5 @@
 import { planRenumbering } from '../../../src/rules/numbering/planRenumbering';
-import { saveSeries, toSeriesFormValues } from '../../../src/rules/numbering/series';
+import { saveSeries, toSeriesFormValues } from '../../../src/rules/numbering/seriesForm';
 import { findRecord } from '../../../src/rules/records';
 import { buildCase, buildEditContext, buildExhibit } from '../../builders/caseRecords';
 
