@@ -53,7 +53,7 @@ export const caseCollectionsSchema = z.object({
   clockEntries: z.array(clockEntrySchema),
   paperLayouts: z.array(paperLayoutSchema),
 });
-export type CaseCollections = z.infer<typeof caseCollectionsSchema>;
+type CaseCollections = z.infer<typeof caseCollectionsSchema>;
 
 export const collectionNameSchema = caseCollectionsSchema.keyof();
 export const COLLECTION_NAMES = collectionNameSchema.options;

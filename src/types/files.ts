@@ -18,7 +18,7 @@ export interface ExportFile {
 }
 
 /** A URI that `Image` and the native PDF view can load. Call `release` when it is no longer displayed. */
-export interface FileUri {
+interface FileUri {
   uri: string;
   release: () => void;
 }

@@ -3,7 +3,7 @@ import type { Exhibit } from '../../types/exhibit';
 import { memoizeByReference } from '../../utils/memoize';
 import { isActiveExhibit } from '../exhibits/exhibitStatus';
 
-export interface ReadinessComponent {
+interface ReadinessComponent {
   label: string;
   weight: number;
   readyCount: number;

@@ -13,7 +13,7 @@ import type { TrialRouteParams } from './trialRoutes';
 export type TabName = 'Center' | 'Exhibits' | 'Witnesses' | 'Clips' | 'Timeline' | 'TrialRun' | 'Export';
 export type TabParams = Record<TabName, undefined>;
 
-export type CenterRouteParams = {
+type CenterRouteParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   EditCase: { section?: 'caption' } | undefined;
   Flags: undefined;
