@@ -1,9 +1,8 @@
 import type { Control } from 'react-hook-form';
-import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { FieldPair } from '../../components/inputs/FieldPair';
 import { PARTY_LABELS } from '../../constants/labels';
 import type { CaseFormValues } from '../../rules/case/caseDetails';
-import { FormField } from '../forms/FormField';
+import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormTextField } from '../forms/FormTextField';
 
 interface CaptionFieldsProps {
@@ -19,16 +18,7 @@ export function CaptionFields({ control }: CaptionFieldsProps) {
       </FieldPair>
       <FormTextField control={control} name="plaintiffs" label="Plaintiffs" autoCapitalize="words" />
       <FormTextField control={control} name="defendants" label="Defendants" autoCapitalize="words" />
-      <FormField control={control} name="ourSide">
-        {(field) => (
-          <ChoiceField
-            label="Our side"
-            labels={PARTY_LABELS}
-            {...field}
-            onClear={() => field.onChange(null)}
-          />
-        )}
-      </FormField>
+      <FormChoiceField control={control} name="ourSide" label="Our side" labels={PARTY_LABELS} isOptional />
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { Card } from '../../components/Card';
 import { FoldedCard } from '../../components/FoldedCard';
-import { DateField } from '../../components/inputs/DateField';
 import { FieldPair } from '../../components/inputs/FieldPair';
 import type { CaseFormValues } from '../../rules/case/caseDetails';
-import { FormField } from '../forms/FormField';
+import { FormDateField } from '../forms/FormDateField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import type { RecordForm } from '../forms/useRecordForm';
@@ -30,9 +29,7 @@ export function CaseForm({ title, form }: CaseFormProps) {
         <FormTextField control={control} name="court" label="Court" autoCapitalize="words" />
         <FieldPair minFieldWidth={170}>
           <FormTextField control={control} name="matterNo" label="Matter number" autoCorrect={false} />
-          <FormField control={control} name="trialDate">
-            {(field) => <DateField label="Trial date" {...field} />}
-          </FormField>
+          <FormDateField control={control} name="trialDate" label="Trial date" />
         </FieldPair>
       </Card>
       <IssueListEditor form={form} />

@@ -3,7 +3,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useDevice } from '../../components/DeviceContext';
 import { IconButton } from '../../components/IconButton';
-import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { Notice } from '../../components/Notice';
 import {
   listColumnSettings,
@@ -16,7 +15,7 @@ import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { PaperDefinition } from '../../types/paperDefinition';
 import type { ColumnSetting } from '../../types/paperLayout';
 import type { ScreenProps } from '../../types/routes/navigation';
-import { FormField } from '../forms/FormField';
+import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { useRecordForm } from '../forms/useRecordForm';
@@ -88,11 +87,12 @@ function ColumnsEditor({ definition: { key: paperKey, name, columns }, onClose }
               autoCapitalize="words"
             />
             {column ? (
-              <FormField control={control} name={`columns.${index}.mode`}>
-                {(modeField) => (
-                  <ChoiceField label={`Print ${columnName} as`} labels={MODE_LABELS} {...modeField} />
-                )}
-              </FormField>
+              <FormChoiceField
+                control={control}
+                name={`columns.${index}.mode`}
+                label={`Print ${columnName} as`}
+                labels={MODE_LABELS}
+              />
             ) : (
               <Button
                 label="Remove"

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { FieldPair } from '../../components/inputs/FieldPair';
 import { LabeledField } from '../../components/inputs/LabeledField';
 import { SwitchField } from '../../components/inputs/SwitchField';
@@ -17,6 +16,7 @@ import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { NumberSeries } from '../../types/numberSeries';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { DeleteRecordButton } from '../forms/DeleteRecordButton';
+import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormField } from '../forms/FormField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
@@ -67,9 +67,7 @@ export function SeriesFormScreen({ navigation, route }: ScreenProps<'SeriesForm'
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <FormField control={control} name="style">
-          {(field) => <ChoiceField {...field} label="Style" labels={STYLE_LABELS} />}
-        </FormField>
+        <FormChoiceField control={control} name="style" label="Style" labels={STYLE_LABELS} />
         <FieldPair>
           <FormTextField
             control={control}

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
-import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { saveEventForm, toEventFormValues } from '../../rules/timeline/eventForm';
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import { DeleteRecordButton } from '../forms/DeleteRecordButton';
+import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormField } from '../forms/FormField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
@@ -44,9 +44,12 @@ export function EventEditor({ recordId, onClose }: EventEditorProps) {
     <FormScreen form={form} title={event ? 'Edit event' : 'New event'}>
       <Card title="What happened">
         <FormTextField control={control} name="title" label="Title" />
-        <FormField control={control} name="precision">
-          {(field) => <ChoiceField label="Date precision" labels={PRECISION_LABELS} {...field} />}
-        </FormField>
+        <FormChoiceField
+          control={control}
+          name="precision"
+          label="Date precision"
+          labels={PRECISION_LABELS}
+        />
         <FormField control={control} name="date">
           {(field) => <EventDateField precision={precision} {...field} />}
         </FormField>

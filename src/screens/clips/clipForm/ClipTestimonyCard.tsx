@@ -4,17 +4,16 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Inline } from '../../../components/Inline';
-import { DateField } from '../../../components/inputs/DateField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
 import { Notice } from '../../../components/Notice';
 import { parseClipRange, type ClipFormValues } from '../../../rules/clips/clipForm';
 import { hasSameWords } from '../../../rules/clips/clips';
+import { findRecord } from '../../../rules/records';
 import { getMissingRangeError, getRangeText } from '../../../rules/transcripts/transcriptLines';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useTranscriptPages } from '../../../stores/useTranscriptPages';
-import { findRecord } from '../../../rules/records';
 import { isBlank } from '../../../utils/text';
-import { FormField } from '../../forms/FormField';
+import { FormDateField } from '../../forms/FormDateField';
 import { FormTextField } from '../../forms/FormTextField';
 import type { RecordForm } from '../../forms/useRecordForm';
 import { CITE_INPUT_PROPS } from '../citeInputProps';
@@ -68,9 +67,7 @@ export function ClipTestimonyCard({ form }: ClipTestimonyCardProps) {
           placeholder="Deposition or hearing"
           autoCapitalize="words"
         />
-        <FormField control={control} name="date">
-          {(field) => <DateField label="Date" {...field} />}
-        </FormField>
+        <FormDateField control={control} name="date" label="Date" />
       </FieldPair>
       <FieldPair>
         <FormTextField

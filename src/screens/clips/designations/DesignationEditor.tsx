@@ -1,6 +1,5 @@
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../../components/Card';
-import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { formatCite } from '../../../rules/cites/cites';
 import { saveDesignationForm, toDesignationFormValues } from '../../../rules/designations/designationEdits';
 import { formatDesignationKind, RULING_LABELS } from '../../../rules/designations/designationRulings';
@@ -9,6 +8,7 @@ import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { Designation } from '../../../types/designation';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
+import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
@@ -55,17 +55,14 @@ export function DesignationEditor({ designation, onClose }: DesignationEditorPro
       subtitle={formatDesignationKind(designation)}
     >
       <Card>
-        <FormField control={control} name="ruling">
-          {(field) => (
-            <ChoiceField
-              label="Ruling"
-              labels={RULING_LABELS}
-              hint={ruling ? RULING_HINTS[ruling] : undefined}
-              {...field}
-              onClear={() => field.onChange(null)}
-            />
-          )}
-        </FormField>
+        <FormChoiceField
+          control={control}
+          name="ruling"
+          label="Ruling"
+          labels={RULING_LABELS}
+          hint={ruling ? RULING_HINTS[ruling] : undefined}
+          isOptional
+        />
         {ruling && (
           <FormTextField
             control={control}

@@ -1,6 +1,4 @@
 import { Card } from '../../../components/Card';
-import { ChoiceField } from '../../../components/inputs/ChoiceField';
-import { DateField } from '../../../components/inputs/DateField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
 import { CONFIDENTIALITY_LABELS } from '../../../constants/labels';
 import { saveTranscriptForm } from '../../../rules/transcripts/transcriptEdits';
@@ -10,6 +8,8 @@ import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { ScreenProps } from '../../../types/routes/navigation';
 import type { Transcript } from '../../../types/transcript';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
+import { FormChoiceField } from '../../forms/FormChoiceField';
+import { FormDateField } from '../../forms/FormDateField';
 import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
@@ -53,23 +53,18 @@ function TranscriptEditor({ transcript, onClose }: TranscriptEditorProps) {
             hint="Used in cites, as in Lee Dep. 45:12."
             autoCapitalize="words"
           />
-          <FormField control={control} name="date">
-            {(field) => <DateField label="Date" {...field} />}
-          </FormField>
+          <FormDateField control={control} name="date" label="Date" />
         </FieldPair>
         <FormField control={control} name="witnessId">
           {(field) => <WitnessLinkField label="Witness" {...field} />}
         </FormField>
-        <FormField control={control} name="confidentiality">
-          {(field) => (
-            <ChoiceField
-              label="Confidentiality"
-              labels={CONFIDENTIALITY_LABELS}
-              hint="Raising it raises its clips and designations too. Lowering it leaves its clips as they are."
-              {...field}
-            />
-          )}
-        </FormField>
+        <FormChoiceField
+          control={control}
+          name="confidentiality"
+          label="Confidentiality"
+          labels={CONFIDENTIALITY_LABELS}
+          hint="Raising it raises its clips and designations too. Lowering it leaves its clips as they are."
+        />
       </Card>
       <DeleteRecordButton
         recordId={id}

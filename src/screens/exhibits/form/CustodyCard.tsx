@@ -1,10 +1,9 @@
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useDevice } from '../../../components/DeviceContext';
-import { DateField } from '../../../components/inputs/DateField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
 import type { ExhibitFormValues } from '../../../rules/exhibits/exhibitForm';
 import { toCalendarDate } from '../../../utils/calendarDates';
-import { FormField } from '../../forms/FormField';
+import { FormDateField } from '../../forms/FormDateField';
 import { FormTextField } from '../../forms/FormTextField';
 import { EntryListCard } from './EntryListCard';
 
@@ -24,9 +23,11 @@ export function CustodyCard({ control }: CustodyCardProps) {
       onRemove={remove}
       renderFields={(index) => (
         <>
-          <FormField control={control} name={`custodyEntries.${index}.date`}>
-            {(field) => <DateField label={`Entry ${index + 1} date`} {...field} />}
-          </FormField>
+          <FormDateField
+            control={control}
+            name={`custodyEntries.${index}.date`}
+            label={`Entry ${index + 1} date`}
+          />
           <FieldPair minFieldWidth={160}>
             <FormTextField
               control={control}

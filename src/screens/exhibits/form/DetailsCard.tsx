@@ -1,10 +1,10 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { Card } from '../../../components/Card';
-import { ChoiceField } from '../../../components/inputs/ChoiceField';
-import { DateField } from '../../../components/inputs/DateField';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../../constants/labels';
 import { suggestNumberForLabel, type ExhibitFormValues } from '../../../rules/exhibits/exhibitForm';
 import { useCaseData } from '../../../stores/StoreProvider';
+import { FormChoiceField } from '../../forms/FormChoiceField';
+import { FormDateField } from '../../forms/FormDateField';
 import { FormField } from '../../forms/FormField';
 import { FormTextField } from '../../forms/FormTextField';
 import { IssueField } from '../../forms/IssueField';
@@ -45,15 +45,14 @@ export function DetailsCard({ control, savedLabel }: DetailsCardProps) {
         hint="Shown on the Courtroom Board."
         multiline
       />
-      <FormField control={control} name="date">
-        {(field) => <DateField label="Document date" {...field} />}
-      </FormField>
-      <FormField control={control} name="status">
-        {(field) => <ChoiceField label="Status" labels={EXHIBIT_STATUS_LABELS} {...field} />}
-      </FormField>
-      <FormField control={control} name="confidentiality">
-        {(field) => <ChoiceField label="Confidentiality" labels={CONFIDENTIALITY_LABELS} {...field} />}
-      </FormField>
+      <FormDateField control={control} name="date" label="Document date" />
+      <FormChoiceField control={control} name="status" label="Status" labels={EXHIBIT_STATUS_LABELS} />
+      <FormChoiceField
+        control={control}
+        name="confidentiality"
+        label="Confidentiality"
+        labels={CONFIDENTIALITY_LABELS}
+      />
       <FormField control={control} name="issueIds">
         {(field) => <IssueField {...field} />}
       </FormField>

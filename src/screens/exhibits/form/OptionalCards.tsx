@@ -1,8 +1,8 @@
 import type { Control } from 'react-hook-form';
 import { FoldedCard } from '../../../components/FoldedCard';
-import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { OFFERING_PARTY_LABELS, PLANNED_USE_LABELS } from '../../../constants/labels';
 import type { ExhibitFormValues } from '../../../rules/exhibits/exhibitForm';
+import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormField } from '../../forms/FormField';
 import { FormTextField } from '../../forms/FormTextField';
 import { WitnessLinkField } from '../../forms/linkFields';
@@ -39,26 +39,20 @@ export function OptionalCards({ control }: OptionalCardsProps) {
           hint="Printed on court papers in place of the title, even if the exhibit is confidential."
           multiline
         />
-        <FormField control={control} name="offeringParty">
-          {(field) => (
-            <ChoiceField
-              label="Offering party"
-              labels={OFFERING_PARTY_LABELS}
-              {...field}
-              onClear={() => field.onChange(null)}
-            />
-          )}
-        </FormField>
-        <FormField control={control} name="plannedUse">
-          {(field) => (
-            <ChoiceField
-              label="Planned use"
-              labels={PLANNED_USE_LABELS}
-              {...field}
-              onClear={() => field.onChange(null)}
-            />
-          )}
-        </FormField>
+        <FormChoiceField
+          control={control}
+          name="offeringParty"
+          label="Offering party"
+          labels={OFFERING_PARTY_LABELS}
+          isOptional
+        />
+        <FormChoiceField
+          control={control}
+          name="plannedUse"
+          label="Planned use"
+          labels={PLANNED_USE_LABELS}
+          isOptional
+        />
         <FormField control={control} name="sponsorWitnessId">
           {(field) => <WitnessLinkField label="Sponsoring witness" {...field} />}
         </FormField>

@@ -1,15 +1,15 @@
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { DateField } from '../../../components/inputs/DateField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
 import { RECORD_ENTRY_LABELS } from '../../../constants/labels';
-import { deleteRecordEntry } from '../../../rules/trial/recordEntries';
 import { findRecord } from '../../../rules/records';
 import { saveRecordEntry, toEntryFormValues } from '../../../rules/trial/entryForm';
+import { deleteRecordEntry } from '../../../rules/trial/recordEntries';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { RecordEntry } from '../../../types/trialRecord';
 import { formatTimestamp } from '../../../utils/calendarDates';
+import { FormDateField } from '../../forms/FormDateField';
 import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
@@ -51,9 +51,7 @@ export function RecordEntryEditor({ entry, onClose }: RecordEntryEditorProps) {
       <Card title="Entry">
         <FormTextField control={control} name="note" label="Note" multiline />
         <FieldPair minFieldWidth={170}>
-          <FormField control={control} name="date">
-            {(field) => <DateField label="Date" {...field} />}
-          </FormField>
+          <FormDateField control={control} name="date" label="Date" />
           <FormTextField control={control} name="trialDay" label="Trial day" inputMode="numeric" />
         </FieldPair>
         <FormField control={control} name="witnessId">

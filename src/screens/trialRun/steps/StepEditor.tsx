@@ -1,5 +1,4 @@
 import { Card } from '../../../components/Card';
-import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
 import { SwitchField } from '../../../components/inputs/SwitchField';
 import { CHARGED_SIDE_LABELS, STEP_TYPE_LABELS } from '../../../constants/labels';
@@ -8,6 +7,7 @@ import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { TRIAL_STEP_DEFAULTS } from '../../../types/trialStep';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
+import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
@@ -40,9 +40,7 @@ export function StepEditor({ recordId, onClose }: StepEditorProps) {
     <FormScreen form={form} title={step ? 'Edit step' : 'New step'}>
       <Card title="Step">
         <FormTextField control={control} name="title" label="Title" placeholder="Direct of Dana Lee" />
-        <FormField control={control} name="type">
-          {(field) => <ChoiceField label="Type" labels={STEP_TYPE_LABELS} {...field} />}
-        </FormField>
+        <FormChoiceField control={control} name="type" label="Type" labels={STEP_TYPE_LABELS} />
         <FieldPair>
           <FormTextField
             control={control}
@@ -88,16 +86,13 @@ export function StepEditor({ recordId, onClose }: StepEditorProps) {
             inputMode="numeric"
           />
         </FieldPair>
-        <FormField control={control} name="chargedSide">
-          {(field) => (
-            <ChoiceField
-              label="Time charged to"
-              hint="For the trial clock. A break is never charged."
-              labels={CHARGED_SIDE_LABELS}
-              {...field}
-            />
-          )}
-        </FormField>
+        <FormChoiceField
+          control={control}
+          name="chargedSide"
+          label="Time charged to"
+          hint="For the trial clock. A break is never charged."
+          labels={CHARGED_SIDE_LABELS}
+        />
       </Card>
       {step && (
         <DeleteRecordButton

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { Card } from '../../../components/Card';
 import { FoldedCard } from '../../../components/FoldedCard';
-import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { FieldPair } from '../../../components/inputs/FieldPair';
 import {
   APPEARANCE_LABELS,
@@ -16,6 +15,7 @@ import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { WITNESS_DEFAULTS } from '../../../types/witness';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
 import { FlagCard } from '../../forms/FlagCard';
+import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
@@ -61,15 +61,14 @@ export function WitnessEditor({ recordId, onClose }: WitnessEditorProps) {
           />
           <FormTextField control={control} name="role" label="Role" />
         </FieldPair>
-        <FormField control={control} name="side">
-          {(field) => <ChoiceField label="Side" labels={WITNESS_SIDE_LABELS} {...field} />}
-        </FormField>
-        <FormField control={control} name="examType">
-          {(field) => <ChoiceField label="Exam type" labels={EXAM_TYPE_LABELS} {...field} />}
-        </FormField>
-        <FormField control={control} name="prepStatus">
-          {(field) => <ChoiceField label="Prep status" labels={PREP_STATUS_LABELS} {...field} />}
-        </FormField>
+        <FormChoiceField control={control} name="side" label="Side" labels={WITNESS_SIDE_LABELS} />
+        <FormChoiceField control={control} name="examType" label="Exam type" labels={EXAM_TYPE_LABELS} />
+        <FormChoiceField
+          control={control}
+          name="prepStatus"
+          label="Prep status"
+          labels={PREP_STATUS_LABELS}
+        />
         <FormTextField control={control} name="notes" label="Notes" multiline />
       </Card>
       <Card title="Evidence">
@@ -87,26 +86,20 @@ export function WitnessEditor({ recordId, onClose }: WitnessEditorProps) {
         {(field) => <FlagCard {...field} />}
       </FormField>
       <FoldedCard title="Court papers" summary="Optional details for the witness list">
-        <FormField control={control} name="callPlan">
-          {(field) => (
-            <ChoiceField
-              label="Will or may call"
-              labels={CALL_PLAN_LABELS}
-              {...field}
-              onClear={() => field.onChange(null)}
-            />
-          )}
-        </FormField>
-        <FormField control={control} name="appearance">
-          {(field) => (
-            <ChoiceField
-              label="Appearance"
-              labels={APPEARANCE_LABELS}
-              {...field}
-              onClear={() => field.onChange(null)}
-            />
-          )}
-        </FormField>
+        <FormChoiceField
+          control={control}
+          name="callPlan"
+          label="Will or may call"
+          labels={CALL_PLAN_LABELS}
+          isOptional
+        />
+        <FormChoiceField
+          control={control}
+          name="appearance"
+          label="Appearance"
+          labels={APPEARANCE_LABELS}
+          isOptional
+        />
       </FoldedCard>
       {witness && (
         <>
