@@ -3,9 +3,9 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import { CaseGate } from '../screens/recovery/CaseGate';
 import { DamagedCaseFrame } from '../screens/recovery/DamagedCaseFrame';
 import type { ScreenProps } from '../types/routes/navigation';
+import { CASE_ROUTES } from './caseRoutes';
 import { CaseShortcuts } from './CaseShortcuts';
 import { PrivateScreenFrame } from './PrivateScreenFrame';
-import { CASE_ROUTES } from './routes/caseRoutes';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 const Stack = createNativeStackNavigator();

@@ -4,7 +4,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import { CASE_ROUTES } from './routes/caseRoutes';
+import { CASE_ROUTES } from './caseRoutes';
 import { TABS } from './tabs';
 
 function mapNamesToPaths(routeNames: string[]): Record<string, string> {

@@ -1,34 +1,68 @@
 import type { CompositeNavigationProp, NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationOptions, NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import type { BinderRouteParams } from './binderRoutes';
-import type { BoardRouteParams } from './boardRoutes';
-import type { ExhibitRouteParams } from './exhibitRoutes';
-import type { ExportRouteParams } from './exportRoutes';
-import type { ImportRouteParams } from './importRoutes';
-import type { TestimonyRouteParams } from './testimonyRoutes';
-import type { TranscriptRouteParams } from './transcriptRoutes';
-import type { TrialRouteParams } from './trialRoutes';
 
 export type TabName = 'Center' | 'Exhibits' | 'Witnesses' | 'Clips' | 'Timeline' | 'TrialRun' | 'Export';
 export type TabParams = Record<TabName, undefined>;
 
-type CenterRouteParams = {
+export interface BoardParams {
+  /** Defaults to the first board item. */
+  exhibitId?: string;
+  page?: string;
+  /** `blank` starts with Blank on, and `empty` starts with no exhibit. */
+  display?: 'blank' | 'empty';
+}
+
+/** Params appear in the browser's address and history, so they are strings and hold no case text. */
+export type CaseStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   EditCase: { section?: 'caption' } | undefined;
   Flags: undefined;
-};
 
-/** Params appear in the browser's address and history, so they are strings and hold no case text. */
-export type CaseStackParams = CenterRouteParams &
-  ExhibitRouteParams &
-  ImportRouteParams &
-  TranscriptRouteParams &
-  TestimonyRouteParams &
-  BoardRouteParams &
-  TrialRouteParams &
-  ExportRouteParams &
-  BinderRouteParams;
+  ExhibitForm: { exhibitId?: string } | undefined;
+  FileCheck: undefined;
+  WitnessProfile: { witnessId?: string } | undefined;
+  /** The exhibits and clips behind a coverage row (`issueId`) or a matrix cell (both ids). */
+  LinkedItems: { issueId: string; witnessId?: string };
+
+  ImportExhibits: undefined;
+  AttachFiles: undefined;
+  Numbering: undefined;
+  /** With no `prefix`, the form adds a series. */
+  SeriesForm: { prefix?: string } | undefined;
+  Renumber: undefined;
+
+  ImportTranscripts: undefined;
+  Find: undefined;
+
+  ClipForm: { clipId?: string } | undefined;
+  /** `cite` is the position or range to scroll to and mark: "45:12", "45:12–46:3". */
+  TranscriptReader: { transcriptId: string; cite?: string };
+  TranscriptForm: { transcriptId: string };
+  AddDesignations: { transcriptId?: string } | undefined;
+  DesignationForm: { designationId: string };
+  ReadInScript: { transcriptId: string };
+  EventForm: { eventId?: string } | undefined;
+
+  ExhibitViewer: { exhibitId: string; page?: string };
+  BoardSetup: undefined;
+  Board: BoardParams | undefined;
+
+  StepForm: { stepId?: string } | undefined;
+  RunMode: undefined;
+  Record: undefined;
+  RecordLog: undefined;
+  RecordEntryForm: { entryId: string };
+  CompareWithClerk: undefined;
+  BeforeYouRest: undefined;
+
+  ExportPaper: { paperKey: string };
+  PaperColumns: { paperKey: string };
+
+  Binder: undefined;
+  JurySet: undefined;
+  Backup: undefined;
+};
 
 export type RootStackParams = {
   CaseList: undefined;
@@ -50,9 +84,8 @@ export interface ScreenProps<Name extends keyof AllParams> {
   route: RouteProp<AllParams, Name>;
 }
 
-/** One area's screens in the case stack. */
-export type RouteTable<Params> = {
-  [Name in keyof Params & keyof CaseStackParams]?: {
+export type CaseRouteTable = {
+  [Name in keyof CaseStackParams]: {
     component: ComponentType<ScreenProps<Name>>;
     options?: NativeStackNavigationOptions;
     /** Fit for the courtroom: it stays visible while the screen is mirrored, and has no case-wide shortcuts. */

@@ -5,8 +5,7 @@ import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
 import { Notice } from '../../../components/Notice';
 import { useMirroring, useMirrorState } from '../../../stores/mirrorStore';
 import { useCaseState } from '../../../stores/StoreProvider';
-import type { BoardParams } from '../../../types/routes/boardRoutes';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation, BoardParams } from '../../../types/routes/navigation';
 import { NeutralCover } from './NeutralCover';
 
 /** The courtroom is watching, so the board opens with no exhibit until one is chosen. */

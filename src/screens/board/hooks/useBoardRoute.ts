@@ -1,15 +1,14 @@
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { listBoardExhibits } from '../../../rules/presenting/board';
 import { isActiveExhibit } from '../../../rules/exhibits/exhibitStatus';
+import { listBoardExhibits } from '../../../rules/presenting/board';
 import { parsePageParam } from '../../../rules/presenting/pages';
 import { getActivePane } from '../../../rules/presenting/scenes';
 import { findRecord } from '../../../rules/records';
 import type { BoardState } from '../../../stores/board/boardStore';
 import { useCaseStore } from '../../../stores/StoreProvider';
-import type { BoardParams } from '../../../types/routes/boardRoutes';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { BoardParams, ScreenProps } from '../../../types/routes/navigation';
 import { useShowConfirmation } from './useShowConfirmation';
 
 function getBoardParams(state: BoardState): BoardParams {

@@ -1,5 +1,0 @@
-export type BinderRouteParams = {
-  Binder: undefined;
-  JurySet: undefined;
-  Backup: undefined;
-};

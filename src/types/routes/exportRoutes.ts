@@ -1,4 +1,0 @@
-export type ExportRouteParams = {
-  ExportPaper: { paperKey: string };
-  PaperColumns: { paperKey: string };
-};

@@ -1,4 +1,0 @@
-export type TranscriptRouteParams = {
-  ImportTranscripts: undefined;
-  Find: undefined;
-};
