@@ -2,11 +2,11 @@ import type { ComponentProps } from 'react';
 import type { Tile } from '../../components/Tile';
 import { STEP_TYPE_LABELS } from '../../constants/labels';
 import { formatCite, formatCiteRange } from '../../rules/cites/cites';
-import { sortExhibits } from '../../rules/numbering/exhibitNumbers';
 import type { Destination } from '../../rules/find/destinations';
 import type { FindPhrase, Snippet } from '../../rules/find/phrase';
 import { RECORD_SEARCHES, type SearchedCollection } from '../../rules/find/recordSearch';
 import { describeTestimonyHit, MAX_HIT_COUNT } from '../../rules/find/testimonySearch';
+import { sortExhibits } from '../../rules/numbering/exhibitNumbers';
 import { sortEvents } from '../../rules/timeline/timeline';
 import type { CaseData, CaseRecord } from '../../types/caseData';
 import type { CiteRange } from '../../types/cite';
@@ -14,8 +14,7 @@ import type { AppNavigation } from '../../types/routes/navigation';
 import type { Transcript } from '../../types/transcript';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { joinFacts } from '../../utils/text';
-import { TRANSCRIPT_SOURCE } from '../clips/transcripts/transcriptSource';
-import { CLIP_SOURCE, EXHIBIT_SOURCE, WITNESS_SOURCE } from '../forms/pickerSources';
+import { CLIP_SOURCE, EXHIBIT_SOURCE, TRANSCRIPT_SOURCE, WITNESS_SOURCE } from '../forms/pickerSources';
 import type { TranscriptResult } from './useTestimonySearch';
 
 export interface ResultContent {

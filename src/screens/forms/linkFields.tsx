@@ -3,7 +3,7 @@ import type { FieldProps } from '../../components/inputs/LabeledField';
 import { LinkField } from '../../components/inputs/LinkField';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/routes/navigation';
-import { CLIP_SOURCE, EXHIBIT_SOURCE, WITNESS_SOURCE } from './pickerSources';
+import { CLIP_SOURCE, EXHIBIT_SOURCE, TRANSCRIPT_SOURCE, WITNESS_SOURCE } from './pickerSources';
 
 export function ExhibitLinksField(fieldProps: FieldProps<string[]>) {
   const items = useCaseData((caseData) => caseData.exhibits);
@@ -33,16 +33,33 @@ export function ClipLinksField(fieldProps: FieldProps<string[]>) {
   );
 }
 
-export function WitnessLinkField({ value, onChange, ...labelProps }: FieldProps<string | null>) {
+function toSingleLinkProps({ value, onChange, ...labelProps }: FieldProps<string | null>) {
+  return {
+    ...labelProps,
+    isSingle: true,
+    value: value === null ? [] : [value],
+    onChange: (ids: string[]) => onChange(ids[0] ?? null),
+  };
+}
+
+export function WitnessLinkField(fieldProps: FieldProps<string | null>) {
   const items = useCaseData((caseData) => caseData.witnesses);
   return (
     <LinkField
-      {...labelProps}
-      isSingle
+      {...toSingleLinkProps(fieldProps)}
       source={{ ...WITNESS_SOURCE, items }}
       pickLabel="Choose witness"
-      value={value === null ? [] : [value]}
-      onChange={(ids) => onChange(ids[0] ?? null)}
+    />
+  );
+}
+
+export function TranscriptLinkField(fieldProps: FieldProps<string | null>) {
+  const items = useCaseData((caseData) => caseData.transcripts);
+  return (
+    <LinkField
+      {...toSingleLinkProps(fieldProps)}
+      source={{ ...TRANSCRIPT_SOURCE, items }}
+      pickLabel="Choose transcript"
     />
   );
 }

@@ -1,14 +1,17 @@
 import type { PickerSource } from '../../components/inputs/PickerSheet';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS, WITNESS_SIDE_LABELS } from '../../constants/labels';
-import { formatBatesRange } from '../../rules/exhibits/bates';
 import { formatCite } from '../../rules/cites/cites';
 import { isConfidential } from '../../rules/confidentiality';
+import { formatBatesRange } from '../../rules/exhibits/bates';
 import { searchExhibits } from '../../rules/exhibits/exhibitSearch';
+import { formatPageSpan, searchTranscripts } from '../../rules/transcripts/transcriptLookup';
 import type { Clip } from '../../types/clip';
 import type { Exhibit } from '../../types/exhibit';
+import type { Transcript } from '../../types/transcript';
 import type { Witness } from '../../types/witness';
-import { createTextSearch } from '../../utils/textSearch';
+import { formatCalendarDate } from '../../utils/calendarDates';
 import { joinFacts } from '../../utils/text';
+import { createTextSearch } from '../../utils/textSearch';
 
 export const EXHIBIT_SOURCE: Omit<PickerSource<Exhibit>, 'items'> = {
   pluralNoun: 'exhibits',
@@ -44,4 +47,16 @@ export const WITNESS_SOURCE: Omit<PickerSource<Witness>, 'items'> = {
     tile: { icon: 'person-outline' },
   }),
   searchItems: createTextSearch((witness) => [witness.name, witness.role]),
+};
+
+export const TRANSCRIPT_SOURCE: Omit<PickerSource<Transcript>, 'items'> = {
+  pluralNoun: 'transcripts',
+  describeItem: (transcript) => ({
+    title: transcript.name,
+    facts: joinFacts([transcript.date && formatCalendarDate(transcript.date), formatPageSpan(transcript)]),
+    tile: isConfidential(transcript)
+      ? { icon: 'lock-closed', tone: 'confidential' }
+      : { icon: 'book-outline' },
+  }),
+  searchItems: searchTranscripts,
 };
