@@ -20,7 +20,11 @@ const sortClips = memoizeByReference((clips: readonly Clip[]): readonly Clip[] =
     .flatMap(([, sourceClips]) => sourceClips.sort(compareRanges));
 });
 
-const searchClips = createTextSearch((clip: Clip) => [formatCite(clip.source, clip), clip.text, clip.note]);
+export const searchClips = createTextSearch((clip: Clip) => [
+  formatCite(clip.source, clip),
+  clip.text,
+  clip.note,
+]);
 
 /** Returns the matches sorted by source, then cite. */
 export function filterClips(

@@ -1,6 +1,7 @@
 import type { PickerSource } from '../../components/inputs/PickerSheet';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS, WITNESS_SIDE_LABELS } from '../../constants/labels';
 import { formatCite } from '../../rules/cites/cites';
+import { searchClips } from '../../rules/clips/clips';
 import { isConfidential } from '../../rules/confidentiality';
 import { formatBatesRange } from '../../rules/exhibits/bates';
 import { searchExhibits } from '../../rules/exhibits/exhibitSearch';
@@ -36,7 +37,7 @@ export const CLIP_SOURCE: Omit<PickerSource<Clip>, 'items'> = {
       ? { icon: 'lock-closed', tone: 'confidential' }
       : { icon: 'chatbox-ellipses-outline' },
   }),
-  searchItems: createTextSearch((clip) => [formatCite(clip.source, clip), clip.text, clip.note]),
+  searchItems: searchClips,
 };
 
 export const WITNESS_SOURCE: Omit<PickerSource<Witness>, 'items'> = {
