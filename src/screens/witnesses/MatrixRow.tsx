@@ -1,15 +1,12 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { Row } from '../../components/Row';
 import { defineStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { EXAM_TYPE_LABELS, PREP_STATUS_LABELS, WITNESS_SIDE_LABELS } from '../../constants/labels';
 import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
-import { PREP_STATUS_TONES } from '../../constants/tones';
 import type { MatrixCell } from '../../rules/witnesses/prepMatrix';
 import type { Witness } from '../../types/witness';
-import { formatCount, joinFacts } from '../../utils/text';
+import { formatCount } from '../../utils/text';
+import { WitnessRow } from './WitnessRow';
 
 interface MatrixRowProps {
   witness: Witness;
@@ -37,7 +34,6 @@ export function MatrixRow({
   onOpenCell,
 }: MatrixRowProps) {
   const styles = useStyles();
-  const { name, side, examType, prepStatus } = witness;
   const isWide = witnessColumnWidth !== null;
 
   function renderCell(cell: MatrixCell) {
@@ -46,7 +42,7 @@ export function MatrixRow({
     return (
       <Touchable
         key={cell.issue.id}
-        label={`${cell.issue.code}, ${name}: ${isEmpty ? 'nothing linked' : countLabels.join(', ')}`}
+        label={`${cell.issue.code}, ${witness.name}: ${isEmpty ? 'nothing linked' : countLabels.join(', ')}`}
         onPress={() => onOpenCell(cell.issue.id)}
         style={[styles.cell, isEmpty && styles.emptyCell]}
       >
@@ -60,13 +56,7 @@ export function MatrixRow({
   return (
     <View style={[styles.row, isWide && styles.wideRow, isActive && styles.activeRow]}>
       <View style={[styles.witness, { width: witnessColumnWidth }]}>
-        <Row
-          variant="flat"
-          title={name}
-          facts={joinFacts([WITNESS_SIDE_LABELS[side], EXAM_TYPE_LABELS[examType]])}
-          trailing={<Badge label={PREP_STATUS_LABELS[prepStatus]} tone={PREP_STATUS_TONES[prepStatus]} />}
-          onPress={onOpenWitness}
-        />
+        <WitnessRow witness={witness} onPress={onOpenWitness} />
       </View>
       {cells.length > 0 && (
         <View style={[styles.cells, isWide && styles.wideCells]}>{cells.map(renderCell)}</View>
