@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { findRecords } from '../../rules/records';
 import { toggleItem } from '../../utils/collections';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { Inline } from '../Inline';
 import { Row } from '../Row';
 import { Tile } from '../Tile';
 import { TruncatedList } from '../TruncatedList';
@@ -61,14 +61,15 @@ export function LinkField<Item extends { id: string }>({
           );
         }}
       />
-      <Button
-        label={pickLabel}
-        icon="link-outline"
-        variant="outline"
-        size="small"
-        style={styles.button}
-        onPress={() => setIsPickerOpen(true)}
-      />
+      <Inline>
+        <Button
+          label={pickLabel}
+          icon="link-outline"
+          variant="outline"
+          size="small"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Inline>
       <PickerSheet
         title={pickLabel}
         isOpen={isPickerOpen}
@@ -80,5 +81,3 @@ export function LinkField<Item extends { id: string }>({
     </LabeledField>
   );
 }
-
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start' } });

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { useDevice } from '../../components/DeviceContext';
 import { IconButton } from '../../components/IconButton';
+import { Inline } from '../../components/Inline';
 import { FieldPair } from '../../components/inputs/FieldPair';
 import { SPACE } from '../../constants/scales';
 import { countIssueUses, type CaseFormValues } from '../../rules/case/caseDetails';
@@ -76,14 +77,9 @@ export function IssueListEditor({ form: { control, getValues } }: IssueListEdito
           </View>
         </View>
       ))}
-      <Button
-        label="Add issue"
-        icon="add"
-        variant="outline"
-        size="small"
-        style={styles.addButton}
-        onPress={addIssue}
-      />
+      <Inline>
+        <Button label="Add issue" icon="add" variant="outline" size="small" onPress={addIssue} />
+      </Inline>
     </Card>
   );
 }
@@ -92,5 +88,4 @@ const styles = StyleSheet.create({
   issue: { flexDirection: 'row', gap: SPACE.xs },
   fields: { flex: 1 },
   removeButton: { marginTop: 22, marginRight: -SPACE.sm },
-  addButton: { alignSelf: 'flex-start' },
 });

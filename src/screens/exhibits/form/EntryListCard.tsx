@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Inline } from '../../../components/Inline';
 import { defineStyles } from '../../../components/theme';
 import { SPACE } from '../../../constants/scales';
 
@@ -33,14 +34,9 @@ export function EntryListCard({ title, noun, entries, renderFields, onAdd, onRem
           />
         </View>
       ))}
-      <Button
-        label={`Add ${noun}`}
-        icon="add"
-        variant="outline"
-        size="small"
-        style={styles.addButton}
-        onPress={onAdd}
-      />
+      <Inline>
+        <Button label={`Add ${noun}`} icon="add" variant="outline" size="small" onPress={onAdd} />
+      </Inline>
     </Card>
   );
 }
@@ -48,5 +44,4 @@ export function EntryListCard({ title, noun, entries, renderFields, onAdd, onRem
 const useStyles = defineStyles((palette) => ({
   entry: { gap: SPACE.lg, borderBottomWidth: 1, borderBottomColor: palette.border },
   removeButton: { alignSelf: 'flex-end', marginTop: -SPACE.md, marginBottom: SPACE.xs },
-  addButton: { alignSelf: 'flex-start' },
 }));

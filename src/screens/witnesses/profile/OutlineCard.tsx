@@ -5,6 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useConfirm } from '../../../components/ConfirmProvider';
+import { Inline } from '../../../components/Inline';
 import { TextField } from '../../../components/inputs/TextField';
 import { Notice } from '../../../components/Notice';
 import { TEXT_STYLES } from '../../../constants/scales';
@@ -73,14 +74,15 @@ export function OutlineCard({ control, outline, onChange }: OutlineCardProps) {
           actions={listMergeActions()}
         />
       )}
-      <Button
-        label="Generate outline"
-        icon="list-outline"
-        variant="outline"
-        size="small"
-        style={styles.button}
-        onPress={replaceOutline}
-      />
+      <Inline>
+        <Button
+          label="Generate outline"
+          icon="list-outline"
+          variant="outline"
+          size="small"
+          onPress={replaceOutline}
+        />
+      </Inline>
       <TextField
         label="Outline"
         hint="Generated from the linked clips and exhibits, by issue. Edit it as you like; Save keeps it."
@@ -94,6 +96,5 @@ export function OutlineCard({ control, outline, onChange }: OutlineCardProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start' },
   filledInput: { minHeight: 400, lineHeight: TEXT_STYLES.body.lineHeight },
 });
