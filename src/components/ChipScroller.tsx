@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../constants/scales';
-import { Inline } from './Inline';
+import { ChipGroup } from './ChipGroup';
 import { useLayoutSize } from './useLayoutSize';
 
 /** Filter chips in a `ListHeader`. They scroll sideways, and wrap on a desktop, where a mouse cannot swipe. */
 export function ChipScroller({ children }: PropsWithChildren) {
-  if (useLayoutSize() === 'desktop') return <Inline style={styles.wrapped}>{children}</Inline>;
+  if (useLayoutSize() === 'desktop') return <ChipGroup>{children}</ChipGroup>;
   return (
     <ScrollView
       horizontal
@@ -21,7 +21,6 @@ export function ChipScroller({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  wrapped: { rowGap: 0 },
   scroller: { flexGrow: 0, marginHorizontal: -SPACE.gutter },
   content: { alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
 });

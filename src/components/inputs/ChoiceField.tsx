@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { listKeys } from '../../utils/collections';
 import { Chip } from '../Chip';
-import { Inline } from '../Inline';
+import { ChipGroup } from '../ChipGroup';
 import { LabeledField, type FieldLabelProps } from './LabeledField';
 
 interface ChoiceFieldProps<Key extends string> extends FieldLabelProps {
@@ -21,7 +20,7 @@ export function ChoiceField<Key extends string>({
 }: ChoiceFieldProps<Key>) {
   return (
     <LabeledField {...labelProps}>
-      <Inline role="radiogroup" aria-label={labelProps.label} style={styles.choices}>
+      <ChipGroup role="radiogroup" aria-label={labelProps.label}>
         {onClear && <Chip role="radio" label="Not set" isSelected={value === null} onPress={onClear} />}
         {listKeys(labels).map((key) => (
           <Chip
@@ -32,9 +31,7 @@ export function ChoiceField<Key extends string>({
             onPress={() => onChange(key)}
           />
         ))}
-      </Inline>
+      </ChipGroup>
     </LabeledField>
   );
 }
-
-const styles = StyleSheet.create({ choices: { rowGap: 0 } });

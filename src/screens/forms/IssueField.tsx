@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { Inline } from '../../components/Inline';
+import { ChipGroup } from '../../components/ChipGroup';
 import { LabeledField, type FieldProps } from '../../components/inputs/LabeledField';
 import { useCaseData } from '../../stores/StoreProvider';
 import { toggleItem } from '../../utils/collections';
@@ -13,7 +12,7 @@ export function IssueField({ value, onChange, error }: Omit<FieldProps<string[]>
       : undefined;
   return (
     <LabeledField label="Issues" hint={hint} error={error}>
-      <Inline role="group" aria-label="Issues" style={styles.chips}>
+      <ChipGroup role="group" aria-label="Issues">
         {issues.map(({ id, code }) => (
           <Chip
             key={id}
@@ -22,9 +21,7 @@ export function IssueField({ value, onChange, error }: Omit<FieldProps<string[]>
             onPress={() => onChange(toggleItem(value, id))}
           />
         ))}
-      </Inline>
+      </ChipGroup>
     </LabeledField>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { Inline } from '../../components/Inline';
+import { ChipGroup } from '../../components/ChipGroup';
 import { ScrollPage } from '../../components/ScrollPage';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { VirtualList } from '../../components/VirtualList';
@@ -41,7 +41,7 @@ export function PreviewLayout<Item extends { id: string }>({
             <View style={styles.header}>
               {!isDesktop && children}
               {selectedGroup && (
-                <Inline role="radiogroup" aria-label="Show" style={styles.chips}>
+                <ChipGroup role="radiogroup" aria-label="Show">
                   {filledGroups.map(({ label, items }) => (
                     <Chip
                       key={label}
@@ -51,7 +51,7 @@ export function PreviewLayout<Item extends { id: string }>({
                       onPress={() => setSelectedLabel(label)}
                     />
                   ))}
-                </Inline>
+                </ChipGroup>
               )}
             </View>
           }
@@ -66,5 +66,4 @@ const styles = StyleSheet.create({
   settings: { width: SETTINGS_WIDTH },
   list: { flex: 1, maxWidth: MAX_FORM_WIDTH },
   header: { gap: SPACE.md, paddingBottom: SPACE.sm },
-  chips: { rowGap: 0 },
 });

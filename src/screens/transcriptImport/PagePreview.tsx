@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { Inline } from '../../components/Inline';
+import { ChipGroup } from '../../components/ChipGroup';
 import { LabeledField } from '../../components/inputs/LabeledField';
 import { defineStyles } from '../../components/theme';
 import { RADIUS, SPACE } from '../../constants/scales';
@@ -19,7 +19,7 @@ export const PagePreview = memo(function PagePreview({ pages, startsOpen }: Page
   const [openPage, setOpenPage] = useState(startsOpen ? pages[0] : undefined);
   return (
     <LabeledField label="Preview, to compare with the reporter’s copy">
-      <Inline style={styles.chips}>
+      <ChipGroup>
         {pages.map((page) => (
           <Chip
             key={page.page}
@@ -28,7 +28,7 @@ export const PagePreview = memo(function PagePreview({ pages, startsOpen }: Page
             onPress={() => setOpenPage(page === openPage ? undefined : page)}
           />
         ))}
-      </Inline>
+      </ChipGroup>
       {openPage && (
         <View style={styles.page}>
           {listCitedLines([openPage]).map((line) => (
@@ -41,7 +41,6 @@ export const PagePreview = memo(function PagePreview({ pages, startsOpen }: Page
 });
 
 const useStyles = defineStyles((palette) => ({
-  chips: { rowGap: 0 },
   page: {
     marginHorizontal: -SPACE.md,
     paddingHorizontal: SPACE.xs,
