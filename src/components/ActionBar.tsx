@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_FORM_WIDTH, SPACE } from '../constants/scales';
+import { CENTERED_COLUMN, SPACE } from '../constants/scales';
 import { defineStyles } from './theme';
 
 /** Holds a pushed screen's main action at the bottom, above the home bar and the keyboard. */
@@ -19,9 +19,7 @@ export function ActionBar({ children }: PropsWithChildren) {
 const useStyles = defineStyles((palette) => ({
   bar: { borderTopWidth: 1, borderTopColor: palette.border, backgroundColor: palette.card },
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_FORM_WIDTH,
+    ...CENTERED_COLUMN,
     gap: SPACE.sm,
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.md,

@@ -2,7 +2,7 @@ import type { PropsWithChildren, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_FORM_WIDTH, SPACE } from '../constants/scales';
+import { CENTERED_COLUMN, SPACE } from '../constants/scales';
 
 /** Keeps a focused field clear of the `ActionBar` that sits on the keyboard. */
 const KEYBOARD_CLEARANCE = 104;
@@ -30,9 +30,7 @@ export function ScrollPage({ scrollRef, contentRef, children }: ScrollPageProps)
 
 const styles = StyleSheet.create({
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_FORM_WIDTH,
+    ...CENTERED_COLUMN,
     gap: SPACE.md,
     padding: SPACE.gutter,
   },

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CENTERED_COLUMN, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { VirtualList } from './VirtualList';
-import { MAX_FORM_WIDTH, SPACE } from '../constants/scales';
 
 type ListEntry<Item> = { id: string; heading: string } | { id: string; item: Item };
 
@@ -49,6 +49,6 @@ export function SectionedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH },
+  column: { flex: 1, ...CENTERED_COLUMN },
   heading: { paddingTop: SPACE.md },
 });

@@ -10,6 +10,7 @@ export const ELEVATION = {
 export const MIN_TARGET_SIZE = 44;
 export const INPUT_HEIGHT = 48;
 export const MAX_FORM_WIDTH = 720;
+export const CENTERED_COLUMN = { alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH } as const;
 
 export const FONT_FAMILY = {
   regular: 'Inter_400Regular',

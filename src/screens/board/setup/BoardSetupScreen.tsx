@@ -10,9 +10,9 @@ import { Inline } from '../../../components/Inline';
 import { PickerSheet } from '../../../components/inputs/PickerSheet';
 import { Screen } from '../../../components/Screen';
 import { VirtualList } from '../../../components/VirtualList';
-import { MAX_FORM_WIDTH } from '../../../constants/scales';
-import { addBoardItems } from '../../../rules/presenting/board';
+import { CENTERED_COLUMN } from '../../../constants/scales';
 import { deleteRecords } from '../../../rules/links';
+import { addBoardItems } from '../../../rules/presenting/board';
 import { findRecord, moveRecord } from '../../../rules/records';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
@@ -156,6 +156,6 @@ export function BoardSetupScreen({ navigation }: ScreenProps<'BoardSetup'>) {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH },
+  list: { flex: 1, ...CENTERED_COLUMN },
   action: { flexGrow: 1 },
 });

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Inline } from '../../../components/Inline';
 import { Screen } from '../../../components/Screen';
 import { VirtualList } from '../../../components/VirtualList';
-import { MAX_FORM_WIDTH, SPACE } from '../../../constants/scales';
+import { CENTERED_COLUMN, SPACE } from '../../../constants/scales';
 import { formatCitePosition, formatCiteRange } from '../../../rules/cites/cites';
 import { listTranscriptDesignations } from '../../../rules/designations/designationList';
 import { buildReadInScript, SCRIPT_SIDE_LABELS } from '../../../rules/designations/readInScript';
@@ -91,6 +91,6 @@ function ReadInScriptView({ transcript, pages }: LoadedTranscript) {
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH },
+  column: CENTERED_COLUMN,
   passageHeading: { paddingTop: SPACE.section, paddingBottom: SPACE.xs },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SearchBox } from '../../../components/SearchBox';
 import { defineStyles } from '../../../components/theme';
-import { MAX_FORM_WIDTH, SPACE } from '../../../constants/scales';
+import { CENTERED_COLUMN, SPACE } from '../../../constants/scales';
 import { resolveJumpTarget } from '../../../rules/transcripts/readerJump';
 import type { CiteRange } from '../../../types/cite';
 import type { TranscriptPage } from '../../../types/transcript';
@@ -47,9 +47,7 @@ export function JumpBox({ pages, initialError, onJump }: JumpBoxProps) {
 const useStyles = defineStyles((palette) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: palette.border, backgroundColor: palette.card },
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_FORM_WIDTH,
+    ...CENTERED_COLUMN,
     gap: SPACE.xs,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Tile } from '../../../components/Tile';
 import { VirtualList } from '../../../components/VirtualList';
-import { MAX_FORM_WIDTH, SPACE } from '../../../constants/scales';
+import { CENTERED_COLUMN, SPACE } from '../../../constants/scales';
 import type { Exhibit } from '../../../types/exhibit';
 import { ExhibitSheet } from './ExhibitSheet';
 import { RecordExhibitRow } from './RecordExhibitRow';
@@ -83,7 +83,7 @@ export function FindingList({ groups, header }: FindingListProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH },
+  column: { flex: 1, ...CENTERED_COLUMN },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg },
   headingText: { flex: 1 },
 });
