@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { getActiveOutline } from '../constants/palette';
 import { ELEVATION, MIN_TARGET_SIZE, RADIUS, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -81,7 +82,7 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: ELEVATION.card,
   },
-  active: { boxShadow: `inset 0 0 0 2px ${palette.tealText}` },
+  active: { boxShadow: getActiveOutline(palette) },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
   titles: { flex: 1, alignSelf: 'center' },
   footer: {

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { getActiveOutline } from '../constants/palette';
 import { ELEVATION, RADIUS, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -89,7 +90,7 @@ export function Row({
 const useStyles = defineStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
   card: { backgroundColor: palette.card, boxShadow: ELEVATION.card },
-  active: { boxShadow: `inset 0 0 0 2px ${palette.tealText}` },
+  active: { boxShadow: getActiveOutline(palette) },
   content: {
     flex: 1,
     flexDirection: 'row',

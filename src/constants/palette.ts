@@ -76,3 +76,8 @@ export const DARK_PALETTE: Palette = {
 export function resolveColor(palette: Palette, color: ColorRole | Tone): string {
   return color in palette.tones ? palette.tones[color as Tone].text : palette[color as ColorRole];
 }
+
+/** The `boxShadow` of the row whose detail is open beside its list. */
+export function getActiveOutline(palette: Palette): string {
+  return `inset 0 0 0 2px ${palette.tealText}`;
+}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { defineStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { getActiveOutline } from '../../constants/palette';
 import { RADIUS, SPACE } from '../../constants/scales';
 import type { TimelineEvent } from '../../types/timelineEvent';
 import { formatCalendarDate } from '../../utils/calendarDates';
@@ -62,5 +63,5 @@ const useStyles = defineStyles((palette) => ({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
-  active: { backgroundColor: palette.card, boxShadow: `inset 0 0 0 2px ${palette.tealText}` },
+  active: { backgroundColor: palette.card, boxShadow: getActiveOutline(palette) },
 }));

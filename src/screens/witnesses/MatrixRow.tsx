@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { defineStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { getActiveOutline } from '../../constants/palette';
 import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
 import type { MatrixCell } from '../../rules/witnesses/prepMatrix';
 import type { Witness } from '../../types/witness';
@@ -68,7 +69,7 @@ export function MatrixRow({
 const useStyles = defineStyles((palette) => ({
   row: { borderRadius: RADIUS.control, backgroundColor: palette.card, boxShadow: ELEVATION.card },
   wideRow: { flexDirection: 'row', alignItems: 'center' },
-  activeRow: { boxShadow: `inset 0 0 0 2px ${palette.tealText}` },
+  activeRow: { boxShadow: getActiveOutline(palette) },
   witness: { paddingHorizontal: SPACE.md },
   cells: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
   wideCells: { flex: 1, paddingTop: SPACE.sm },

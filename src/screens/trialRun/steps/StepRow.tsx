@@ -4,6 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { defineStyles } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { getActiveOutline } from '../../../constants/palette';
 import { ELEVATION, RADIUS, SPACE } from '../../../constants/scales';
 import { setStepDone } from '../../../rules/trial/stepEdits';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
@@ -89,7 +90,7 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: ELEVATION.card,
   },
-  active: { boxShadow: `inset 0 0 0 2px ${palette.tealText}` },
+  active: { boxShadow: getActiveOutline(palette) },
   source: { opacity: 0.35 },
   dropAbove: { boxShadow: `0 -5px 0 ${palette.accent}` },
   dropBelow: { boxShadow: `0 5px 0 ${palette.accent}` },
