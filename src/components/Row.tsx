@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { getActiveOutline } from '../constants/palette';
 import { ELEVATION, RADIUS, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { CheckboxIcon } from './CheckboxIcon';
 import { defineStyles } from './theme';
 import { Touchable } from './Touchable';
 
@@ -44,13 +44,7 @@ export function Row({
   const contentStyle = [styles.content, variant === 'card' && styles.cardContent];
   const content = (
     <>
-      {isChecked !== undefined && (
-        <Icon
-          name={isChecked ? 'checkbox' : 'square-outline'}
-          size={24}
-          color={isChecked ? 'tealText' : 'inputEdge'}
-        />
-      )}
+      {isChecked !== undefined && <CheckboxIcon isChecked={isChecked} size={24} />}
       {leading}
       <View style={styles.text}>
         <AppText variant="label" numberOfLines={2}>

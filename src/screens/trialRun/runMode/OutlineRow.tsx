@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { CheckboxIcon } from '../../../components/CheckboxIcon';
 import { defineStyles } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { ELEVATION, RADIUS, SPACE } from '../../../constants/scales';
@@ -37,11 +37,7 @@ export const OutlineRow = memo(function OutlineRow({
   return (
     <View style={[styles.row, isNext && styles.next]}>
       <Touchable role="checkbox" aria-checked={isTicked} onPress={() => onToggle(line)} style={styles.line}>
-        <Icon
-          name={isTicked ? 'checkbox' : 'square-outline'}
-          size={28}
-          color={isTicked ? 'tealText' : 'inputEdge'}
-        />
+        <CheckboxIcon isChecked={isTicked} size={28} />
         <AppText variant="large" color={isTicked ? 'muted' : 'text'} style={styles.text}>
           {line.text}
         </AppText>

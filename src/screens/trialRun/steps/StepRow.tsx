@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
+import { CheckboxIcon } from '../../../components/CheckboxIcon';
 import { IconButton } from '../../../components/IconButton';
 import { defineStyles } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
@@ -55,11 +55,7 @@ export const StepRow = memo(function StepRow({
         onPress={toggleDone}
         style={styles.checkbox}
       >
-        <Icon
-          name={step.done ? 'checkbox' : 'square-outline'}
-          size={26}
-          color={step.done ? 'tealText' : 'inputEdge'}
-        />
+        <CheckboxIcon isChecked={step.done} size={26} />
       </Touchable>
       <Touchable onPress={() => onOpen(step.id)} style={styles.summary}>
         <StepSummary step={step} index={index} />
