@@ -7,6 +7,7 @@ import { ListNotice } from '../../components/ListNotice';
 import { useLongTask } from '../../components/LongTaskProvider';
 import { Row } from '../../components/Row';
 import { Tile } from '../../components/Tile';
+import { useItemSheet } from '../../components/useItemSheet';
 import { applyAttachments } from '../../rules/attaching/applyAttachments';
 import type { PlannedFile } from '../../rules/attaching/planAttachments';
 import { formatBatesRange } from '../../rules/exhibits/bates';
@@ -42,8 +43,7 @@ export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: Atta
   const planState = useAttachmentPlan(caseData, files);
   const { plan, options, changeOptions, barePrefix } = planState;
   const [result, setResult] = useState<StoreResult | null>(null);
-  const [picker, setPicker] = useState<{ plannedFile?: PlannedFile; isOpen: boolean }>({ isOpen: false });
-  const closePicker = () => setPicker({ ...picker, isOpen: false });
+  const picker = useItemSheet<PlannedFile>();
 
   async function attachFiles() {
     const storeResult = await runLongTask('Attaching files', (reportProgress) =>
@@ -58,11 +58,11 @@ export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: Atta
   }
 
   function toggleExhibit(exhibitId: string) {
-    const { plannedFile } = picker;
+    const plannedFile = picker.item;
     if (!plannedFile) return;
     const assignedId = plannedFile.exhibitId === exhibitId ? null : exhibitId;
     changeOptions({ assignments: new Map(options.assignments).set(plannedFile.id, assignedId) });
-    closePicker();
+    picker.closeSheet();
   }
 
   const failureNotice = (
@@ -91,10 +91,7 @@ export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: Atta
         ]}
         renderItem={(item) =>
           'file' in item ? (
-            <PlannedFileItem
-              plannedFile={item}
-              onPress={() => setPicker({ plannedFile: item, isOpen: true })}
-            />
+            <PlannedFileItem plannedFile={item} onPress={() => picker.openSheet(item)} />
           ) : (
             <Row
               title={item.title}
@@ -125,11 +122,11 @@ export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: Atta
         )}
       </ActionBar>
       <PickerSheet
-        title={`Exhibit for ${picker.plannedFile?.file.name ?? 'this file'}`}
+        title={`Exhibit for ${picker.item?.file.name ?? 'this file'}`}
         isOpen={picker.isOpen}
-        onClose={closePicker}
+        onClose={picker.closeSheet}
         source={{ ...EXHIBIT_SOURCE, items: caseData.exhibits }}
-        selectedIds={picker.plannedFile?.exhibitId ? [picker.plannedFile.exhibitId] : []}
+        selectedIds={picker.item?.exhibitId ? [picker.item.exhibitId] : []}
         onToggle={toggleExhibit}
       />
     </>

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListHeader } from '../../components/ListHeader';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { useItemSheet } from '../../components/useItemSheet';
 import { VirtualList } from '../../components/VirtualList';
 import type { CaseSummary } from '../../services/caseStorage/caseIndex';
 import { useCaseList } from '../../stores/StoreProvider';
@@ -22,17 +23,11 @@ const searchCases = createTextSearch<CaseSummary>(({ name, court, matterNo }) =>
 export function CaseListScreen({ navigation }: ScreenProps<'CaseList'>) {
   const { status, summaries, refreshSummaries } = useCaseList((state) => state);
   const [query, setQuery] = useState('');
-  const [menuSummary, setMenuSummary] = useState<CaseSummary | null>(null);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const menu = useItemSheet<CaseSummary>();
   const hasCases = summaries.length > 0;
   const newCaseButton = <Button label="New case" icon="add" onPress={() => navigation.navigate('NewCase')} />;
 
   useFocusEffect(useCallback(() => void refreshSummaries(), [refreshSummaries]));
-
-  function openMenu(summary: CaseSummary) {
-    setMenuSummary(summary);
-    setIsMenuOpen(true);
-  }
 
   function renderEmptyState() {
     if (status === 'loading') return null;
@@ -87,16 +82,14 @@ export function CaseListScreen({ navigation }: ScreenProps<'CaseList'>) {
           <CaseSummaryItem
             summary={item}
             onOpen={() => navigation.navigate('Case', { caseId: item.id })}
-            onOpenMenu={() => openMenu(item)}
+            onOpenMenu={() => menu.openSheet(item)}
           />
         )}
         ListEmptyComponent={renderEmptyState()}
         ListFooterComponent={hasCases ? <EvictionNotice /> : null}
       />
       {hasCases && <ActionBar>{newCaseButton}</ActionBar>}
-      {menuSummary && (
-        <CaseMenu summary={menuSummary} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
-      )}
+      {menu.item && <CaseMenu summary={menu.item} isOpen={menu.isOpen} onClose={menu.closeSheet} />}
     </Screen>
   );
 }

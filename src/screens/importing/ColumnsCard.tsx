@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -9,6 +9,7 @@ import { Inline } from '../../components/Inline';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { ModalPanel } from '../../components/ModalPanel';
 import { Row } from '../../components/Row';
+import { useItemSheet } from '../../components/useItemSheet';
 import { LIST_FIELD_LABELS } from '../../constants/exhibitList';
 import { mapColumn } from '../../rules/importing/listColumns';
 import type { ListColumn, ListTable } from '../../types/exhibitList';
@@ -44,13 +45,12 @@ function summarizeColumns(columns: ReturnType<typeof listFilledColumns>): string
 
 export function ColumnsCard({ table, isFolded, onChange }: ColumnsCardProps) {
   const columns = useMemo(() => listFilledColumns(table), [table]);
-  const [sheet, setSheet] = useState({ columnIndex: 0, isOpen: false });
-  const editedColumn = columns.find(({ index }) => index === sheet.columnIndex);
-  const closeSheet = () => setSheet({ ...sheet, isOpen: false });
+  const { item: columnIndex = 0, isOpen, openSheet, closeSheet } = useItemSheet<number>();
+  const editedColumn = columns.find(({ index }) => index === columnIndex);
 
   function chooseField(choice: keyof typeof FIELD_CHOICES) {
     closeSheet();
-    onChange(mapColumn(table.columns, sheet.columnIndex, choice === 'none' ? null : choice));
+    onChange(mapColumn(table.columns, columnIndex, choice === 'none' ? null : choice));
   }
 
   const columnRows = (
@@ -62,7 +62,7 @@ export function ColumnsCard({ table, isFolded, onChange }: ColumnsCardProps) {
           title={name}
           facts={example}
           trailing={<Icon name="chevron-forward" />}
-          onPress={() => setSheet({ columnIndex: index, isOpen: true })}
+          onPress={() => openSheet(index)}
         >
           <Inline>
             <Badge
@@ -86,7 +86,7 @@ export function ColumnsCard({ table, isFolded, onChange }: ColumnsCardProps) {
       ) : (
         <Card title="Columns">{columnRows}</Card>
       )}
-      <ModalPanel title={editedColumn?.name ?? 'Column'} isOpen={sheet.isOpen} onClose={closeSheet}>
+      <ModalPanel title={editedColumn?.name ?? 'Column'} isOpen={isOpen} onClose={closeSheet}>
         <AppText variant="detail" color="secondary" numberOfLines={2}>
           For example: {editedColumn?.example}
         </AppText>

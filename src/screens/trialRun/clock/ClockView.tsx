@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
+import { useItemSheet } from '../../../components/useItemSheet';
 import { VirtualList } from '../../../components/VirtualList';
 import { CHARGED_SIDE_LABELS } from '../../../constants/labels';
 import { SPACE } from '../../../constants/scales';
@@ -20,7 +21,7 @@ export function ClockView() {
   const { tryEditCase } = useCaseEdits();
   const clockEntries = useCaseData((caseData) => caseData.clockEntries);
   const newestFirstEntries = useMemo(() => [...clockEntries].reverse(), [clockEntries]);
-  const [menu, setMenu] = useState<{ entry: ClockEntry; isOpen: boolean }>();
+  const menu = useItemSheet<ClockEntry>();
 
   function listCorrections({ id, kind, side }: ClockEntry): MenuItem[] {
     const otherSides =
@@ -51,9 +52,7 @@ export function ClockView() {
     <>
       <VirtualList
         data={newestFirstEntries}
-        renderItem={({ item }) => (
-          <ClockEntryRow entry={item} onCorrect={(entry) => setMenu({ entry, isOpen: true })} />
-        )}
+        renderItem={({ item }) => <ClockEntryRow entry={item} onCorrect={menu.openSheet} />}
         ListHeaderComponent={
           <View style={styles.header}>
             <ClockSwitch />
@@ -70,12 +69,12 @@ export function ClockView() {
           </View>
         }
       />
-      {menu && (
+      {menu.item && (
         <MenuSheet
-          title={describeClockEntry(menu.entry)}
+          title={describeClockEntry(menu.item)}
           isOpen={menu.isOpen}
-          onClose={() => setMenu({ ...menu, isOpen: false })}
-          items={listCorrections(menu.entry)}
+          onClose={menu.closeSheet}
+          items={listCorrections(menu.item)}
         />
       )}
     </>
