@@ -16,7 +16,7 @@ import { FONT_ASSETS } from './src/constants/fonts';
 import { DARK_PALETTE, LIGHT_PALETTE } from './src/constants/palette';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AudienceWindowGate } from './src/screens/board/audience/AudienceWindowGate';
-import { MirrorProvider } from './src/screens/board/MirrorGuard';
+import { MirrorProvider } from './src/screens/board/MirrorProvider';
 import { StoreProvider } from './src/stores/StoreProvider';
 import type { Device } from './src/types/device';
 

@@ -4,32 +4,10 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import { useEffect, useState, type PropsWithChildren } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useDevice } from '../../components/DeviceContext';
-import { createMirrorStore, MirrorStoreContext, useMirrorState } from '../../stores/mirrorStore';
+import { useEffect, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMirrorState } from '../../stores/mirrorStore';
 import { CoverScreen } from './cover/CoverScreen';
-import { useToastSuppression } from './cover/useToastSuppression';
-
-/** Wraps the navigator, and renders it only once it is known whether the screen is mirrored. */
-export function MirrorProvider({ children }: PropsWithChildren) {
-  const device = useDevice();
-  const [store] = useState(() => createMirrorStore(device));
-  const { isLoaded, isMirrored, isCovered, loadMirroring } = useStore(store);
-  useToastSuppression(isMirrored || isCovered);
-
-  useEffect(() => {
-    void loadMirroring();
-    // Another browser tab may have turned mirroring on in the meantime.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void loadMirroring();
-    });
-    return () => subscription.remove();
-  }, [loadMirroring]);
-
-  return <MirrorStoreContext value={store}>{isLoaded && children}</MirrorStoreContext>;
-}
 
 /**
  * Wraps every screen that is not marked `isPublic`, including those outside a case. The cover is in place
