@@ -26,7 +26,7 @@ function formatBaseName(exhibit: CourtExhibit): string {
   return `${exhibit.number}${part}_${toSafeFileName(description.replaceAll('_', ' '))}`;
 }
 
-function getExtension(exhibit: CourtExhibit, addsStickers: boolean): string {
+function getEntryExtension(exhibit: CourtExhibit, addsStickers: boolean): string {
   if (addsStickers && exhibit.file?.kind === 'image') return '.pdf';
   return getJuryFile(exhibit)?.storedName.replace(/^[^.]*/, '') ?? '';
 }
@@ -41,7 +41,11 @@ export function listJurySetEntries(exhibits: readonly CourtExhibit[], addsSticke
     const partyName = OFFERING_PARTY_LABELS[exhibit.party];
     const hasOnePrefix = prefixesByParty.get(exhibit.party)?.size === 1;
     const directory = hasOnePrefix ? partyName : `${partyName} (${toSafeFileName(exhibit.prefix)})`;
-    return { exhibit, directory, fileName: formatBaseName(exhibit) + getExtension(exhibit, addsStickers) };
+    return {
+      exhibit,
+      directory,
+      fileName: formatBaseName(exhibit) + getEntryExtension(exhibit, addsStickers),
+    };
   });
 }
 

@@ -18,7 +18,7 @@ const TIME_PATTERN =
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 
 /** Returns the three parts of a date in typed order, or null for any other text. */
-function splitDate(text: string): [string, string, string] | null {
+function splitTypedDate(text: string): [string, string, string] | null {
   if (text.length > MAX_DATE_LENGTH) return null;
   const [first, second, third, extra] =
     foldText(text)
@@ -52,7 +52,7 @@ export function parseListDate(text: string, order: DateOrder, currentYear: numbe
   const [, serial] = SERIAL_PATTERN.exec(text) ?? [];
   if (serial) return toCalendarDate(addDays(SERIAL_EPOCH, Number(serial)));
 
-  const typedParts = splitDate(text);
+  const typedParts = splitTypedDate(text);
   if (!typedParts) return null;
   const parts = orderParts(typedParts, order);
   const year = parseYear(parts.year, currentYear);
@@ -66,7 +66,7 @@ export function parseListDate(text: string, order: DateOrder, currentYear: numbe
 export function detectDateOrder(texts: readonly string[]): DateOrder | 'ambiguous' | null {
   const readings = new Set<DateOrder | 'ambiguous'>();
   for (const text of texts) {
-    const [first = NaN, second = NaN] = splitDate(text)?.map(Number) ?? [];
+    const [first = NaN, second = NaN] = splitTypedDate(text)?.map(Number) ?? [];
     if (!(first <= 31 && second <= 31) || first === second || Math.min(first, second) > 12) continue;
     if (first > 12) readings.add('dayFirst');
     else readings.add(second > 12 ? 'monthFirst' : 'ambiguous');

@@ -1,8 +1,8 @@
 import type { CaseData } from '../../types/caseData';
 import type { Exhibit } from '../../types/exhibit';
 import type { ExhibitNumber } from '../../types/numberSeries';
-import { groupItems } from '../../utils/groupItems';
 import { foldText } from '../../utils/foldText';
+import { groupItems } from '../../utils/groupItems';
 import { getBatesKey } from '../exhibits/bates';
 import { findExhibitByNumber, getNumberKey } from '../numbering/exhibitNumbers';
 import { listNumberKeys } from '../numbering/numberIndex';
@@ -20,10 +20,10 @@ export function createExhibitMatcher(
   listNumbers: readonly ExhibitNumber[],
 ) {
   const exhibitsByDocument = groupItems(exhibits, getDocumentKey);
-  const listKeys = new Set(listNumbers.map(getNumberKey));
+  const importedKeys = new Set(listNumbers.map(getNumberKey));
   // In reverse, so that `pop` gives rows with one key the exhibits that an earlier import made of them, in order.
   const unclaimedByDocument = groupItems(
-    exhibits.filter((exhibit) => !listKeys.has(getNumberKey(exhibit))).reverse(),
+    exhibits.filter((exhibit) => !importedKeys.has(getNumberKey(exhibit))).reverse(),
     getDocumentKey,
   );
   const hadNumber = (exhibit: Exhibit, number: ExhibitNumber) =>

@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 import type { BoardItem, Mark, Markup } from '../../types/boardItem';
 import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
@@ -47,7 +47,7 @@ export function saveMarkup(
 /** Ignores callouts, which are opened and closed in the course of presenting. */
 export function hasSameDrawing(first: readonly Mark[], second: readonly Mark[]): boolean {
   const isDrawn = ({ kind }: Mark) => kind !== 'callout';
-  return isDeepEqual(first.filter(isDrawn), second.filter(isDrawn));
+  return isEqual(first.filter(isDrawn), second.filter(isDrawn));
 }
 
 export function clampToPage({ x, y }: Point): Point {

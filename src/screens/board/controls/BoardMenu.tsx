@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 import { useDevice } from '../../../components/DeviceContext';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import { getSavedMarks } from '../../../rules/presenting/markup';
@@ -26,7 +26,7 @@ export function BoardMenu({ isOpen, onClose, onSaved, onError }: BoardMenuProps)
   const markup = useBoardState((state) => pane && state.markupHistories[pane.exhibit.id]?.at(-1));
 
   const items: MenuItem[] = [];
-  if (pane && markup && !isDeepEqual(markup.marks, getSavedMarks(boardItems, pane.exhibit))) {
+  if (pane && markup && !isEqual(markup.marks, getSavedMarks(boardItems, pane.exhibit))) {
     const saveMarkup = async () => (await saveExhibitMarkup([pane.exhibit])) && onSaved();
     items.push({ label: 'Save mark-up', icon: 'bookmark-outline', onPress: saveMarkup });
   }

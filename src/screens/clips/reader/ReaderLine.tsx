@@ -10,7 +10,7 @@ import { getIssueTone } from '../../../constants/tones';
 import { formatCitePosition } from '../../../rules/cites/cites';
 import { getLineMarks, type LineMarks, type MarkSources } from '../../../rules/transcripts/lineMarks';
 import type { CitedLine } from '../../../types/cite';
-import { wrapText } from '../../../utils/wrapText';
+import { wrapToColumns } from '../../../utils/wrapToColumns';
 import { SIDE_TONES } from '../designations/sideTones';
 import { LINE_ROLE_COLORS } from '../lineRoleColors';
 import { ISSUE_STRIPE_WIDTH, PARTY_MARK_WIDTH, type ReaderLayout } from './readerLayout';
@@ -96,7 +96,7 @@ export const ReaderLine = memo(function ReaderLine({
             marks.isStruck && styles.struck,
           ]}
         >
-          {wrapText(line.text, layout.columnCount).join('\n')}
+          {wrapToColumns(line.text, layout.columnCount).join('\n')}
         </AppText>
       </View>
       <View style={styles.parties}>

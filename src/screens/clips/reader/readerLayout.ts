@@ -1,7 +1,7 @@
 import { PixelRatio } from 'react-native';
 import { MAX_FORM_WIDTH, MIN_TARGET_SIZE, SPACE, TEXT_STYLES } from '../../../constants/scales';
 import type { CitedLine } from '../../../types/cite';
-import { wrapText } from '../../../utils/wrapText';
+import { wrapToColumns } from '../../../utils/wrapToColumns';
 
 /** The advance width of every JetBrains Mono glyph, as a fraction of the font size. */
 const GLYPH_WIDTH_RATIO = 0.6;
@@ -48,7 +48,7 @@ export function computeReaderLayout(
   const offsets = [0];
   let totalHeight = 0;
   for (const { text } of lines) {
-    totalHeight += Math.max(MIN_TARGET_SIZE, wrapText(text, columnCount).length * lineHeight + SPACE.sm);
+    totalHeight += Math.max(MIN_TARGET_SIZE, wrapToColumns(text, columnCount).length * lineHeight + SPACE.sm);
     offsets.push(totalHeight);
   }
   return { rowWidth, citeWidth, fontSize, lineHeight, columnCount, offsets };

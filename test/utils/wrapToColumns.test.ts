@@ -1,4 +1,4 @@
-import { wrapText } from '../../src/utils/wrapText';
+import { wrapToColumns } from '../../src/utils/wrapToColumns';
 
 test.each([
   ['', ['']],
@@ -6,5 +6,5 @@ test.each([
   ['I signed it in May', ['I signed', 'it in', 'May']],
   ['at ABC0001234567', ['at', 'ABC00012', '34567']],
 ])('wraps %j at eight columns', (text, rows) => {
-  expect(wrapText(text, 8)).toEqual(rows);
+  expect(wrapToColumns(text, 8)).toEqual(rows);
 });

@@ -1,5 +1,5 @@
 /** Breaks single-spaced `text` into rows of at most `columnCount` characters, at spaces where possible. */
-export function wrapText(text: string, columnCount: number): string[] {
+export function wrapToColumns(text: string, columnCount: number): string[] {
   const rows: string[] = [];
   let start = 0;
   while (text.length - start > columnCount) {
