@@ -9,7 +9,7 @@ import { saveCase } from './caseStorage/saveCase';
 import type { StoredCase } from './caseStorage/storedCase';
 import { createEditContext } from './editContext';
 
-function runWithSoundCase(
+function runWithIntactCase(
   device: Device,
   caseId: string,
   operation: (storedCase: StoredCase) => Promise<unknown>,
@@ -23,14 +23,14 @@ function runWithSoundCase(
 }
 
 export function renameCase(device: Device, caseId: string, name: string): Promise<void> {
-  return runWithSoundCase(device, caseId, (storedCase) => {
+  return runWithIntactCase(device, caseId, (storedCase) => {
     const details = { ...storedCase.caseData.details, name, updatedAt: createEditContext(device).now };
     return saveCase(device, storedCase, { ...storedCase.caseData, details });
   });
 }
 
 export function duplicateCase(device: Device, caseId: string, reportProgress: ReportProgress): Promise<void> {
-  return runWithSoundCase(device, caseId, ({ caseData }) => {
+  return runWithIntactCase(device, caseId, ({ caseData }) => {
     const copy = copyCase(caseData, `${caseData.details.name} (copy)`, createEditContext(device));
     return addCase(device, copy, async () => {
       const files = listCaseFiles(caseData);

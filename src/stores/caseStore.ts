@@ -51,7 +51,7 @@ function setUpdatedAt(caseData: CaseData, updatedAt: string): CaseData {
 
 export function createCaseStore(device: Device) {
   const enqueueOperation = createSerialQueue();
-  /** Null unless the open case is sound, which is what makes every other status read-only. */
+  /** Null unless the open case is intact, which is what makes every other status read-only. */
   let storedCase: StoredCase | null = null;
   let history: EditHistory = { undo: [], redo: [] };
   let releaseLock: (() => void) | null = null;

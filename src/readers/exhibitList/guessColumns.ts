@@ -10,7 +10,7 @@ interface SampledColumn extends ListColumn {
 }
 
 const SAMPLE_SIZE = 50;
-const MIN_DISTINCT_NUMBER_SHARE = 0.6;
+const MIN_DISTINCT_NUMBER_FRACTION = 0.6;
 const USUAL_PREFIX_PATTERN = /^[PDJG]T?X/i;
 /** Under a heading like "Number", six digits after an unusual prefix are a Bates number. */
 const LONG_NUMBER_PATTERN = /^(?![PDJG]T?X).*\d{6}/i;
@@ -33,7 +33,7 @@ function holdsMostly({ samples }: SampledColumn, isKind: (cell: string) => boole
 function holdsNumbers(column: SampledColumn): boolean {
   return (
     holdsMostly(column, isNumberCell) &&
-    new Set(column.samples).size > column.samples.length * MIN_DISTINCT_NUMBER_SHARE
+    new Set(column.samples).size > column.samples.length * MIN_DISTINCT_NUMBER_FRACTION
   );
 }
 

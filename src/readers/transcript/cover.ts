@@ -34,7 +34,7 @@ const PROCEEDING_PATTERNS = [
   ['hearing', /\b(?:hearing|argument)\b/i],
 ] as const;
 
-function formatDate(year: number, monthIndex: number, day: number): string | null {
+function toExistingCalendarDate(year: number, monthIndex: number, day: number): string | null {
   return isExists(year, monthIndex, day) ? toCalendarDate(new Date(year, monthIndex, day)) : null;
 }
 
@@ -47,10 +47,10 @@ function findDate(coverText: string): string | null {
   if (spelledMatch) {
     const [, leadingMonth, trailingDay, leadingDay, trailingMonth = '', year] = spelledMatch;
     const monthIndex = MONTHS.indexOf((leadingMonth ?? trailingMonth).toLowerCase());
-    return formatDate(Number(year), monthIndex, Number(trailingDay ?? leadingDay));
+    return toExistingCalendarDate(Number(year), monthIndex, Number(trailingDay ?? leadingDay));
   }
   const [, month, day, year] = findMatch(NUMERIC_DATE) ?? [];
-  return year ? formatDate(Number(year), Number(month) - 1, Number(day)) : null;
+  return year ? toExistingCalendarDate(Number(year), Number(month) - 1, Number(day)) : null;
 }
 
 function findConfidentiality(text: string): TranscriptCover['confidentiality'] {

@@ -1,5 +1,5 @@
-import type { ParsedTranscript, TranscriptPage } from '../../types/transcript';
 import type { ReportProgress } from '../../types/progress';
+import type { ParsedTranscript, TranscriptPage } from '../../types/transcript';
 import { UserError } from '../../utils/errors';
 import { formatCount } from '../../utils/text';
 import { readCover } from './cover';
@@ -11,13 +11,13 @@ import { numberBlocks, type NumberedBlock } from './pages/numberBlocks';
 import { findPagesWithoutLines } from './pages/pagesWithoutLines';
 import { REFUSALS } from './refusals';
 
-/** Below this share of all rows, numbered rows are a list in some other kind of document. */
-const MIN_NUMBERED_SHARE = 0.15;
+/** Below this fraction of all rows, numbered rows are a list in some other kind of document. */
+const MIN_NUMBERED_FRACTION = 0.15;
 /** A transcript stays a transcript however many exhibits are bound after it. */
 const SUFFICIENT_NUMBERED_COUNT = 300;
 const MIN_LINES_PER_PAGE = 3;
 /** An errata sheet or an exhibit at the end can have page numbers of its own. */
-const MAX_OUT_OF_ORDER_SHARE = 0.1;
+const MAX_OUT_OF_ORDER_FRACTION = 0.1;
 const MAX_LISTED_PAGE_COUNT = 12;
 const STEP_COUNT = 4;
 
@@ -31,7 +31,7 @@ function hasLineNumbers({ rows, blocks, linesPerPage }: BlockLayout): boolean {
   return (
     linesPerPage >= MIN_LINES_PER_PAGE &&
     numberedCount > unnumberedCount &&
-    numberedCount > Math.min(rows.length * MIN_NUMBERED_SHARE, SUFFICIENT_NUMBERED_COUNT)
+    numberedCount > Math.min(rows.length * MIN_NUMBERED_FRACTION, SUFFICIENT_NUMBERED_COUNT)
   );
 }
 
@@ -63,7 +63,7 @@ function collectPages(blocks: readonly NumberedBlock[], layout: BlockLayout) {
       if (hasUnreadableLines) incompletePages.push(block.page);
     }
   }
-  if (outOfOrderPages.length > blocks.length * MAX_OUT_OF_ORDER_SHARE) {
+  if (outOfOrderPages.length > blocks.length * MAX_OUT_OF_ORDER_FRACTION) {
     throw new UserError(
       `The page numbers in this file go back to ${outOfOrderPages[0]} partway through, so a cite could mean two places. Import each volume or witness as its own file.`,
     );

@@ -18,7 +18,7 @@ const HEADER_BYTE_COUNT = 1024;
 const NOT_PLAIN_TEXT = /^\{\\rtf|^PK\u0003|(?:[\u0000-\u0008][^\u0000-\u0008]*){16}/;
 /** A filing stamp and a Bates number are text even on a scanned page. */
 const MAX_SCANNED_ROW_COUNT = 3;
-const MAX_SCANNED_SHARE = 0.8;
+const MAX_SCANNED_FRACTION = 0.8;
 
 function isScanned(sheet: Sheet): boolean {
   const printedRows = sheet.flatMap((column) => column.filter(Boolean));
@@ -31,7 +31,7 @@ async function readPdfTranscript(
 ): Promise<ParsedTranscript> {
   const sheets = await readPdfSheets(bytes, reportProgress);
   const scannedCount = sheets.filter(isScanned).length;
-  if (scannedCount >= sheets.length * MAX_SCANNED_SHARE) throw new UserError(REFUSALS.scan);
+  if (scannedCount >= sheets.length * MAX_SCANNED_FRACTION) throw new UserError(REFUSALS.scan);
 
   const transcript = await parseSheets(sheets, () => reportProgress(1, 1));
   if (scannedCount === 0) return transcript;

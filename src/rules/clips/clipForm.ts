@@ -12,9 +12,9 @@ import {
   getRangeStart,
   isSingleLine,
 } from '../cites/cites';
-import { upsertClips } from './clipEdits';
 import { getMissingRangeError } from '../transcripts/transcriptLines';
 import { findClipTranscript, listTranscriptsNamed } from '../transcripts/transcriptLookup';
+import { upsertClips } from './clipEdits';
 
 export interface ClipFormValues extends Omit<Clip, 'id' | keyof CiteRange> {
   /** "45:3", or a whole range when `end` is blank. */
@@ -32,20 +32,24 @@ export function toClipFormValues(clip: Clip | undefined): ClipFormValues {
 
 /** `range` is null exactly when `errors` has an entry. */
 export function parseClipRange(start: string, end: string): { range: CiteRange | null; errors: FieldErrors } {
-  const reject = (field: 'start' | 'end', message: string) => ({ range: null, errors: { [field]: message } });
+  const rejectField = (field: 'start' | 'end', message: string) => ({
+    range: null,
+    errors: { [field]: message },
+  });
 
   const startRange = matchSingleCite(start);
-  if (!startRange) return reject('start', 'Enter page:line, such as 45:3.');
+  if (!startRange) return rejectField('start', 'Enter page:line, such as 45:3.');
   const startError = getCiteRangeError(startRange);
-  if (startError) return reject('start', startError);
+  if (startError) return rejectField('start', startError);
   if (isBlank(end)) return { range: startRange, errors: {} };
-  if (!isSingleLine(startRange)) return reject('end', 'Clear this, because the start holds a whole range.');
+  if (!isSingleLine(startRange))
+    return rejectField('end', 'Clear this, because the start holds a whole range.');
 
   const endRange = matchSingleCite(end);
-  if (!endRange || !isSingleLine(endRange)) return reject('end', 'Enter page:line, such as 45:20.');
+  if (!endRange || !isSingleLine(endRange)) return rejectField('end', 'Enter page:line, such as 45:20.');
   const range = createCiteRange(getRangeStart(startRange), getRangeEnd(endRange));
   const rangeError = getCiteRangeError(range);
-  return rangeError ? reject('end', rangeError) : { range, errors: {} };
+  return rangeError ? rejectField('end', rangeError) : { range, errors: {} };
 }
 
 /**

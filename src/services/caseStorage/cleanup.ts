@@ -4,7 +4,7 @@ import { getDraftKey, getPageKey, listPageIds } from './keys';
 import type { StoredCase } from './storedCase';
 
 /**
- * Removes the pages and files that nothing names. It runs only when a sound case is opened, because
+ * Removes the pages and files that nothing names. It runs only when an intact case is opened, because
  * Undo needs the files of deleted records while the case stays open.
  */
 export async function removeUnreferencedData(

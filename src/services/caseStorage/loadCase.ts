@@ -45,7 +45,7 @@ async function loadCaseFromHead(device: Device, head: Head): Promise<LoadResult>
   const caseData = { ...createEmptyCase(details.id, details.createdAt), details };
   const pages: StoredCase['pages'] = {};
 
-  const soundCollections = await Promise.all(
+  const intactFlags = await Promise.all(
     COLLECTION_NAMES.map(async (name) => {
       const loadedPages = await Promise.all(head.pageIds[name].map((id) => loadPage(device, details.id, id)));
       const readablePages = loadedPages.filter((page): page is LoadedPage => page?.collection === name);
@@ -57,7 +57,7 @@ async function loadCaseFromHead(device: Device, head: Head): Promise<LoadResult>
     }),
   );
 
-  if (soundCollections.includes(false)) return { status: 'damaged', caseData: removeDanglingLinks(caseData) };
+  if (intactFlags.includes(false)) return { status: 'damaged', caseData: removeDanglingLinks(caseData) };
   return { status: 'ready', storedCase: { caseData, revision, pages, setAside } };
 }
 

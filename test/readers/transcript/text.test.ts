@@ -147,8 +147,8 @@ describe('refusals', () => {
 });
 
 test('Cancel stops the reader', async () => {
-  const cancel = () => Promise.reject(new CancelledError());
-  await expect(readTranscript(createPickedFile('lee.txt', THREE_PAGES), cancel)).rejects.toThrow(
+  const rejectAsCancelled = () => Promise.reject(new CancelledError());
+  await expect(readTranscript(createPickedFile('lee.txt', THREE_PAGES), rejectAsCancelled)).rejects.toThrow(
     CancelledError,
   );
 });

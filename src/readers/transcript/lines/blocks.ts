@@ -20,7 +20,7 @@ export interface BlockLayout {
 // "12:3" or "12/3" in a word index; "Invoice ..... 14" or "Invoice    14" in a list of exhibits
 const INDEX_ENTRY = /[ (;,]\d+[:/](?:[1-9]|[12]\d)(?:$|[ ,;)])|(?:\S {2,}|\. ?\. ?)\d+$/;
 const NEARBY_ROW_COUNT = 3;
-const MIN_FULL_PAGE_SHARE = 0.8;
+const MIN_FULL_PAGE_FRACTION = 0.8;
 
 export function createBlock(numberedRows: NumberedRow[]): Block | null {
   const [firstRow] = numberedRows;
@@ -52,7 +52,7 @@ export function findBlocks(rows: readonly Row[]): BlockLayout {
   const removeTimestamp = createTimestampRemover(runs.flat().map(getTextAfterNumber));
   const candidates = runs.flatMap((run) => createBlock(removeFooterRow(run, linesPerPage)) ?? []);
 
-  const isFullPage = (block: Block) => block.numberedRows.length >= linesPerPage * MIN_FULL_PAGE_SHARE;
+  const isFullPage = (block: Block) => block.numberedRows.length >= linesPerPage * MIN_FULL_PAGE_FRACTION;
   const isIndexEntry = (row: Row) => INDEX_ENTRY.test(removeTimestamp(getTextAfterNumber(row)));
 
   function isShortPage({ numberedRows, firstRow, lastRow }: Block, fullPage: Block): boolean {

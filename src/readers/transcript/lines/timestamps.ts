@@ -9,9 +9,9 @@ const WITH_SECONDS = /^\S+:\d\d:\d\d/;
 const MAX_TIMESTAMP_LENGTH = 18;
 
 /** Some reporters stamp only every fifth line, or only each question. */
-const MIN_STAMPED_SHARE = 0.08;
+const MIN_STAMPED_FRACTION = 0.08;
 const MIN_STAMPED_COUNT = 3;
-const FULLY_STAMPED_SHARE = 0.8;
+const FULLY_STAMPED_FRACTION = 0.8;
 /** Testimony that ends in a time is neither this far right nor set off by a gap. */
 const MIN_MARGIN_OFFSET = 45;
 
@@ -36,14 +36,14 @@ function findTimestampColumn(texts: readonly string[], findOffset: FindTimestamp
     .map((text) => ({ text, offset: findOffset(text) }))
     .filter(({ offset }) => offset >= 0);
   const offset = getMedian(times.map((time) => time.offset));
-  const isOnEveryLine = times.length > texts.filter(Boolean).length * FULLY_STAMPED_SHARE;
+  const isOnEveryLine = times.length > texts.filter(Boolean).length * FULLY_STAMPED_FRACTION;
   const stampedCount = times.filter(
     (time) =>
       isOnEveryLine ||
       isInRightMargin(time.text, time.offset) ||
       (time.offset === offset && (offset >= MIN_MARGIN_OFFSET || WITH_SECONDS.test(time.text.slice(offset)))),
   ).length;
-  const isColumn = stampedCount >= Math.max(MIN_STAMPED_COUNT, texts.length * MIN_STAMPED_SHARE);
+  const isColumn = stampedCount >= Math.max(MIN_STAMPED_COUNT, texts.length * MIN_STAMPED_FRACTION);
   return isColumn ? { offset, isOnEveryLine } : null;
 }
 

@@ -7,7 +7,7 @@ import { chooseLabelSide } from './labelSide';
 import { buildSeries, listLabels, type Series } from './series';
 
 /** Above a half, so that the sheet numbers of a transcript condensed two to a page do not compete. */
-const MIN_COMPETING_SHARE = 0.6;
+const MIN_COMPETING_FRACTION = 0.6;
 
 function countLabels(series: Series): number {
   return listLabels(series).length;
@@ -25,7 +25,7 @@ function listCompetingSeries(
   }));
   const bestCount = Math.max(...pairs.flatMap(({ top, bottom }) => [countLabels(top), countLabels(bottom)]));
   const isCompeting = (series: Series) =>
-    countLabels(series) >= Math.max(bestCount * MIN_COMPETING_SHARE, blocks.length / 2);
+    countLabels(series) >= Math.max(bestCount * MIN_COMPETING_FRACTION, blocks.length / 2);
 
   return pairs
     .flatMap((pair) => {

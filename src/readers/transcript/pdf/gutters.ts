@@ -17,7 +17,7 @@ const FULL_PAGE_SUCCESSOR_COUNT = 19;
 const MAX_HEADER_AND_FOOTER_COUNT = 5;
 /** In points. */
 const MAX_GUTTER_SHIFT = 0.5;
-/** As shares of the sheet's width. */
+/** As fractions of the sheet's width. */
 const MIN_COLUMN_WIDTH = 0.25;
 const MIN_SECOND_COLUMN_LEFT = 0.3;
 const USUAL_MARGIN = 0.1;
