@@ -2,6 +2,7 @@ import { ELEVATION, RADIUS, SPACE } from '../constants/scales';
 import { Icon } from './Icon';
 import { defineStyles } from './theme';
 import { Touchable } from './Touchable';
+import { useTabBottomInset } from './useTabBottomInset';
 
 const DIAMETER = 56;
 
@@ -14,8 +15,9 @@ interface AddButtonProps {
 }
 
 export function AddButton({ label, onPress }: AddButtonProps) {
+  const marginBottom = useTabBottomInset();
   return (
-    <Touchable label={label} onPress={() => onPress()} style={useStyles().button}>
+    <Touchable label={label} onPress={() => onPress()} style={[useStyles().button, { marginBottom }]}>
       <Icon name="add" size={28} color="onBand" />
     </Touchable>
   );

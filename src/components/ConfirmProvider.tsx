@@ -47,6 +47,8 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
       {children}
       {request && (
         <ModalPanel
+          // iOS never presents a modal that mounted under the share sheet, so the next dialog needs its own.
+          key={request.title}
           title={request.title}
           isOpen={request.answer === null}
           onClose={() => setAnswer(false)}

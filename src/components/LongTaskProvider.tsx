@@ -48,7 +48,8 @@ export function LongTaskProvider({ children }: PropsWithChildren) {
 
   return (
     <LongTaskContext value={runLongTask}>
-      <View aria-hidden={progress !== null} style={styles.app}>
+      {/* If this view were flattened, changing aria-hidden would detach every native screen in it. */}
+      <View collapsable={false} aria-hidden={progress !== null} style={styles.app}>
         {children}
       </View>
       {progress && <ProgressOverlay {...progress} />}

@@ -6,6 +6,7 @@ import { PickerSheet } from '../../components/inputs/PickerSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { defineStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { useTabBottomInset } from '../../components/useTabBottomInset';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
 import { useCaseData } from '../../stores/StoreProvider';
@@ -38,6 +39,7 @@ interface BulkActionBarProps {
 
 export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
   const styles = useStyles();
+  const marginBottom = useTabBottomInset() + SPACE.sm;
 
   const witnesses = useCaseData((caseData) => caseData.witnesses);
   const actions = useBulkActions(exhibitIds, onDone);
@@ -66,7 +68,7 @@ export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
   ];
 
   return (
-    <View role="toolbar" aria-label="Selected exhibits" style={styles.bar}>
+    <View role="toolbar" aria-label="Selected exhibits" style={[styles.bar, { marginBottom }]}>
       {buttons.map(({ label, icon, onPress, isDestructive }) => (
         <Touchable
           key={label}

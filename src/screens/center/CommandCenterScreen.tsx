@@ -5,6 +5,7 @@ import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { Screen } from '../../components/Screen';
 import { defineStyles } from '../../components/theme';
 import { useLayoutSize } from '../../components/useLayoutSize';
+import { useTabBottomInset } from '../../components/useTabBottomInset';
 import { DISCLAIMER } from '../../constants/labels';
 import { SPACE } from '../../constants/scales';
 import { EvictionNotice } from '../cases/EvictionNotice';
@@ -19,6 +20,7 @@ import { WitnessReadinessList } from './WitnessReadinessList';
 export function CommandCenterScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const marginBottom = useTabBottomInset();
   const isWide = useLayoutSize() !== 'phone';
   const columnStyle = [styles.stack, isWide && styles.column];
   return (
@@ -45,11 +47,7 @@ export function CommandCenterScreen() {
           </View>
         </View>
       </ScrollView>
-      <AppText
-        variant="caption"
-        color="muted"
-        style={[styles.footer, isWide && { marginBottom: insets.bottom }]}
-      >
+      <AppText variant="caption" color="muted" style={[styles.footer, { marginBottom }]}>
         {DISCLAIMER}
       </AppText>
     </Screen>
