@@ -33,12 +33,14 @@ async function openImage(uri: string): Promise<PagedDocument> {
 
 async function openDocument(
   device: Device,
-  { caseId, storedName, kind }: FileReference,
+  { caseId, storedName, kind, hasAnnotations }: FileReference,
 ): Promise<OpenResult> {
   const fileUri = await device.files.openFileUri(caseId, storedName);
   if (!fileUri) return { status: 'missing' };
   try {
-    const document = await (kind === 'pdf' ? device.presentation.openPdf : openImage)(fileUri.uri);
+    const document = await (kind === 'pdf'
+      ? device.presentation.openPdf(fileUri.uri, hasAnnotations)
+      : openImage(fileUri.uri));
     const close = () => {
       document.close();
       fileUri.release();

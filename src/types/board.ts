@@ -11,6 +11,7 @@ export interface DisplayFile {
   storedName: string;
   kind: Attachment['kind'];
   pageCount: number;
+  hasAnnotations?: boolean;
 }
 
 export interface PageState {

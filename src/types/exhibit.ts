@@ -27,6 +27,8 @@ const attachmentSchema = storedFileSchema.extend({
   kind: z.enum(['pdf', 'image', 'other']),
   /** 1 for an image, null for `other`. */
   pageCount: z.number().nullable(),
+  /** Set for a PDF. A phone must flatten annotations to display them. */
+  hasAnnotations: z.boolean().optional(),
   /** A JPEG copy of an image that browsers or the PDF writer cannot use directly (HEIC, a large PNG). */
   rendition: storedFileSchema.nullable(),
 });

@@ -38,7 +38,7 @@ export interface Presentation {
   suppressTouchFlings: () => () => void;
   /** Loads the PDF renderer ahead of the first `openPdf`. */
   preloadPdfRenderer: () => void;
-  openPdf: (uri: string) => Promise<PagedDocument>;
+  openPdf: (uri: string, hasAnnotations?: boolean) => Promise<PagedDocument>;
   /** Null on a device that cannot open a second window. */
   audience: AudienceChannel | null;
 }

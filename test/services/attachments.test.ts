@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { MAX_ATTACHMENT_BYTES } from '../../src/constants/attachments';
 import { shareAttachment, storeAttachment } from '../../src/services/attachments/attachments';
 import { buildBlankPdf, buildPng, JPEG_BYTES } from '../builders/attachmentFiles';
+import { buildExhibitPdf } from '../builders/exhibitPdfs';
 import { createTestMedia } from '../standIns/exhibitMedia';
 import { createPickedFile } from '../standIns/memoryFiles';
 import { createTestDevice } from '../standIns/testDevice';
@@ -24,6 +25,15 @@ async function buildProtectedPdf(passwords) {
 }
 
 describe('storeAttachment', () => {
+  test.each([
+    ['<</Subtype/Stamp>>', true],
+    ['<</Subtype/Link>>', false],
+    ['>> damaged', false],
+  ])('a PDF with the annotation %s has hasAnnotations %s', async (annotation, hasAnnotations) => {
+    const bytes = buildExhibitPdf({ objects: [annotation], pageEntries: '/Annots[3 0 R]' });
+    expect(await attachFile('a.pdf', bytes)).toMatchObject({ hasAnnotations });
+  });
+
   test.each([
     ['a PDF', 'a.pdf', buildBlankPdf(3), 'pdf', 'application/pdf', 3],
     ['a PDF with no extension', 'scan', buildBlankPdf(1), 'pdf', 'application/pdf', 1],

@@ -1,11 +1,15 @@
 import '../../utils/polyfills';
-import { PDF } from '@libpdf/core';
+import { PDF, PdfDict, type PdfRef } from '@libpdf/core';
 import { toBinaryString } from './fileFormat';
 
 /** PDF readers look for the end-of-file marker in this many trailing bytes. */
 const TRAILER_LENGTH = 1024;
 
-type PdfInspection = { status: 'readable'; pageCount: number } | { status: 'damaged' | 'needsPassword' };
+const INVISIBLE_ANNOTATION_SUBTYPES = ['Link', 'Popup'];
+
+type PdfInspection =
+  | { status: 'readable'; pageCount: number; hasAnnotations: boolean }
+  | { status: 'damaged' | 'needsPassword' };
 
 /** The parser rebuilds a truncated file from the objects that remain, and reports no error. */
 function isTruncated(pdf: PDF, bytes: Uint8Array): boolean {
@@ -18,13 +22,25 @@ function hasMissingPages(pdf: PDF): boolean {
   return pdf.getPageCount() < Math.max(1, pageTree?.getNumber('Count')?.value ?? 0);
 }
 
+function hasAnnotations(pdf: PDF): boolean {
+  const resolve = (reference: PdfRef) => pdf.getObject(reference);
+  return pdf
+    .getPages()
+    .flatMap((page) => page.dict.getArray('Annots', resolve)?.toArray() ?? [])
+    .some((item) => {
+      const annotation = item.type === 'ref' ? resolve(item) : item;
+      if (!(annotation instanceof PdfDict)) return false;
+      return !INVISIBLE_ANNOTATION_SUBTYPES.includes(annotation.getName('Subtype', resolve)?.value ?? '');
+    });
+}
+
 /** Reads the page tree and no page content. A file with only an owner password is readable. */
 export async function inspectPdf(bytes: Uint8Array): Promise<PdfInspection> {
   try {
     const pdf = await PDF.load(bytes);
     if (pdf.isEncrypted && !pdf.isAuthenticated) return { status: 'needsPassword' };
     if (isTruncated(pdf, bytes) || hasMissingPages(pdf)) return { status: 'damaged' };
-    return { status: 'readable', pageCount: pdf.getPageCount() };
+    return { status: 'readable', pageCount: pdf.getPageCount(), hasAnnotations: hasAnnotations(pdf) };
   } catch {
     return { status: 'damaged' };
   }

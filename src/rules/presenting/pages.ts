@@ -6,7 +6,8 @@ import { findBatesPage, parseBatesNumber } from '../exhibits/bates';
 
 export function getDisplayFile(caseId: string, attachment: Attachment): DisplayFile {
   const { storedName } = attachment.rendition ?? attachment;
-  return { caseId, storedName, kind: attachment.kind, pageCount: attachment.pageCount ?? 1 };
+  const { kind, pageCount, hasAnnotations } = attachment;
+  return { caseId, storedName, kind, pageCount: pageCount ?? 1, hasAnnotations };
 }
 
 export function getPageCount({ attachment }: Pick<Exhibit, 'attachment'>): number {

@@ -29,10 +29,10 @@ async function readPickedFile(file: PickedFile): Promise<Uint8Array> {
   return bytes;
 }
 
-async function countPdfPages(bytes: Uint8Array, fileName: string): Promise<number> {
+async function inspectReadablePdf(bytes: Uint8Array, fileName: string) {
   const { inspectPdf } = await import('../../readers/attachments/inspectPdf');
   const inspection = await inspectPdf(bytes);
-  if (inspection.status === 'readable') return inspection.pageCount;
+  if (inspection.status === 'readable') return inspection;
   if (inspection.status === 'damaged') throw createDamagedFileError(fileName);
   throw new UserError(`${fileName} needs a password. Save a copy without the password and attach that.`);
 }
@@ -85,8 +85,8 @@ export async function storeAttachment(device: Device, caseId: string, file: Pick
   }
 
   if (format === 'pdf') {
-    const pageCount = await countPdfPages(bytes, file.name);
-    return { ...(await storeOriginal()), kind: 'pdf', pageCount };
+    const { pageCount, hasAnnotations } = await inspectReadablePdf(bytes, file.name);
+    return { ...(await storeOriginal()), kind: 'pdf', pageCount, hasAnnotations };
   }
 
   if (isImageTruncated(bytes, format)) throw createDamagedFileError(file.name);

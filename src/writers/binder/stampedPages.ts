@@ -1,11 +1,11 @@
 import '../../utils/polyfills';
-import { Matrix, PdfArray, type PDF, type PdfRef } from '@libpdf/core';
+import { Matrix, type PDF, type PdfRef } from '@libpdf/core';
 import { formatBatesRange } from '../../rules/exhibits/bates';
 import type { CourtExhibit } from '../../types/courtCase';
 import { createPageCanvas } from '../pdf/pageCanvas';
 import type { PdfFonts } from '../pdf/pdfFonts';
-import { getContentStream, formatOperands, transformRectangle, type Bounds } from './pdfObjects';
-import { transformAnnotation } from './sources/annotations';
+import type { Bounds } from './pdfObjects';
+import { addPageForSource, appendSourceContent, getUprightBounds } from './sources/placeSource';
 import type { SourcePage } from './sources/sourcePage';
 import { drawStamps, getContentArea, type PageStamps } from './stamps';
 import { wrapAndTruncateText } from './truncatedText';
@@ -13,9 +13,6 @@ import { wrapAndTruncateText } from './truncatedText';
 export const LETTER_PORTRAIT = { width: 612, height: 792 };
 const LETTER_LANDSCAPE = { width: 792, height: 612 };
 const SLIP_SHEET = { margin: 96, top: 250, blockGap: 14, maxLineCount: 12 };
-
-/** Spare saved states, for content that restores more states than it saves. */
-const SAVED_STATE_COUNT = 4;
 
 export interface OutputDocument {
   pdf: PDF;
@@ -36,36 +33,18 @@ export function addStampedPage(
   source: SourcePage,
   stamps: PageStamps,
 ): PdfRef {
-  const { x, y, width, height } = source.bounds;
-  const uprightBounds = transformRectangle([x, y, x + width, y + height], source.orientation);
+  const uprightBounds = getUprightBounds(source);
   const pageSize = uprightBounds.width > uprightBounds.height ? LETTER_LANDSCAPE : LETTER_PORTRAIT;
   const matrix = source.orientation.multiply(getFitMatrix(uprightBounds, getContentArea(stamps, pageSize)));
 
-  const page = pdf.addPage(pageSize);
-  page.dict.set('Resources', source.resources);
-  if (source.transparencyGroup) page.dict.set('Group', source.transparencyGroup);
+  const page = addPageForSource(pdf, source, pageSize);
 
   // The stamps are drawn first, so that no graphics state left by the source can move or hide them.
   const canvas = createPageCanvas(page);
   drawStamps(canvas, fonts, stamps, pageSize);
   canvas.flushContent();
 
-  const clipOperators = `${formatOperands([x, y, width, height])} re W n`;
-  const placement = `\n${formatOperands(matrix.toArray())} cm ${clipOperators}\n${'q\n'.repeat(SAVED_STATE_COUNT)}`;
-  const contents = [
-    page.dict.get('Contents'),
-    getContentStream(pdf, placement),
-    ...source.contents,
-    getContentStream(pdf, '\nQ'.repeat(SAVED_STATE_COUNT)),
-  ];
-  page.dict.set('Contents', new PdfArray(contents.filter((stream) => stream !== undefined)));
-
-  for (const annotation of source.annotations) {
-    transformAnnotation(annotation, matrix, (reference) => pdf.getObject(reference));
-  }
-  if (source.annotations.length > 0) {
-    page.dict.set('Annots', new PdfArray(source.annotations.map((annotation) => pdf.register(annotation))));
-  }
+  appendSourceContent(pdf, page, source, matrix);
   return page.ref;
 }
 

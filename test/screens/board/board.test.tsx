@@ -26,6 +26,15 @@ test('adds an exhibit to the board', async () => {
   expect(listBoardIds(await readStoredCase())).toEqual(['px-1', 'px-2', 'px-3', 'px-4']);
 });
 
+test('tells the PDF renderer that a file has annotations', async () => {
+  const boardCase = buildBoardCase();
+  boardCase.caseData.exhibits[0].attachment.hasAnnotations = true;
+  const { device } = await renderBoardSetup(boardCase);
+  const openPdf = jest.spyOn(device.presentation, 'openPdf');
+  await pressControl('Present');
+  await waitFor(() => expect(openPdf).toHaveBeenCalledWith(expect.any(String), true));
+});
+
 test('reorders the board', async () => {
   const { readStoredCase } = await renderBoardSetup();
   await pressControl('Move PX-3 up');
