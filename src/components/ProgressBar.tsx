@@ -10,14 +10,14 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction }: ProgressBarProps) {
   const styles = useStyles();
-  const percent = Math.round(100 * Math.min(1, fraction));
+  const percent = 100 * Math.min(1, fraction);
   return (
     <View
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percent}
+      aria-valuenow={Math.round(percent)}
       style={styles.track}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />
