@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { showErrorToast } from '../../components/toast';
-import { filterCase } from '../../rules/withholding/filterCase';
+import { loadWithholding } from '../../services/exports/loadWithholding';
 import { useCaseStore } from '../../stores/StoreProvider';
 import type { CaseData } from '../../types/caseData';
 import type { Withholding } from '../../types/filteredCase';
@@ -10,8 +10,6 @@ import { CancelledError } from '../../utils/errors';
 import { yieldToUi } from '../../utils/yieldToUi';
 
 const YIELD_INTERVAL_MS = 30;
-
-const defaultWithholdingCache = new WeakMap<CaseData, Withholding>();
 
 function createBackgroundProgress(isCancelled: () => boolean): ReportProgress {
   let nextYieldTime = Date.now() + YIELD_INTERVAL_MS;
@@ -22,19 +20,6 @@ function createBackgroundProgress(isCancelled: () => boolean): ReportProgress {
     }
     if (isCancelled()) throw new CancelledError('The case changed or the screen lost focus.');
   };
-}
-
-async function loadWithholding(
-  caseData: CaseData,
-  includesConfidential: boolean,
-  reportProgress: ReportProgress,
-) {
-  if (includesConfidential) return filterCase(caseData, { includesConfidential }, reportProgress);
-  const withholding =
-    defaultWithholdingCache.get(caseData) ??
-    (await filterCase(caseData, { includesConfidential }, reportProgress));
-  defaultWithholdingCache.set(caseData, withholding);
-  return withholding;
 }
 
 /**
@@ -58,7 +43,7 @@ export function useWithholding(includesConfidential: boolean): Withholding | nul
         try {
           const withholding = await loadWithholding(
             caseData,
-            includesConfidential,
+            { includesConfidential },
             createBackgroundProgress(isCancelled),
           );
           if (!isCancelled()) setResult({ includesConfidential, withholding });

@@ -1,20 +1,11 @@
 import { toCourtCase } from '../../rules/withholding/courtCase';
-import { filterCase } from '../../rules/withholding/filterCase';
 import type { CaseData } from '../../types/caseData';
 import type { ExportContext, ExportFormat, ExportOptions } from '../../types/exportFormat';
-import type { ReportProgress } from '../../types/progress';
+import { scaleProgress } from '../../utils/scaleProgress';
+import { loadWithholding } from './loadWithholding';
 
 /** The part of the progress bar that filtering takes. */
 const FILTER_FRACTION = 0.15;
-
-function scaleProgress(
-  reportProgress: ReportProgress,
-  startFraction: number,
-  endFraction: number,
-): ReportProgress {
-  return (completedCount, totalCount) =>
-    reportProgress(startFraction + ((endFraction - startFraction) * completedCount) / (totalCount || 1), 1);
-}
 
 /** Gives `format` the view of the case that its audience may see. Screens reach writers only through this. */
 export async function runExport(
@@ -24,7 +15,7 @@ export async function runExport(
   context: ExportContext,
 ): Promise<void> {
   if (format.audience === 'backup') return format.exportFiles(caseData, context);
-  const withholding = await filterCase(
+  const withholding = await loadWithholding(
     caseData,
     options,
     scaleProgress(context.reportProgress, 0, FILTER_FRACTION),

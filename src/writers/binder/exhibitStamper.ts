@@ -6,12 +6,16 @@ import type { Binder, ReadExhibitFile } from '../../types/binder';
 import type { CourtExhibit } from '../../types/courtCase';
 import type { ReportProgress } from '../../types/progress';
 import { CancelledError } from '../../utils/errors';
+import { scaleProgress } from '../../utils/scaleProgress';
 import { embedPdfFonts, type PdfFontFiles } from '../pdf/pdfFonts';
-import { serializePdf } from './serializePdf';
+import { serializePdf } from '../pdf/serializePdf';
 import { importImagePage } from './sources/imageSource';
 import { importPdfPages } from './sources/pdfSource';
 import type { SourcePage } from './sources/sourcePage';
 import { addSlipSheet, addStampedPage, type OutputDocument } from './stampedPages';
+
+/** The part of each page's progress that saving its document takes. */
+const SAVE_FRACTION = 0.2;
 
 export interface StampingContext {
   fontFiles: PdfFontFiles;
@@ -47,7 +51,12 @@ export function createExhibitStamper(
 ): ExhibitStamper {
   const result: StampingResult = { pageCount: 0, unreadableLabels: [], missingCharacters: new Set() };
   const totalPageCount = binder.exhibits.reduce((sum, exhibit) => sum + countExhibitPages(exhibit), 0);
-  const reportProgress = () => context.reportProgress(result.pageCount, totalPageCount);
+  let savedPageCount = 0;
+  const reportProgress = () =>
+    context.reportProgress(
+      (1 - SAVE_FRACTION) * result.pageCount + SAVE_FRACTION * savedPageCount,
+      totalPageCount,
+    );
   const importOptions = { fontFile: context.fontFiles.regular, beforePage: reportProgress };
 
   async function importPages(pdf: PDF, exhibit: CourtExhibit): Promise<SourcePage[]> {
@@ -99,7 +108,15 @@ export function createExhibitStamper(
 
     saveDocument({ pdf, fonts }, title) {
       for (const character of fonts.missingCharacters) result.missingCharacters.add(character);
-      return serializePdf(pdf, title, reportProgress);
+      const reportSavedPages = (pageCount: number) => {
+        savedPageCount = pageCount;
+        return reportProgress();
+      };
+      return serializePdf(pdf, {
+        title,
+        compressesStreams: false,
+        reportProgress: scaleProgress(reportSavedPages, savedPageCount, result.pageCount),
+      });
     },
   };
 }

@@ -1,12 +1,5 @@
+import { escapeMarkup } from '../../utils/escapeMarkup';
 import { isBlank } from '../../utils/text';
-
-const ESCAPES: Record<string, string> = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '"': '&quot;',
-  "'": '&#39;',
-};
 
 /** Markup that is safe to write. Only `renderHtml` makes it from user text. */
 export interface Markup {
@@ -16,8 +9,7 @@ export interface Markup {
 export type Content = string | number | false | null | Markup | readonly Content[];
 
 function serializeContent(content: Content | undefined): string {
-  if (typeof content === 'string')
-    return content.replace(/[&<>"']/g, (character) => ESCAPES[character] ?? '');
+  if (typeof content === 'string') return escapeMarkup(content);
   if (typeof content === 'number') return String(content);
   if (!content) return '';
   return 'markup' in content ? content.markup : content.map(serializeContent).join('');

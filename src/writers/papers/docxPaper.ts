@@ -19,6 +19,7 @@ import { formatLegends } from '../../rules/papers/legends';
 import type { Paper, PaperText } from '../../types/paper';
 import type { ReportProgress } from '../../types/progress';
 import { createBodyTable, createCaption, createParagraph, toTwips } from './docxParts';
+import { appendTableRows } from './docxRows';
 import {
   BODY_FONT_SIZE,
   computePageLayout,
@@ -84,7 +85,7 @@ export async function encodeDocxPaper(paper: Paper, reportProgress: ReportProgre
   const margin = toTwips(PAGE_MARGIN);
   const bodyElements =
     body.kind === 'table'
-      ? [await createBodyTable(body, layout, reportProgress), new Paragraph({ style: 'TableText' })]
+      ? [createBodyTable(body, layout), new Paragraph({ style: 'TableText' })]
       : body.paragraphs.map(({ text, style }) => createParagraph(text, PARAGRAPH_OPTIONS[style]));
 
   const document = new Document({
@@ -117,5 +118,6 @@ export async function encodeDocxPaper(paper: Paper, reportProgress: ReportProgre
       },
     ],
   });
-  return Packer.pack(document, 'uint8array');
+  const bytes = await Packer.pack(document, 'uint8array');
+  return body.kind === 'table' ? appendTableRows(bytes, body, reportProgress) : bytes;
 }

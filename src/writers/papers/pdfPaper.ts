@@ -4,8 +4,10 @@ import { formatLegends } from '../../rules/papers/legends';
 import type { Paper, PaperText } from '../../types/paper';
 import type { ReportProgress } from '../../types/progress';
 import { UserError } from '../../utils/errors';
+import { scaleProgress } from '../../utils/scaleProgress';
 import { drawCaption } from '../pdf/pdfCaption';
 import { embedPdfFonts, type PdfFontFiles, type PdfFonts } from '../pdf/pdfFonts';
+import { serializePdf } from '../pdf/serializePdf';
 import { wrapText } from '../pdf/textLayout';
 import {
   BODY_FONT_SIZE,
@@ -23,6 +25,8 @@ const BULLET_INDENT = 18;
 const PAGE_NUMBER_WIDTH = 90;
 /** A heading starts a new page unless this many lines fit. */
 const HEADING_LINE_COUNT = 4;
+/** The fraction of the progress bar at which each stage ends. Saving takes the rest. */
+const STAGE_ENDS = { body: 0.6, margins: 0.7 };
 
 interface PaperResources {
   fonts: PdfFonts;
@@ -62,10 +66,11 @@ async function drawParagraphs(
   }
 }
 
-function drawMargins(
+async function drawMargins(
   { canvases }: PdfPageFlow,
   { title, legends }: Paper,
   { fonts, layout }: PaperResources,
+  reportProgress: ReportProgress,
 ) {
   const width = layout.contentWidth;
   const legendStyle = { font: fonts.bold, fontSize: MARGIN_FONT_SIZE };
@@ -73,12 +78,13 @@ function drawMargins(
   const legendLines = wrapText(formatLegends(legends), legendStyle, width);
   const titleLines = wrapText(title, footerStyle, width - PAGE_NUMBER_WIDTH);
   const footerBox = { left: PAGE_MARGIN, top: layout.pageHeight - PAGE_MARGIN * 0.7, width };
-  canvases.forEach((canvas, index) => {
+  for (const [index, canvas] of canvases.entries()) {
     canvas.drawLines(legendLines, legendStyle, { left: PAGE_MARGIN, top: PAGE_MARGIN / 2, width }, 'center');
     canvas.drawLines(titleLines, footerStyle, footerBox);
     canvas.drawLines([`Page ${index + 1} of ${canvases.length}`], footerStyle, footerBox, 'right');
     canvas.flushContent();
-  });
+    await reportProgress(index, canvases.length);
+  }
 }
 
 /** `missingCharacters` are those that the font lacks, which are printed as their codes. */
@@ -88,7 +94,6 @@ export async function encodePdfPaper(
   reportProgress: ReportProgress,
 ): Promise<{ bytes: Uint8Array; missingCharacters: ReadonlySet<string> }> {
   const pdf = PDF.create();
-  pdf.setTitle(paper.title);
   const resources = { fonts: embedPdfFonts(pdf, fontFiles), layout: computePageLayout(paper) };
   const flow = new PdfPageFlow(pdf, resources.layout);
 
@@ -103,12 +108,20 @@ export async function encodePdfPaper(
       'The caption doesn’t fit on one page. Shorten the parties in Edit case, or share the paper as Word.',
     );
   }
-  if (paper.body.kind === 'table') await drawTable(flow, paper.body, resources, reportProgress);
-  else await drawParagraphs(flow, paper.body, resources, reportProgress);
-  drawMargins(flow, paper, resources);
+  const reportBodyProgress = scaleProgress(reportProgress, 0, STAGE_ENDS.body);
+  if (paper.body.kind === 'table') await drawTable(flow, paper.body, resources, reportBodyProgress);
+  else await drawParagraphs(flow, paper.body, resources, reportBodyProgress);
+  await drawMargins(
+    flow,
+    paper,
+    resources,
+    scaleProgress(reportProgress, STAGE_ENDS.body, STAGE_ENDS.margins),
+  );
 
-  return {
-    bytes: await pdf.save({ subsetFonts: true }),
-    missingCharacters: resources.fonts.missingCharacters,
-  };
+  const bytes = await serializePdf(pdf, {
+    title: paper.title,
+    compressesStreams: true,
+    reportProgress: scaleProgress(reportProgress, STAGE_ENDS.margins, 1),
+  });
+  return { bytes, missingCharacters: resources.fonts.missingCharacters };
 }

@@ -57,7 +57,6 @@ function createPdfFont(embeddedFont: EmbeddedFont, missingCharacters: Set<string
   };
 }
 
-/** Save the document with `subsetFonts: true`, or it holds both whole font files. */
 export function embedPdfFonts(pdf: PDF, fontFiles: PdfFontFiles): PdfFonts {
   const missingCharacters = new Set<string>();
   return {

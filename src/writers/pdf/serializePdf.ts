@@ -1,22 +1,33 @@
 import '../../utils/polyfills';
 import {
   PdfDict,
+  PdfName,
   PdfNull,
   PdfStream,
   PdfString,
   type PDF,
-  type PdfName,
   type PdfObject,
   type PdfRef,
 } from '@libpdf/core';
+import { zlibSync } from 'fflate';
+import type { ReportProgress } from '../../types/progress';
 import { concatenateBytes } from '../../utils/bytes';
 import { memoizeByReference } from '../../utils/memoize';
 
 /** The non-ASCII comment marks the file as binary. */
 const HEADER = '%PDF-1.7\n%éé\n';
-const OBJECTS_PER_BATCH = 200;
+const OBJECTS_PER_BATCH = 20;
+/** Compressing a shorter stream saves almost nothing. */
+const MIN_COMPRESSED_BYTE_COUNT = 1024;
 /** Enough for a font matrix entry such as 0.00048828125. PDF syntax has no exponent notation. */
 const DECIMAL_PLACES = 11;
+
+interface SerializeOptions {
+  title: string;
+  /** Off for exhibits, whose streams can be too large to compress between two progress reports. */
+  compressesStreams: boolean;
+  reportProgress: ReportProgress;
+}
 
 type NumberReference = (reference: PdfRef) => number;
 
@@ -70,6 +81,12 @@ function formatObject(object: PdfObject, numberReference: NumberReference): stri
   }
 }
 
+function compressStream(stream: PdfStream) {
+  if (stream.has('Filter') || stream.data.length < MIN_COMPRESSED_BYTE_COUNT) return;
+  stream.setData(zlibSync(stream.data));
+  stream.set('Filter', PdfName.of('FlateDecode'));
+}
+
 function formatTrailer(objectOffsets: readonly number[], trailerOffset: number): string {
   const size = objectOffsets.length + 1;
   const rows = objectOffsets.map((offset) => `${String(offset).padStart(10, '0')} 00000 n \n`).join('');
@@ -77,19 +94,20 @@ function formatTrailer(objectOffsets: readonly number[], trailerOffset: number):
 }
 
 /**
- * Writes a document made with `PDF.create`, awaiting `beforeBatch` between batches of objects. The library's `save`
- * is one synchronous call, which for a full volume would freeze the progress bar and Cancel for seconds.
+ * Writes a document made with `PDF.create`, with its fonts subset. The library's `save` is one
+ * synchronous call, which for a long document would freeze the progress bar and Cancel for seconds.
  */
 export async function serializePdf(
   pdf: PDF,
-  title: string,
-  beforeBatch: () => Promise<void>,
+  { title, compressesStreams, reportProgress }: SerializeOptions,
 ): Promise<Uint8Array> {
   pdf.fonts.finalize(true);
   const information = PdfDict.of({
     Title: PdfString.fromString(title),
     Creator: PdfString.fromString('Casebound'),
   });
+  // The library numbers objects in sequence, so the newest number is their count.
+  const objectCount = pdf.register(information).objectNumber;
   const objects: PdfObject[] = [pdf.getCatalog(), information];
   const objectNumbers = new Map<PdfRef, number>();
   const objectOffsets: number[] = [];
@@ -113,7 +131,8 @@ export async function serializePdf(
   // ASCII only, so its length is its byte count.
   let pendingText = '';
   for (const [index, object] of objects.entries()) {
-    if (index % OBJECTS_PER_BATCH === 0) await beforeBatch();
+    if (index % OBJECTS_PER_BATCH === 0) await reportProgress(index, objectCount);
+    if (compressesStreams && object instanceof PdfStream) compressStream(object);
     objectOffsets.push(byteCount + pendingText.length);
     pendingText += `${index + 1} 0 obj\n${formatObject(object, numberReference)}\n`;
     if (object instanceof PdfStream) {
