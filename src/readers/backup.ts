@@ -9,12 +9,22 @@ import {
   type ManifestEntry,
   type VerifiedBackup,
 } from '../types/backup';
-import { caseDataSchema, FORMAT_VERSION } from '../types/caseData';
+import {
+  caseDataSchema,
+  COLLECTION_NAMES,
+  FORMAT_VERSION,
+  type CaseData,
+  type CaseRecord,
+} from '../types/caseData';
 import type { PickedFile } from '../types/files';
 import type { ReportProgress } from '../types/progress';
 import { UserError } from '../utils/errors';
 import { parseJson } from '../utils/json';
+import { scaleProgress } from '../utils/scaleProgress';
 import { assertEntrySize, readZipEntries, type ZipEntry } from './zip';
+
+/** The part of the progress bar that validating the records takes. */
+const RECORDS_FRACTION = 0.1;
 
 // "../x", "a/../x", "/x", "C:/x"
 const ESCAPING_PATH_PATTERN = /(^|\/)\.\.(\/|$)|^\/|^[a-z]:/i;
@@ -71,6 +81,26 @@ async function readManifest(archive: Archive): Promise<BackupManifest> {
   return manifest;
 }
 
+/** Validates one record at a time, so that Cancel is not blocked. Resolves to null when `json` is not a case. */
+async function parseCase(json: unknown, reportProgress: ReportProgress): Promise<CaseData | null> {
+  const fields = z.record(z.string(), z.unknown()).safeParse(json).data ?? {};
+  const emptyCollections = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, []]));
+  const caseData = caseDataSchema.safeParse({ ...fields, ...emptyCollections }).data;
+  if (!caseData) return null;
+  for (const [nameIndex, name] of COLLECTION_NAMES.entries()) {
+    const values = fields[name];
+    if (!Array.isArray(values)) return null;
+    const records: CaseRecord[] = caseData[name];
+    for (const [index, value] of values.entries()) {
+      await reportProgress(nameIndex + index / values.length, COLLECTION_NAMES.length);
+      const record = caseDataSchema.shape[name].element.safeParse(value).data;
+      if (!record) return null;
+      records.push(record);
+    }
+  }
+  return caseData;
+}
+
 /** Checks every byte of a backup against its manifest. Throws a `UserError` that names the file and the fault. */
 export async function readBackup(file: PickedFile, context: BackupReadContext): Promise<VerifiedBackup> {
   const archive = await openArchive(file);
@@ -90,8 +120,7 @@ export async function readBackup(file: PickedFile, context: BackupReadContext): 
   }
 
   const recordJson = decodeJson(await readVerifiedEntry(RECORDS_PATH));
-  await context.reportProgress(0, 1);
-  const caseData = caseDataSchema.safeParse(recordJson).data;
+  const caseData = await parseCase(recordJson, scaleProgress(context.reportProgress, 0, RECORDS_FRACTION));
   if (!caseData) throw createAlteredError(archive, RECORDS_PATH, 'can’t be read');
 
   const files = listCaseFiles(caseData).flatMap(({ storedName }) => {
@@ -110,6 +139,6 @@ export async function readBackup(file: PickedFile, context: BackupReadContext): 
       await consumeFile(storedFile, await readVerifiedEntry(FILES_DIRECTORY + storedFile.storedName));
     }
   };
-  await readFiles(files, () => Promise.resolve(), context.reportProgress);
+  await readFiles(files, () => Promise.resolve(), scaleProgress(context.reportProgress, RECORDS_FRACTION, 1));
   return { caseData, files, readFiles };
 }

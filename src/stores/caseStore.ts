@@ -9,6 +9,7 @@ import { createEditContext } from '../services/editContext';
 import type { CaseData } from '../types/caseData';
 import type { Device } from '../types/device';
 import type { EditRule } from '../types/edit';
+import type { ReportProgress } from '../types/progress';
 import { UserError } from '../utils/errors';
 import { createSerialQueue } from '../utils/serialQueue';
 
@@ -21,6 +22,8 @@ export interface Edit {
   rule: EditRule;
   /** For a reading position or the last backup time: not undoable, and not a change since the last backup. */
   isBookkeeping?: boolean;
+  /** For an edit of many records. Cancel ends it like a failed save. */
+  reportProgress?: ReportProgress;
 }
 
 type HistoryDirection = 'undo' | 'redo';
@@ -81,11 +84,11 @@ export function createCaseStore(device: Device) {
       return storedCase;
     }
 
-    async function commitCase(caseData: CaseData) {
+    async function commitCase(caseData: CaseData, reportProgress?: ReportProgress) {
       const previous = getEditableCase();
       set({ caseData });
       try {
-        storedCase = await saveCase(device, previous, caseData);
+        storedCase = await saveCase(device, previous, caseData, reportProgress);
       } catch (error) {
         set({ caseData: previous.caseData });
         throw error;
@@ -120,7 +123,7 @@ export function createCaseStore(device: Device) {
           set({ caseId: null, status: 'loading', caseData: NO_CASE });
         }),
 
-      editCase: ({ label, rule, isBookkeeping = false }) =>
+      editCase: ({ label, rule, isBookkeeping = false, reportProgress }) =>
         enqueueOperation(async () => {
           const previous = getEditableCase().caseData;
           const context = createEditContext(device);
@@ -132,7 +135,7 @@ export function createCaseStore(device: Device) {
             for (const entry of [...history.undo, ...history.redo])
               entry.caseData = rule(entry.caseData, context);
           } else {
-            await commitCase(setUpdatedAt(next, context.now));
+            await commitCase(setUpdatedAt(next, context.now), reportProgress);
             const undo = [...history.undo, { label, caseData: previous }].slice(-UNDO_HISTORY_LIMIT);
             history = { undo, redo: [] };
           }

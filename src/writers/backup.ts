@@ -6,10 +6,17 @@ import {
   RECORDS_PATH,
   type BackupManifest,
 } from '../types/backup';
-import { FORMAT_VERSION, type CaseData } from '../types/caseData';
+import { COLLECTION_NAMES, FORMAT_VERSION, type CaseData } from '../types/caseData';
 import type { WriteChunk } from '../types/files';
 import type { ReportProgress } from '../types/progress';
+import { concatenateBytes } from '../utils/bytes';
+import { scaleProgress } from '../utils/scaleProgress';
 import { writeZip } from './zip';
+
+/** The part of the progress bar that encoding the records takes. */
+const RECORDS_FRACTION = 0.05;
+
+const textEncoder = new TextEncoder();
 
 interface BackupContext {
   readFile: (storedName: string) => Promise<Uint8Array | null>;
@@ -18,14 +25,28 @@ interface BackupContext {
   reportProgress: ReportProgress;
 }
 
-function encodeJson(value: unknown): Uint8Array {
-  return new TextEncoder().encode(JSON.stringify(value));
+/** Encodes one record at a time, because one `JSON.stringify` of a large case would block Cancel. */
+async function encodeCase(caseData: CaseData, reportProgress: ReportProgress): Promise<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  const appendText = (text: string) => parts.push(textEncoder.encode(text));
+  appendText(`{"details":${JSON.stringify(caseData.details)}`);
+  for (const [nameIndex, name] of COLLECTION_NAMES.entries()) {
+    appendText(`,"${name}":[`);
+    for (const [index, record] of caseData[name].entries()) {
+      await reportProgress(nameIndex + index / caseData[name].length, COLLECTION_NAMES.length);
+      appendText((index > 0 ? ',' : '') + JSON.stringify(record));
+    }
+    appendText(']');
+  }
+  appendText('}');
+  return concatenateBytes(parts);
 }
 
 /** Resolves to the stored names of the missing files. They are left out, so that the rest is still saved. */
 export async function writeBackup(caseData: CaseData, context: BackupContext): Promise<string[]> {
   const files = listCaseFiles(caseData);
-  const recordBytes = encodeJson(caseData);
+  const recordBytes = await encodeCase(caseData, scaleProgress(context.reportProgress, 0, RECORDS_FRACTION));
+  const reportWriteProgress = scaleProgress(context.reportProgress, RECORDS_FRACTION, 1);
   const totalByteCount = files.reduce((sum, { byteSize }) => sum + byteSize, recordBytes.length);
   const manifest: BackupManifest = {
     application: BACKUP_APPLICATION,
@@ -37,7 +58,7 @@ export async function writeBackup(caseData: CaseData, context: BackupContext): P
 
   const writeChunk: WriteChunk = async (chunk) => {
     writtenByteCount += chunk.length;
-    await context.reportProgress(Math.min(writtenByteCount, totalByteCount), totalByteCount);
+    await reportWriteProgress(Math.min(writtenByteCount, totalByteCount), totalByteCount);
     await context.writeChunk(chunk);
   };
 
@@ -53,7 +74,7 @@ export async function writeBackup(caseData: CaseData, context: BackupContext): P
       if (bytes) await addListedEntry(FILES_DIRECTORY + storedName, bytes);
       else missingStoredNames.push(storedName);
     }
-    await addEntry(MANIFEST_PATH, encodeJson(manifest));
+    await addEntry(MANIFEST_PATH, textEncoder.encode(JSON.stringify(manifest)));
   });
   return missingStoredNames;
 }

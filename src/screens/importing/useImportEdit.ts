@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useLongTask } from '../../components/LongTaskProvider';
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { CaseData } from '../../types/caseData';
@@ -11,13 +12,16 @@ import type { EditRule } from '../../types/edit';
 export function useImportEdit() {
   const currentCase = useCaseData((caseData) => caseData);
   const { tryEditCase } = useCaseEdits();
+  const runLongTask = useLongTask();
   const [edit, setEdit] = useState<{ previousCase: CaseData; status: 'saving' | 'saved' } | null>(null);
   const isUndone = edit?.status === 'saved' && edit.previousCase.exhibits === currentCase.exhibits;
   if (isUndone) setEdit(null);
 
   async function runEdit(label: string, rule: EditRule) {
     setEdit({ previousCase: currentCase, status: 'saving' });
-    const isSaved = await tryEditCase({ label, rule, offersUndo: true });
+    const isSaved = await runLongTask('Saving', (reportProgress) =>
+      tryEditCase({ label, rule, offersUndo: true, reportProgress }),
+    ).catch(() => false);
     setEdit(isSaved ? { previousCase: currentCase, status: 'saved' } : null);
     return isSaved;
   }

@@ -6,9 +6,13 @@ import type { CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
 import type { PickedFile } from '../../types/files';
 import type { ReportProgress } from '../../types/progress';
+import { scaleProgress } from '../../utils/scaleProgress';
 import { addCase, removeIncompleteCases } from '../caseStorage/caseLifecycle';
 import { loadCase, type LoadResult } from '../caseStorage/loadCase';
 import { createEditContext } from '../editContext';
+
+/** The part of the progress bar that writing the files takes. Saving the records takes the rest. */
+const FILES_FRACTION = 0.85;
 
 export interface BackupReview {
   fileName: string;
@@ -57,12 +61,12 @@ export async function addCaseFromBackup(
 ): Promise<string> {
   const caseData = await getCaseToAdd(device, backup.caseData);
   const caseId = caseData.details.id;
-  await addCase(device, caseData, () =>
+  const writeFiles = () =>
     backup.readFiles(
       backup.files,
       ({ storedName }, bytes) => device.files.writeFile(caseId, storedName, bytes),
-      reportProgress,
-    ),
-  );
+      scaleProgress(reportProgress, 0, FILES_FRACTION),
+    );
+  await addCase(device, caseData, writeFiles, scaleProgress(reportProgress, FILES_FRACTION, 1));
   return caseId;
 }

@@ -1,5 +1,6 @@
 import type { CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
+import type { ReportProgress } from '../../types/progress';
 import { UserError } from '../../utils/errors';
 import { getIncompleteMarkerKey, parseCaseId } from './keys';
 import { saveCase } from './saveCase';
@@ -37,13 +38,18 @@ async function removeIncompleteCase(device: Device, caseId: string): Promise<voi
 }
 
 /** Stores a case under an unused id, all or nothing. `writeFiles` writes the files that its records name. */
-export function addCase(device: Device, caseData: CaseData, writeFiles?: () => Promise<void>): Promise<void> {
+export function addCase(
+  device: Device,
+  caseData: CaseData,
+  writeFiles?: () => Promise<void>,
+  reportSaveProgress?: ReportProgress,
+): Promise<void> {
   const caseId = caseData.details.id;
   return runWithCaseLock(device, caseId, async () => {
     await device.storage.setItem(getIncompleteMarkerKey(caseId), 'creating');
     try {
       await writeFiles?.();
-      await saveCase(device, createUnsavedCase(caseData), caseData);
+      await saveCase(device, createUnsavedCase(caseData), caseData, reportSaveProgress);
       await device.storage.removeItem(getIncompleteMarkerKey(caseId));
     } catch (error) {
       await Promise.allSettled([removeIncompleteCase(device, caseId)]);

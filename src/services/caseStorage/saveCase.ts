@@ -1,6 +1,7 @@
 import { getReadiness } from '../../rules/readiness/readiness';
 import { COLLECTION_NAMES, FORMAT_VERSION, type CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
+import type { ReportProgress } from '../../types/progress';
 import { getHeadKey, getPageKey } from './keys';
 import { planPages } from './paging';
 import type { StoredCase } from './storedCase';
@@ -28,23 +29,29 @@ export async function saveCase(
   device: Device,
   previous: StoredCase,
   caseData: CaseData,
+  reportProgress?: ReportProgress,
 ): Promise<StoredCase> {
   const caseId = caseData.details.id;
   const next = { ...previous, caseData, revision: previous.revision + 1, pages: { ...previous.pages } };
   const replacedPageIds: string[] = [];
+  const changedNames = COLLECTION_NAMES.filter(
+    (name) => !previous.pages[name] || previous.caseData[name] !== caseData[name],
+  );
+  const totalCount = changedNames.reduce((count, name) => count + caseData[name].length, 0);
+  let completedCount = 0;
 
-  for (const name of COLLECTION_NAMES) {
-    const previousPages = previous.pages[name];
-    if (previousPages && previous.caseData[name] === caseData[name]) continue;
-
-    const { pages, newPages } = planPages(previousPages ?? [], caseData[name], device.createId);
+  for (const name of changedNames) {
+    const previousPages = previous.pages[name] ?? [];
+    const { pages, newPages } = planPages(previousPages, caseData[name], device.createId);
     for (const { id, offset, serializedRecords } of newPages) {
+      await reportProgress?.(completedCount + offset, totalCount);
       const pageText = `{"collection":"${name}","revision":${next.revision},"offset":${offset},"records":[${serializedRecords.join(',')}]}`;
       await writeJsonText(device.storage, getPageKey(caseId, id), pageText);
     }
     const keptPages = new Set(pages);
-    for (const page of previousPages ?? []) if (!keptPages.has(page)) replacedPageIds.push(page.id);
+    for (const page of previousPages) if (!keptPages.has(page)) replacedPageIds.push(page.id);
     next.pages[name] = pages;
+    completedCount += caseData[name].length;
   }
 
   try {
