@@ -1,12 +1,10 @@
-import '../utils/zipSettings';
-import { Reader, Uint8ArrayWriter, ZipReader, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
+import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { ensureString } from 'ensure-string';
 import type { PickedFile } from '../types/files';
 import { CancelledError, UserError } from '../utils/errors';
 
 const MAX_ENTRY_COUNT = 50_000;
 const MAX_ENTRY_MEGABYTES = 500;
-const READ_AHEAD_BYTES = 512 * 1024;
 
 /** Metadata that macOS and Windows add when they compress a directory. */
 const SYSTEM_ENTRY_PATTERN = /^__MACOSX\/|(^|\/)(\.DS_Store|Thumbs\.db|desktop\.ini)$/;
@@ -19,32 +17,6 @@ export interface ZipEntry extends PickedFile {
 interface ZipReadOptions {
   /** For a caller that verifies each entry with its own hash. CRC-32 runs in JavaScript and is slow on Hermes. */
   skipsCrcCheck?: boolean;
-}
-
-/** Replaces zip.js's `BlobReader`, because React Native's `Blob` cannot be created from bytes. */
-class PickedFileReader extends Reader<PickedFile> {
-  private readonly file: PickedFile;
-  private buffer: { offset: number; bytes: Uint8Array } = { offset: 0, bytes: new Uint8Array() };
-
-  constructor(file: PickedFile) {
-    super(file);
-    this.file = file;
-    this.size = file.byteSize;
-  }
-
-  // zip.js makes three reads for each entry, and one read from the device can serve many small entries.
-  async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
-    let { buffer } = this;
-    if (offset < buffer.offset || offset + length > buffer.offset + buffer.bytes.length) {
-      buffer = {
-        offset,
-        bytes: await this.file.readBytes(offset, offset + Math.max(length, READ_AHEAD_BYTES)),
-      };
-      this.buffer = buffer;
-    }
-    const start = offset - buffer.offset;
-    return new Uint8Array(buffer.bytes.subarray(start, start + length));
-  }
 }
 
 function replaceError(message: string) {
@@ -72,6 +44,7 @@ function toZipEntry(entry: FileEntry, zipName: string): ZipEntry {
     byteSize,
     readBytes: async (start, end) => {
       assertEntrySize({ path, byteSize }, zipName);
+      const { Uint8ArrayWriter } = await import('../utils/zipLibrary');
       // zip.js rejects as soon as the output exceeds the declared size.
       const bytes = await entry
         .getData(new Uint8ArrayWriter())
@@ -86,6 +59,7 @@ export async function readZipEntries(
   zipFile: PickedFile,
   { skipsCrcCheck = false }: ZipReadOptions = {},
 ): Promise<ZipEntry[]> {
+  const { PickedFileReader, ZipReader } = await import('../utils/zipLibrary');
   const zipReader = new ZipReader(new PickedFileReader(zipFile), {
     checkSignature: !skipsCrcCheck,
     // macOS writes UTF-8 names without the zip format's UTF-8 flag.

@@ -1,5 +1,3 @@
-import '../utils/zipSettings';
-import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 import type { WriteChunk } from '../types/files';
 
 type AddZipEntry = (path: string, bytes: Uint8Array) => Promise<void>;
@@ -12,6 +10,7 @@ export async function writeZip(
   writeChunk: WriteChunk,
   addEntries: (addEntry: AddZipEntry) => Promise<void>,
 ): Promise<void> {
+  const { Uint8ArrayReader, ZipWriter } = await import('../utils/zipLibrary');
   const output = new WritableStream<Uint8Array>({ write: (chunk) => writeChunk(chunk) });
   const zipWriter = new ZipWriter(output, { level: 0 });
   await addEntries(async (path, bytes) => {

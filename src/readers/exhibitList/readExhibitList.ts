@@ -26,9 +26,9 @@ function assertSizeLimit(size: number): void {
 }
 
 /** Goes by content, because programs save CSV and HTML under the name .xls. */
-function readSourceTables(bytes: Uint8Array): SourceTable[] {
+async function readSourceTables(bytes: Uint8Array): Promise<SourceTable[]> {
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
-  if (signature === ZIP_SIGNATURE) return readWordTables(bytes) ?? readWorkbook(bytes);
+  if (signature === ZIP_SIGNATURE) return (await readWordTables(bytes)) ?? readWorkbook(bytes);
   if (signature === LEGACY_OFFICE_SIGNATURE) return readWorkbook(bytes);
   if (signature === '%PDF') {
     throw new UserError(
@@ -86,7 +86,9 @@ export async function readExhibitList(
   const isPasted = typeof source === 'string';
   assertSizeLimit(isPasted ? source.length : source.byteSize);
   await reportProgress(1, STAGE_COUNT);
-  const sourceTables = isPasted ? [readDelimitedText(source)] : readSourceTables(await source.readBytes());
+  const sourceTables = isPasted
+    ? [readDelimitedText(source)]
+    : await readSourceTables(await source.readBytes());
   await reportProgress(2, STAGE_COUNT);
   const tables = buildListTables(sourceTables);
   await reportProgress(3, STAGE_COUNT);

@@ -1,7 +1,7 @@
 import '../../utils/polyfills';
 import { ensureString } from 'ensure-string';
-import { unzipSync } from 'fflate';
 import { UserError } from '../../utils/errors';
+import { readZipEntries } from '../zip';
 import { assertColumnLimit, type SourceRow, type SourceTable } from './sourceTable';
 import { createParagraphNumberer } from './wordNumbering';
 import {
@@ -29,21 +29,27 @@ const FIXED_TEXT_BY_TAG = new Map([
   ...['w:pPr', 'w:rPr', 'w:del', 'w:moveFrom', 'mc:Fallback'].map((tagName) => [tagName, ''] as const),
 ]);
 
-function unzipParts(bytes: Uint8Array): Record<string, Uint8Array | undefined> {
-  try {
-    return unzipSync(bytes, {
-      filter: ({ name, originalSize }) => {
-        if (originalSize > MAX_PART_BYTES)
-          throw new UserError('This file is too large to read. Save the list as CSV.');
-        return PART_NAMES.some((partName) => partName === name);
-      },
-    });
-  } catch (error) {
-    if (error instanceof UserError) throw error;
-    throw new UserError('This file is damaged, or only part of it was copied. Get a new copy.', {
-      cause: error,
-    });
+function throwDamagedError(cause: unknown): never {
+  throw new UserError('This file is damaged, or only part of it was copied. Get a new copy.', { cause });
+}
+
+async function unzipParts(bytes: Uint8Array): Promise<Record<string, Uint8Array | undefined>> {
+  const entries = await readZipEntries({
+    name: '',
+    byteSize: bytes.length,
+    readBytes: async (start, end) => bytes.subarray(start, end),
+  }).catch(throwDamagedError);
+  if (entries.some(({ byteSize }) => byteSize > MAX_PART_BYTES))
+    throw new UserError('This file is too large to read. Save the list as CSV.');
+
+  const parts: Record<string, Uint8Array | undefined> = {};
+  for (const name of PART_NAMES) {
+    parts[name] = await entries
+      .find(({ path }) => path === name)
+      ?.readBytes()
+      .catch(throwDamagedError);
   }
+  return parts;
 }
 
 function isBoxChecked(checkBox: XmlNode): boolean {
@@ -107,8 +113,8 @@ function readTableRows(table: XmlNode, readParagraph: ReadParagraph): SourceRow[
  * Returns null when the zip is no Word document. Consecutive tables of one width are one list, split by pages
  * or headings, so they are joined, with the paragraph between them as a section row.
  */
-export function readWordTables(bytes: Uint8Array): SourceTable[] | null {
-  const parts = unzipParts(bytes);
+export async function readWordTables(bytes: Uint8Array): Promise<SourceTable[] | null> {
+  const parts = await unzipParts(bytes);
   if (!parts['word/document.xml']) return null;
   const parsePart = (name: (typeof PART_NAMES)[number]) => parseXml(ensureString(parts[name] ?? ''));
   const getParagraphNumber = createParagraphNumberer(

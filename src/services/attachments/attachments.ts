@@ -30,7 +30,7 @@ async function readPickedFile(file: PickedFile): Promise<Uint8Array> {
 }
 
 async function inspectReadablePdf(bytes: Uint8Array, fileName: string) {
-  const { inspectPdf } = await import('../../readers/attachments/inspectPdf');
+  const { inspectPdf } = await import('../../readers/documentChunk');
   const inspection = await inspectPdf(bytes);
   if (inspection.status === 'readable') return inspection;
   if (inspection.status === 'damaged') throw createDamagedFileError(fileName);

@@ -8,6 +8,7 @@ import type { StampingResult } from '../../writers/binder/exhibitStamper';
 import { formatMissingCharacterWarning } from '../../writers/pdf/pdfFonts';
 import { writeAndShareFile } from '../sharing';
 import { loadStampingContext } from './stampingContext';
+import { writeZip } from '../../writers/zip';
 
 function reportWarnings(
   { unreadableLabels, missingCharacters }: StampingResult,
@@ -30,8 +31,7 @@ async function exportBinder(
   const binder = createBinder(courtCase, settings);
   if (binder.exhibits.length === 0) throw new UserError('There are no exhibits to put in the binder.');
 
-  const { createBinderWriter } = await import('../../writers/binder/binderWriter');
-  const { writeZip } = await import('../../writers/zip');
+  const { createBinderWriter } = await import('../../readers/documentChunk');
   const writer = createBinderWriter(
     binder,
     settings.output,

@@ -29,7 +29,7 @@ async function exportJurySet(
     'These admitted exhibits have no file',
   );
 
-  const { writeJurySet } = await import('../../writers/binder/jurySet');
+  const { writeJurySet } = await import('../../readers/documentChunk');
   const stampingContext = await loadStampingContext(courtCase.caseId, context);
   const jurySet = { caption: courtCase.caption, exhibits, addsStickers: settings.addsStickers };
   await writeAndShareFile(context.device, {

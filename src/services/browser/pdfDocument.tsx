@@ -1,6 +1,5 @@
 import '../../utils/polyfills';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
-import { getDocumentProxy, getResolvedPDFJS, registerImageDecoders } from 'unpdf';
 import type { PagedDocument, PageProps } from '../../types/presentation';
 import { createPageRenderer, type PageRenderer } from './pdfPageRenderer';
 
@@ -8,6 +7,7 @@ import { createPageRenderer, type PageRenderer } from './pdfPageRenderer';
 const FONT_OPTIONS = { standardFontDataUrl: '/pdfjs/standard_fonts/', cMapUrl: '/pdfjs/cmaps/' };
 
 export async function loadPdfRenderer(): Promise<void> {
+  const { getResolvedPDFJS, registerImageDecoders } = await import('unpdf');
   // Without the decoders, CCITT, JBIG2 and JPEG 2000 scans render blank and raise no error.
   registerImageDecoders();
   await getResolvedPDFJS();
@@ -46,6 +46,7 @@ function PdfPage({ renderer, pageNumber, width, height, onLoad, onError }: PdfPa
 
 export async function openPdf(uri: string): Promise<PagedDocument> {
   await loadPdfRenderer();
+  const { getDocumentProxy } = await import('unpdf');
   const pdf = await getDocumentProxy(new URL(uri), FONT_OPTIONS);
   const renderer = createPageRenderer(pdf);
   return {

@@ -16,7 +16,7 @@ const PAPER_ENCODERS: Record<PaperFileType, PaperEncoder> = {
   pdf: {
     mimeType: 'application/pdf',
     async encodePaper(paper, { device, reportProgress, reportWarning }) {
-      const { encodePdfPaper } = await import('../../writers/papers/pdfPaper');
+      const { encodePdfPaper } = await import('../../readers/documentChunk');
       const { bytes, missingCharacters } = await encodePdfPaper(
         paper,
         await loadPdfFontFiles(device),
@@ -38,7 +38,7 @@ const PAPER_ENCODERS: Record<PaperFileType, PaperEncoder> = {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     async encodePaper({ body, ...paper }, { reportProgress }) {
       if (body.kind !== 'table') throw new Error(`XLSX needs a table body, but body.kind is "${body.kind}".`);
-      const { encodeXlsxPaper } = await import('../../writers/papers/xlsxPaper');
+      const { encodeXlsxPaper } = await import('../../readers/documentChunk');
       return encodeXlsxPaper({ ...paper, body }, reportProgress);
     },
   },
