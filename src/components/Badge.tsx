@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../constants/palette';
 import { RADIUS, SPACE } from '../constants/scales';
@@ -13,7 +14,7 @@ interface BadgeProps {
   variant?: 'pill' | 'tag';
 }
 
-export function Badge({ label, tone = 'neutral', icon, variant = 'pill' }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon, variant = 'pill' }: BadgeProps) {
   const { fill } = usePalette().tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: fill, borderRadius: RADIUS[variant] }]}>
@@ -23,7 +24,7 @@ export function Badge({ label, tone = 'neutral', icon, variant = 'pill' }: Badge
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { resolveColor, type ColorRole, type Tone } from '../constants/palette';
 import { usePalette } from './theme';
 
@@ -10,6 +11,6 @@ interface IconProps {
   color?: ColorRole | Tone;
 }
 
-export function Icon({ name, size = 20, color = 'secondary' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'secondary' }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={resolveColor(usePalette(), color)} />;
-}
+});

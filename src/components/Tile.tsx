@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../constants/palette';
 import { RADIUS, SPACE } from '../constants/scales';
@@ -14,7 +15,7 @@ interface TileProps {
 }
 
 /** The tinted square at the start of a row or record card. */
-export function Tile({ icon, text, tone = 'teal', variant = 'square' }: TileProps) {
+export const Tile = memo(function Tile({ icon, text, tone = 'teal', variant = 'square' }: TileProps) {
   const { fill } = usePalette().tones[tone];
   return (
     <View
@@ -33,7 +34,7 @@ export function Tile({ icon, text, tone = 'teal', variant = 'square' }: TileProp
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { minWidth: 40, minHeight: 40, alignItems: 'center', justifyContent: 'center' },

@@ -7,6 +7,9 @@ import { ADD_BUTTON_CLEARANCE } from './AddButton';
 /** FlashList keeps the first visible row in view by default, which hides rows that a filter adds above it. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** FlashList's default on a phone. In a browser it would mount twice as far beyond the viewport. */
+const DRAW_DISTANCE = 250;
+
 const RowSeparator = () => <View style={styles.rowGap} />;
 const CardSeparator = () => <View style={styles.cardGap} />;
 const SEPARATORS = { rows: RowSeparator, cards: CardSeparator, none: undefined };
@@ -33,6 +36,7 @@ export function VirtualList<Item extends { id: string }>({
   return (
     <FlashList
       renderItem={renderExistingItem}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemId}
       ItemSeparatorComponent={SEPARATORS[spacing]}
       contentContainerStyle={styles.content}

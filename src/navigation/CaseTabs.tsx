@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../components/useLayoutSize';
 import type { TabParams } from '../types/routes/navigation';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
@@ -13,9 +14,17 @@ export function CaseTabs() {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
+      screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
-      tabBar={(tabBarProps) => (isPhone ? <TabPill {...tabBarProps} /> : <TabSidebar {...tabBarProps} />)}
+      // Changing `tabBarPosition` reinserts the screens, which resets their scroll offsets with no scroll event.
+      tabBar={() => null}
+      layout={({ children, state, navigation }) => (
+        <View style={[styles.container, !isPhone && styles.row]}>
+          {!isPhone && <TabSidebar state={state} navigation={navigation} />}
+          {children}
+          {isPhone && <TabPill state={state} navigation={navigation} />}
+        </View>
+      )}
     >
       {TABS.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
@@ -23,3 +32,8 @@ export function CaseTabs() {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  row: { flexDirection: 'row' },
+});

@@ -1,4 +1,4 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { NavigationHelpers, NavigationState, ParamListBase } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -9,7 +9,12 @@ import { TABS } from './tabs';
 
 const MIN_WIDTH_FOR_LABELS = 360;
 
-interface TabButtonsProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
+export interface TabBarProps {
+  state: NavigationState;
+  navigation: NavigationHelpers<ParamListBase>;
+}
+
+interface TabButtonsProps extends TabBarProps {
   variant: 'pill' | 'rail' | 'sidebar';
 }
 

@@ -1,13 +1,14 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { defineStyles } from '../components/theme';
 import { ELEVATION, RADIUS, SPACE } from '../constants/scales';
-import { TabButtons } from './TabButtons';
+import { TabButtons, type TabBarProps } from './TabButtons';
 
 /** The phone's tab bar. It is in normal flow, so it never covers content. */
-export function TabPill({ state, navigation, insets }: BottomTabBarProps) {
+export function TabPill({ state, navigation }: TabBarProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   if (isKeyboardVisible) return null;
   return (

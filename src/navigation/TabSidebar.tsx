@@ -1,17 +1,18 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StackActions } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { defineStyles } from '../components/theme';
 import { useLayoutSize } from '../components/useLayoutSize';
 import { SPACE } from '../constants/scales';
 import { useCaseData } from '../stores/StoreProvider';
-import { TabButtons } from './TabButtons';
+import { TabButtons, type TabBarProps } from './TabButtons';
 
 /** A narrow rail on a tablet, and a sidebar with the case name on a desktop. */
-export function TabSidebar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabSidebar({ state, navigation }: TabBarProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const isDesktop = useLayoutSize() === 'desktop';
   const caseName = useCaseData((caseData) => caseData.details.name);
   return (

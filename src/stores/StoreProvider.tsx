@@ -1,4 +1,13 @@
-import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+} from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { useDevice } from '../components/DeviceContext';
 import type { CaseData } from '../types/caseData';
@@ -36,9 +45,27 @@ export function useCaseState<Selection>(select: (state: CaseState) => Selection)
   return useStore(useCaseStore(), select);
 }
 
-/** `select` must return a part of the case or a primitive. Derive new objects from the result in `useMemo`. */
+/**
+ * `select` must return a part of the case or a primitive. Derive new objects from the result in `useMemo`.
+ * A hidden tab or a covered screen does not render for an edit until it has focus again.
+ */
 export function useCaseData<Selection>(select: (caseData: CaseData) => Selection): Selection {
-  return useCaseState((state) => select(state.caseData));
+  const caseStore = useCaseStore();
+  const navigation = use(NavigationContext);
+  const subscribeWhileFocused = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation?.addListener('focus', onChange);
+      const unsubscribeFromStore = caseStore.subscribe(() => {
+        if (navigation?.isFocused() ?? true) onChange();
+      });
+      return () => {
+        removeFocusListener?.();
+        unsubscribeFromStore();
+      };
+    },
+    [caseStore, navigation],
+  );
+  return useSyncExternalStore(subscribeWhileFocused, () => select(caseStore.getState().caseData));
 }
 
 export function useCaseList<Selection>(select: (state: CaseListState) => Selection): Selection {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/palette';
 import { SPACE } from '../../constants/scales';
@@ -10,6 +10,7 @@ import { Row } from '../Row';
 import { SearchBox } from '../SearchBox';
 import { Tile } from '../Tile';
 import { VirtualList } from '../VirtualList';
+import { useSearchWarmup } from '../useSearchWarmup';
 
 /** How a picker lists, shows and searches one kind of record. */
 export interface PickerSource<Item> {
@@ -59,8 +60,8 @@ export function PickerSheet<Item extends { id: string }>({
 function PickerList<Item extends { id: string }>({ source, selectedIds, onToggle }: PickerListProps<Item>) {
   const { pluralNoun, items, describeItem, searchItems } = source;
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
-  const matches = useMemo(() => searchItems(items, deferredQuery), [searchItems, items, deferredQuery]);
+  useSearchWarmup(items, searchItems);
+  const matches = useMemo(() => searchItems(items, query.trim()), [searchItems, items, query]);
   return (
     <>
       <View style={styles.search}>

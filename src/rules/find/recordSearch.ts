@@ -7,6 +7,8 @@ import { createSnippet, unfoldSpan, type FindPhrase, type Snippet } from './phra
 export type SearchedCollection = 'exhibits' | 'witnesses' | 'clips' | 'events' | 'steps';
 
 interface RecordSearch<Item> {
+  /** Folds and caches the records' text ahead of a search. */
+  indexRecords: (records: readonly Item[]) => void;
   filterRecords: (records: readonly Item[], findPhrase: FindPhrase) => Item[];
   /** Returns the first field that matches, by the label that its form gives it. */
   describeMatch: (record: Item, findPhrase: FindPhrase) => { fieldLabel: string; snippet: Snippet } | null;
@@ -20,6 +22,7 @@ function createRecordSearch<Item extends object>(
     Object.values(getTextsByLabel(record)).filter(Boolean).map(foldText).join('\n'),
   );
   return {
+    indexRecords: (records) => records.forEach(getSearchText),
     filterRecords: (records, findPhrase) => records.filter((record) => findPhrase(getSearchText(record))),
     describeMatch: (record, findPhrase) => {
       for (const [fieldLabel, text] of Object.entries(getTextsByLabel(record))) {

@@ -21,7 +21,7 @@ export const sortEvents = memoizeByReference((events: readonly TimelineEvent[]):
     .map(({ event }) => event),
 );
 
-const searchEvents = createTextSearch((event: TimelineEvent) => [
+export const searchEvents = createTextSearch((event: TimelineEvent) => [
   getSortKey(event),
   event.title,
   event.description,

@@ -16,10 +16,14 @@ export function listMatrixColumns(
   caseData: Pick<CaseData, 'issues' | 'exhibits' | 'clips'>,
   witnesses: readonly Witness[],
 ): Issue[] {
-  const hasUncodedItem = witnesses.some((witness) => {
-    const { exhibits, clips } = listWitnessItems(caseData, witness);
-    return [...exhibits, ...clips].some(({ issueIds }) => issueIds.length === 0);
-  });
+  const uncodedIds = new Set(
+    [...caseData.exhibits, ...caseData.clips]
+      .filter(({ issueIds }) => issueIds.length === 0)
+      .map(({ id }) => id),
+  );
+  const hasUncodedItem = witnesses.some(({ exhibitIds, clipIds }) =>
+    [...exhibitIds, ...clipIds].some((id) => uncodedIds.has(id)),
+  );
   return hasUncodedItem ? [...caseData.issues, OTHER_ISSUE] : caseData.issues;
 }
 

@@ -1,10 +1,10 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { DetailPane } from '../../components/useDetailPane';
 import { VirtualList } from '../../components/VirtualList';
-import { filterClips, type ClipFilter } from '../../rules/clips/clips';
+import { filterClips, searchClips, type ClipFilter } from '../../rules/clips/clips';
 import { useCaseData } from '../../stores/StoreProvider';
 import { WITNESS_SOURCE } from '../forms/pickerSources';
 import { ClipCard } from './ClipCard';
@@ -12,6 +12,7 @@ import { NoMatches } from './filters/NoMatches';
 import { SearchAndIssueFilters } from './filters/SearchAndIssueFilters';
 import { PickerFilterChip } from './filters/PickerFilterChip';
 import { ImportTranscriptButton } from './transcripts/ImportTranscriptButton';
+import { useSearchWarmup } from '../../components/useSearchWarmup';
 
 const NO_FILTER: ClipFilter = { query: '', issueIds: [], witnessId: null };
 
@@ -23,8 +24,8 @@ export function ClipList({ pane }: ClipListProps) {
   const clips = useCaseData((caseData) => caseData.clips);
   const witnesses = useCaseData((caseData) => caseData.witnesses);
   const [filter, setFilter] = useState(NO_FILTER);
-  const deferredFilter = useDeferredValue(filter);
-  const matches = useMemo(() => filterClips(clips, deferredFilter), [clips, deferredFilter]);
+  useSearchWarmup(clips, searchClips);
+  const matches = useMemo(() => filterClips(clips, filter), [clips, filter]);
 
   const filters = (
     <SearchAndIssueFilters searchLabel="Search clips" filter={filter} onChange={setFilter}>

@@ -12,7 +12,12 @@ import { useFileDrop } from '../../components/useFileDrop';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { VirtualList } from '../../components/VirtualList';
 import { SPACE } from '../../constants/scales';
-import { EMPTY_EXHIBIT_FILTER, filterExhibits, type ExhibitFilter } from '../../rules/exhibits/exhibitSearch';
+import {
+  EMPTY_EXHIBIT_FILTER,
+  filterExhibits,
+  searchExhibits,
+  type ExhibitFilter,
+} from '../../rules/exhibits/exhibitSearch';
 import { indexExhibitWarnings } from '../../rules/exhibits/exhibitWarnings';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { Exhibit } from '../../types/exhibit';
@@ -25,6 +30,7 @@ import { BinderFilters } from './BinderFilters';
 import { ExhibitRow } from './ExhibitRow';
 import { SelectionControls } from './SelectionControls';
 import { useExhibitSelection } from './useExhibitSelection';
+import { useSearchWarmup } from '../../components/useSearchWarmup';
 
 interface BinderListProps {
   pane: DetailPane;
@@ -38,11 +44,10 @@ function formatShownCount(shownCount: number, totalCount: number): string {
 export function BinderList({ pane }: BinderListProps) {
   const navigation = useNavigation<AppNavigation>();
   const listRef = useRef<FlashListRef<Exhibit>>(null);
-  // Deferred, so that a save or a keystroke is painted before the list is sorted and filtered.
-  const exhibits = useDeferredValue(useCaseData((caseData) => caseData.exhibits));
+  const exhibits = useCaseData((caseData) => caseData.exhibits);
   const [filter, setFilter] = useState(EMPTY_EXHIBIT_FILTER);
-  const deferredFilter = useDeferredValue(filter);
-  const shownExhibits = useMemo(() => filterExhibits(exhibits, deferredFilter), [exhibits, deferredFilter]);
+  useSearchWarmup(exhibits, searchExhibits);
+  const shownExhibits = useMemo(() => filterExhibits(exhibits, filter), [exhibits, filter]);
   // The first paint of the tab does not wait for every Bates range to be parsed.
   const warningsById = indexExhibitWarnings(useDeferredValue(exhibits, []));
   const selection = useExhibitSelection(exhibits);

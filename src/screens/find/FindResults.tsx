@@ -7,7 +7,7 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { SPACE } from '../../constants/scales';
 import { findDestinations } from '../../rules/find/destinations';
 import { createPhraseFinder } from '../../rules/find/phrase';
-import type { SearchedCollection } from '../../rules/find/recordSearch';
+import { RECORD_SEARCHES, type SearchedCollection } from '../../rules/find/recordSearch';
 import { useCaseData } from '../../stores/StoreProvider';
 import { listKeys } from '../../utils/collections';
 import { formatCount } from '../../utils/text';
@@ -20,6 +20,7 @@ import {
   type ResultSection,
 } from './resultSections';
 import { useTestimonySearch } from './useTestimonySearch';
+import { useSearchWarmup } from '../../components/useSearchWarmup';
 
 export type FindScope = 'all' | 'transcripts' | SearchedCollection;
 
@@ -39,6 +40,10 @@ function formatMatchCount(sections: readonly ResultSection[]): string {
 
 export const FindResults = memo(function FindResults({ query, scope }: FindResultsProps) {
   const caseData = useCaseData((current) => current);
+  useSearchWarmup(caseData.exhibits, RECORD_SEARCHES.exhibits.indexRecords);
+  useSearchWarmup(caseData.witnesses, RECORD_SEARCHES.witnesses.indexRecords);
+  useSearchWarmup(caseData.clips, RECORD_SEARCHES.clips.indexRecords);
+  useSearchWarmup(caseData.events, RECORD_SEARCHES.events.indexRecords);
   const findPhrase = useMemo(() => createPhraseFinder(query), [query]);
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const expandSection = useCallback(

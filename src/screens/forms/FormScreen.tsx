@@ -1,4 +1,4 @@
-import { useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, useDeferredValue, useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -17,6 +17,12 @@ interface FormScreenProps<Values extends FieldValues> extends PropsWithChildren 
   title: string;
   subtitle?: string;
   headerActions?: ReactNode;
+}
+
+/** Paints the first card before the rest mount, and keeps a render of the whole form from delaying input. */
+function DeferredCards({ children }: PropsWithChildren) {
+  const cards = Children.toArray(children);
+  return useDeferredValue(cards, cards.slice(0, 1));
 }
 
 /** The frame of every form: header, draft notice, scrolling cards and the Save bar. */
@@ -64,7 +70,11 @@ export function FormScreen<Values extends FieldValues>({
             actions={[{ label: 'Discard changes', onPress: form.revertChanges }]}
           />
         )}
-        {draftStatus !== 'loading' && <FormErrorContext value={errorHandlers}>{children}</FormErrorContext>}
+        {draftStatus !== 'loading' && (
+          <FormErrorContext value={errorHandlers}>
+            <DeferredCards>{children}</DeferredCards>
+          </FormErrorContext>
+        )}
       </ScrollPage>
       <ActionBar>
         {draftStatus === 'unsaved' && (

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { useDetailPane } from '../../components/useDetailPane';
 import { VirtualList } from '../../components/VirtualList';
-import { filterEvents, type EventFilter } from '../../rules/timeline/timeline';
+import { filterEvents, searchEvents, type EventFilter } from '../../rules/timeline/timeline';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/routes/navigation';
 import { formatCount } from '../../utils/text';
@@ -15,6 +15,7 @@ import { NoMatches } from '../clips/filters/NoMatches';
 import { SearchAndIssueFilters } from '../clips/filters/SearchAndIssueFilters';
 import { EventEditor } from './EventEditor';
 import { EventRow } from './EventRow';
+import { useSearchWarmup } from '../../components/useSearchWarmup';
 
 const NO_FILTER: EventFilter = { query: '', issueIds: [] };
 
@@ -28,8 +29,8 @@ export function TimelineScreen({ navigation }: TimelineScreenProps) {
     useCallback((eventId) => navigation.navigate('EventForm', { eventId }), [navigation]),
   );
   const [filter, setFilter] = useState(NO_FILTER);
-  const deferredFilter = useDeferredValue(filter);
-  const matches = useMemo(() => filterEvents(events, deferredFilter), [events, deferredFilter]);
+  useSearchWarmup(events, searchEvents);
+  const matches = useMemo(() => filterEvents(events, filter), [events, filter]);
 
   const filters = <SearchAndIssueFilters searchLabel="Search events" filter={filter} onChange={setFilter} />;
   const emptyState = (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { VirtualList } from '../../components/VirtualList';
@@ -20,9 +20,8 @@ interface MatrixGridProps {
 export function MatrixGrid({ witnesses, activeWitnessId, onOpenWitness }: MatrixGridProps) {
   const navigation = useNavigation<AppNavigation>();
   const issues = useCaseData((caseData) => caseData.issues);
-  // Deferred, because this tab stays mounted while exhibits and clips are edited on other screens.
-  const exhibits = useDeferredValue(useCaseData((caseData) => caseData.exhibits));
-  const clips = useDeferredValue(useCaseData((caseData) => caseData.clips));
+  const exhibits = useCaseData((caseData) => caseData.exhibits);
+  const clips = useCaseData((caseData) => caseData.clips);
   const columns = useMemo(
     () => listMatrixColumns({ issues, exhibits, clips }, witnesses),
     [issues, exhibits, clips, witnesses],

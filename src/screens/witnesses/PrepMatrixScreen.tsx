@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -25,11 +25,7 @@ export function PrepMatrixScreen() {
   );
   const witnesses = useCaseData((caseData) => caseData.witnesses);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const shownWitnesses = useMemo(
-    () => WITNESS_SOURCE.searchItems(witnesses, deferredQuery),
-    [witnesses, deferredQuery],
-  );
+  const shownWitnesses = useMemo(() => WITNESS_SOURCE.searchItems(witnesses, query), [witnesses, query]);
   const readyCount = witnesses.filter(({ prepStatus }) => prepStatus === 'ready').length;
   const hasWitnesses = witnesses.length > 0;
 

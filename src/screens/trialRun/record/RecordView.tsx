@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -16,6 +16,7 @@ import { isBlank } from '../../../utils/text';
 import { CourtDayRow } from '../courtDay/CourtDayRow';
 import { ExhibitSheet } from './ExhibitSheet';
 import { RecordExhibitRow } from './RecordExhibitRow';
+import { useSearchWarmup } from '../../../components/useSearchWarmup';
 
 const TOOLS = [
   { label: 'Before you rest', icon: 'checkmark-done-outline', routeName: 'BeforeYouRest' },
@@ -30,11 +31,8 @@ export function RecordView() {
   const [query, setQuery] = useState('');
   const [openExhibitId, setOpenExhibitId] = useState<string | null>(null);
   const listRef = useRef<FlashListRef<Exhibit>>(null);
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(
-    () => searchExhibitsByNumberFirst(exhibits, deferredQuery),
-    [exhibits, deferredQuery],
-  );
+  useSearchWarmup(exhibits, searchExhibitsByNumberFirst);
+  const matches = useMemo(() => searchExhibitsByNumberFirst(exhibits, query), [exhibits, query]);
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -56,7 +54,7 @@ export function RecordView() {
         data={matches}
         renderItem={({ item }) => <RecordExhibitRow exhibit={item} onPress={openExhibit} />}
         ListHeaderComponent={
-          isBlank(deferredQuery) ? (
+          isBlank(query) ? (
             <View style={styles.header}>
               <CourtDayRow />
               <Inline>
