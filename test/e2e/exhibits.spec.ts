@@ -24,6 +24,7 @@ async function openNewExhibit(page) {
   await openBinder(page);
   await getButton(page, 'Add exhibit').click();
   await expect(getField(page, 'Number')).toHaveValue('PX-1');
+  await expect(getButton(page, 'Choose file')).toBeVisible();
 }
 
 test('an attached PDF is shared out with its original bytes', async ({ page }) => {
@@ -116,4 +117,24 @@ test('a binder that is covered by a form mounts no more rows', async ({ page }) 
   await getField(page, 'Custodian').fill('Lee');
   await getButton(page, 'Add flag').click();
   expect(await page.getByText(/^PX-\d+$/).count()).toBeLessThan(60);
+});
+
+test('a scrolled binder keeps its rows when the window widens behind another tab', async ({ page }) => {
+  await openBinder(
+    page,
+    Array.from({ length: 300 }, (_, index) => buildExhibit({ number: index + 1 })),
+  );
+  await getText(page, 'PX-1').hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(getText(page, 'PX-1')).toBeHidden();
+  await openTab(page, 'Timeline');
+  await page.setViewportSize({ width: 820, height: 844 });
+  await openTab(page, 'Exhibits');
+  await expect
+    .poll(() =>
+      getText(page, /^PX-\d{2,}$/).evaluateAll((labels) =>
+        labels.map((label) => label.getBoundingClientRect()).some(({ top }) => top > 0 && top < innerHeight),
+      ),
+    )
+    .toBe(true);
 });
