@@ -1,5 +1,5 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Animated, Image } from 'react-native';
 import { App } from '../../App';
 import { hideToast } from '../../src/components/toast';
 import { addCase } from '../../src/services/caseStorage/caseLifecycle';
@@ -10,6 +10,19 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // jest-expo mocks the native getSize with a callback, but React Native 0.86 calls it as a promise.
 jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(320, 240));
+
+// An animation's frames run on timers, outside `act`, so each animation jumps to its end.
+jest.spyOn(Animated, 'timing').mockImplementation((animatedValue, { toValue }) => ({
+  start(onEnd) {
+    animatedValue.setValue(toValue);
+    onEnd?.({ finished: true });
+  },
+}));
+
+// react-native-modal reads this deprecated export, whose getter logs a warning.
+jest
+  .spyOn(jest.requireActual('react-native'), 'InteractionManager', 'get')
+  .mockReturnValue({ createInteractionHandle: () => 1, clearInteractionHandle: () => {} });
 
 export function renderApp(device = createTestDevice()) {
   hideToast();
