@@ -19,7 +19,7 @@ export type ListingParty = NonNullable<Exhibit['offeringParty']>;
 
 export interface CourtRuling {
   kind: 'admitted' | 'admittedLimited' | 'reserved' | 'excluded' | 'withdrawn';
-  /** Null when the status was set in a form or an import, whose date is not the date of the ruling. */
+  /** Null when the record has no date for the ruling. */
   date: string | null;
   trialDay: number | null;
 }

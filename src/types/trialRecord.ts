@@ -19,6 +19,8 @@ export const recordEntrySchema = z.object({
   loggedAt: timestampSchema,
   /** The local date at `loggedAt`, stored so that papers print the same date in every time zone. */
   date: calendarDateSchema,
+  /** The entry only mirrors a status set out of court, so `date` is not the date of the ruling. */
+  isUndated: z.boolean().optional(),
   trialDay: z.number().nullable(),
   witnessId: idSchema.nullable(),
   note: z.string(),

@@ -28,7 +28,9 @@ export function upsertExhibits(
 ): CaseData {
   const entries = exhibits.flatMap(({ id, status }) => {
     const kind = getStatusChangeKind(findRecord(caseData.exhibits, id)?.status, status);
-    return kind ? createRecordEntry(caseData, { exhibitId: id, kind }, context) : [];
+    if (!kind) return [];
+    const entry = createRecordEntry(caseData, { exhibitId: id, kind }, context);
+    return { ...entry, isUndated: entry.trialDay === null };
   });
   const next = upsertRecords(
     caseData,

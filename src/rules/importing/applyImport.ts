@@ -26,10 +26,10 @@ export function applyImport(
 
   // A ruling in a list was made on the list's date for it, and not during today's testimony.
   const rulingDates = new Map(rows.map(({ exhibit, rulingDate }) => [exhibit.id, rulingDate]));
-  const datedEntries = next.recordEntries.slice(caseData.recordEntries.length).flatMap((entry) => {
+  const datedEntries = next.recordEntries.slice(caseData.recordEntries.length).map((entry) => {
     const date = rulingDates.get(entry.exhibitId);
     const trialDay = caseData.courtDays.find((courtDay) => courtDay.date === date)?.trialDay ?? null;
-    return date ? { ...entry, date, trialDay, witnessId: null } : [];
+    return { ...entry, date: date ?? entry.date, isUndated: !date, trialDay, witnessId: null };
   });
   return upsertRecords(next, 'recordEntries', datedEntries);
 }

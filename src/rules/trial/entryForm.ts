@@ -26,5 +26,7 @@ export function toEntryFormValues({ date, trialDay, witnessId, note }: RecordEnt
 export function saveRecordEntry(caseData: CaseData, entryId: string, values: EntryFormValues): CaseData {
   const entry = findRecord(caseData.recordEntries, entryId);
   if (!entry) throw new UserError('This entry is no longer in the record.');
-  return upsertRecord(caseData, 'recordEntries', { ...entry, ...parseFields(entryFieldsSchema, values) });
+  const fields = parseFields(entryFieldsSchema, values);
+  const isUndated = !!entry.isUndated && fields.date === entry.date && fields.trialDay === null;
+  return upsertRecord(caseData, 'recordEntries', { ...entry, ...fields, isUndated });
 }

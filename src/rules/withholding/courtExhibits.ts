@@ -23,21 +23,13 @@ function getCourtDescription(exhibit: Exhibit): string {
 }
 
 function getCourtRuling({ recordEntries }: CaseData, { id, status }: Exhibit): CourtRuling | null {
-  const { offer, ruling } = getExhibitRecord(recordEntries, id);
+  const { ruling } = getExhibitRecord(recordEntries, id);
+  const date = ruling && !ruling.isUndated ? ruling.date : null;
+  const trialDay = ruling?.trialDay ?? null;
+  if (ruling?.kind === 'admittedLimited' || ruling?.kind === 'reserved')
+    return { kind: ruling.kind, date, trialDay };
   const isRuled = status === 'admitted' || status === 'excluded' || status === 'withdrawn';
-  // A form, a bulk edit or an import logs only the kinds that are also statuses.
-  if (
-    (ruling?.kind === 'admittedLimited' && status === 'admitted') ||
-    (ruling?.kind === 'reserved' && !isRuled)
-  ) {
-    return { kind: ruling.kind, date: ruling.date, trialDay: ruling.trialDay };
-  }
-  if (!isRuled) return null;
-  const isLoggedInCourt =
-    ruling?.kind === status && (ruling.trialDay !== null || ruling.date === offer?.date);
-  return isLoggedInCourt
-    ? { kind: status, date: ruling.date, trialDay: ruling.trialDay }
-    : { kind: status, date: null, trialDay: null };
+  return isRuled ? { kind: status, date, trialDay } : null;
 }
 
 function toCourtFile({

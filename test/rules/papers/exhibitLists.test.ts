@@ -1,4 +1,15 @@
-import { buildExhibit, buildWitness, createTestId } from '../../builders/caseRecords';
+import { upsertExhibits } from '../../../src/rules/exhibits/exhibitEdits';
+import { startCourtDay } from '../../../src/rules/trial/courtDays';
+import { saveRecordEntry, toEntryFormValues } from '../../../src/rules/trial/entryForm';
+import { logRecordEntry } from '../../../src/rules/trial/recordEntries';
+import {
+  buildCase,
+  buildEditContext,
+  buildExhibit,
+  buildWitness,
+  createTestId,
+} from '../../builders/caseRecords';
+import { importList } from '../../builders/exhibitLists';
 import { buildPaper, listSections } from './paperTestSupport';
 
 function buildEntry(exhibit, kind, date, trialDay = null) {
@@ -83,7 +94,6 @@ describe('exhibit lists', () => {
       [['admittedLimited', '2027-03-01']],
       ['', 'Yes', 'Mar 1, 2027\n(limited purpose)'],
     ],
-    ['by a form or an import, whose date is not printed', [['admitted', '2027-01-08']], ['', 'Yes', 'Yes']],
   ])('the AO 187 row of an exhibit admitted %s', async (_, entries, expectedCells) => {
     const exhibit = buildExhibit({ status: 'admitted' });
     const recordEntries = entries.map((entry) => buildEntry(exhibit, ...entry));
@@ -106,6 +116,39 @@ describe('exhibit lists', () => {
       ['Trial Day 2: Mar 2, 2027', 'PX-1'],
       ['Date of Admission Not Recorded', 'PX-3'],
     ]);
+  });
+});
+
+describe('the Admitted cell', () => {
+  const context = buildEditContext();
+  const exhibit = buildExhibit();
+  const baseCase = buildCase({ exhibits: [exhibit] });
+  const admitInForm = () => upsertExhibits(baseCase, [{ ...exhibit, status: 'admitted' }], context);
+  const getAdmittedCell = async (caseData) => (await buildPaper('federalExhibitList', caseData)).rows[0][4];
+
+  test('has the date of a ruling logged outside a court day', async () => {
+    const caseData = logRecordEntry(baseCase, { exhibitId: exhibit.id, kind: 'admitted' }, context);
+    expect(await getAdmittedCell(caseData)).toBe('Mar 1, 2027');
+  });
+
+  test('has no date for a status set in a form', async () => {
+    expect(await getAdmittedCell(admitInForm())).toBe('Yes');
+  });
+
+  test('has the date that the user then gives the entry', async () => {
+    const caseData = admitInForm();
+    const [entry] = caseData.recordEntries;
+    const values = { ...toEntryFormValues(entry), date: '2027-02-12' };
+    expect(await getAdmittedCell(saveRecordEntry(caseData, entry.id, values))).toBe('Feb 12, 2027');
+  });
+
+  test.each([
+    ['2/12/2027', 'Feb 12, 2027'],
+    ['X', 'Yes'],
+  ])('of a list imported during a court day with %j reads %j', async (listCell, expectedCell) => {
+    const caseData = startCourtDay(baseCase, { trialDay: '' }, context);
+    const { nextCase } = await importList(`Ex.,Title,Admitted\n1,Contract,${listCell}`, { caseData });
+    expect(await getAdmittedCell(nextCase)).toBe(expectedCell);
   });
 });
 
