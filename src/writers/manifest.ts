@@ -20,8 +20,14 @@ const HEADER = [
 /** Without it, Excel reads the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-// The library's default pattern misses a formula that holds a line break.
 const FORMULA_START = /^[=+\-@\t\r]/;
+// Digits that Excel would change: it drops leading zeros, and shows 12 or more as "1.23457E+11".
+const REFORMATTED_DIGITS = /^(0\d{1,99}|\d{12,100})$/;
+
+function escapeCell(text: string): string {
+  if (REFORMATTED_DIGITS.test(text)) return `="${text}"`;
+  return FORMULA_START.test(text) ? `'${text}` : text;
+}
 
 export function encodeManifest(caseData: Pick<CaseData, 'exhibits' | 'issues'>): Uint8Array {
   const rows = sortExhibits(caseData.exhibits).map((exhibit) => [
@@ -35,6 +41,6 @@ export function encodeManifest(caseData: Pick<CaseData, 'exhibits' | 'issues'>):
     exhibit.custodian,
     formatIssueCodes(caseData, exhibit.issueIds),
   ]);
-  const csvText = Papa.unparse([HEADER, ...rows], { escapeFormulae: FORMULA_START });
+  const csvText = Papa.unparse([HEADER, ...rows.map((row) => row.map(escapeCell))]);
   return utf8fromStringLoose(`${BYTE_ORDER_MARK}${csvText}\r\n`);
 }

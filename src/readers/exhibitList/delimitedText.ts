@@ -95,9 +95,10 @@ function chooseDialect(text: string): Dialect {
   return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best)).dialect;
 }
 
-/** Concordance writes a line break as ®. A CSV writer puts an apostrophe before text that resembles a formula. */
+/** Concordance writes a line break as ®. For Excel, a CSV holds `'=text` for `=text`, and `="007"` for `007`. */
 function unescapeCell(cell: string, { quoteChar }: Dialect): string {
-  return quoteChar === CONCORDANCE_QUOTE ? cell.replaceAll('®', '\n') : cell.replace(/^'(?=[=+@\t\n-])/, '');
+  if (quoteChar === CONCORDANCE_QUOTE) return cell.replaceAll('®', '\n');
+  return cell.replace(/^="(\d+)"$/, '$1').replace(/^'(?=[=+@\t\n-])/, '');
 }
 
 /** Reads CSV, text with another separator, a Concordance load file, or rows pasted from a spreadsheet. */

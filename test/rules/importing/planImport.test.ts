@@ -176,6 +176,8 @@ test('the CSV manifest imports back to the same exhibits', async () => {
       title: '=SUM(A1), "net"',
       status: 'needsFoundation',
       source: 'N/A',
+      batesStart: '000120',
+      custodian: '="007"',
     },
     {
       label: 'PX-001',

@@ -63,6 +63,21 @@ describe('manifest', () => {
     ]);
   });
 
+  test.each([
+    ['000120', '="000120"'],
+    ['123456789012', '="123456789012"'],
+    ['120', '120'],
+  ])(
+    'writes the Bates number %s as %s, which a spreadsheet shows unchanged',
+    async (batesStart, expectedCell) => {
+      const csvText = await exportText(
+        'manifest.csv',
+        buildCase({ exhibits: [buildExhibit({ batesStart })] }),
+      );
+      expect(Papa.parse(csvText).data[1][4]).toBe(expectedCell);
+    },
+  );
+
   test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line'])(
     'keeps the title %j as text',
     async (title) => {
