@@ -74,11 +74,18 @@ export const getBatesRange = memoizeByReference(
 );
 
 /** Returns the 1-based page of `exhibit` that carries `batesNumber`, or null when it is outside the range. */
-export function getBatesPageNumber(exhibit: BatesFields, { prefix, number }: BatesNumber): number | null {
+export function getBatesPageNumber(
+  exhibit: BatesFields,
+  { prefix, number, subNumber }: BatesNumber,
+): number | null {
   const range = getBatesRange(exhibit);
-  return range?.prefix === prefix && number >= range.first && number <= range.last
-    ? number - range.first + 1
-    : null;
+  if (range?.prefix !== prefix || number < range.first || number > range.last) return null;
+
+  // In ABC0100.001–ABC0100.005 the sub-number counts the pages.
+  const firstSubNumber = parseBatesNumber(exhibit.batesStart)?.subNumber;
+  if (!subNumber || !firstSubNumber || range.first !== range.last) return number - range.first + 1;
+  const lastSubNumber = parseBatesNumber(exhibit.batesEnd)?.subNumber ?? firstSubNumber;
+  return subNumber >= firstSubNumber && subNumber <= lastSubNumber ? subNumber - firstSubNumber + 1 : null;
 }
 
 export function formatBatesRange({ batesStart, batesEnd }: BatesFields): string {

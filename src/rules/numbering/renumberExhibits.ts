@@ -28,6 +28,7 @@ function rewriteCaseText(caseData: CaseData, rewriteText: RewriteText): CaseData
   const exhibits = updateEach(caseData.exhibits, (exhibit) => ({
     title: rewriteWording(exhibit.title),
     description: rewriteWording(exhibit.description),
+    source: rewriteWording(exhibit.source),
     neutralDescription: rewriteWording(exhibit.neutralDescription),
     servedObjection: rewriteWording(exhibit.servedObjection),
     authNotes: rewriteText(exhibit.authNotes),

@@ -32,6 +32,7 @@ describe('typed exhibit ranges', () => {
     ['PX-1-PX-2', 'PX-1 PX-2 PX-2A'],
     ['PX-2A – 50', 'PX-2A PX-10'],
     ['DX-1 to 5', 'DX-2'],
+    ['DX-2, 1-5; PX-1, 2', 'DX-2 DX-2 PX-1 PX-2'],
     ['10, 1; and DX-2,', 'PX-10 PX-1 DX-2'],
   ])('%j selects %s', (text, expectedLabels) => {
     expect(

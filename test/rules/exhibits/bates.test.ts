@@ -65,3 +65,13 @@ test.each([
 ])('formats A1 to %j as %s', (batesEnd, expectedText) => {
   expect(formatBatesRange({ batesStart: 'A1', batesEnd })).toBe(expectedText);
 });
+
+test.each([
+  ['ABC000100.004', 3],
+  ['ABC000100', 1],
+  ['ABC000100.001', null],
+  ['ABC000100.006', null],
+])('in ABC000100.002–ABC000100.005, %s is page %s', (text, expectedPage) => {
+  const exhibit = { batesStart: 'ABC000100.002', batesEnd: 'ABC000100.005' };
+  expect(getBatesPageNumber(exhibit, parseBatesNumber(text))).toBe(expectedPage);
+});

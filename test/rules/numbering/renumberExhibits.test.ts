@@ -36,6 +36,11 @@ test.each([
   expect(steps[0].hotCue).toBe(expectedCue);
 });
 
+test('rewrites a number in an exhibit’s source', () => {
+  const exhibits = [buildExhibit(), buildExhibit({ number: 2, source: 'Attachment to PX-1' })];
+  expect(renumberCase({ exhibits }, { 'PX-1': 'PX-9' }).exhibits[1].source).toBe('Attachment to PX-9');
+});
+
 test('keeps the old number as a former label', () => {
   const { exhibits } = renumberCase({}, { 'PX-1': 'PX-9' });
   expect(exhibits[0]).toMatchObject({ label: 'PX-9', number: 9, formerLabels: ['PX-1'] });

@@ -105,6 +105,8 @@ test.each([
   ['Hand her Exhibit 12', ['PX-12', 'DX-12']],
   ['PX-7 was renumbered', ['PX-12']],
   ['PX-99 is not in the binder', []],
+  ['Lee Dep. Exs. 1 and 12 became PX-1', ['PX-1']],
+  ['p.45:3–20: Q. Is Exhibit 12 your letter? (Lee Dep.)', []],
 ])('%j links %j', (text, expectedLabels) => {
   const exhibits = [
     buildExhibit(),
