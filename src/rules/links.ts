@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, type CaseData, type CaseRecord, type CollectionName } from '../types/caseData';
-import { isConfidential } from './confidentiality';
-import { findRecords, indexById, updateRecord } from './records';
+import { indexById } from './records';
+import { markDeletedSources, markRemovedSources } from './withholding/sourceReferences';
 
 const LIST_LINK_FIELDS = ['issueIds', 'exhibitIds', 'clipIds', 'outlineSourceIds'] as const;
 const SINGLE_LINK_FIELDS = ['witnessId', 'sponsorWitnessId', 'transcriptId'] as const;
@@ -52,32 +52,18 @@ function hasLinkTarget(caseData: CaseData, id: string): boolean {
   return LINK_TARGETS.some((collectionName) => indexById<CaseRecord>(caseData[collectionName]).has(id));
 }
 
-/** An outline keeps the text of a removed source, so it must stay withheld after the link is gone. */
-function markOutlines(caseData: CaseData, isRemovedConfidentialSource: IdPredicate): CaseData {
-  let result = caseData;
-  for (const witness of caseData.witnesses) {
-    if (witness.outlineSourceIds.some(isRemovedConfidentialSource)) {
-      result = updateRecord(result, 'witnesses', witness.id, { outlineHasDeletedConfidentialSource: true });
-    }
-  }
-  return result;
-}
-
 /** Deletes records of any collection, their dependent records, and every link to them. */
 export function deleteRecords(caseData: CaseData, ids: readonly string[]): CaseData {
   if (ids.length === 0) return caseData;
   const deletedIds = new Set(ids);
   const isKept = (id: string) => !deletedIds.has(id);
-  const deletedSources = [...findRecords(caseData.exhibits, ids), ...findRecords(caseData.clips, ids)];
-  const confidentialIds = new Set(deletedSources.filter(isConfidential).map(({ id }) => id));
-  const markedCase = markOutlines(caseData, (id) => confidentialIds.has(id));
-  return filterCase(markedCase, isKept, isKept);
+  return filterCase(markDeletedSources(caseData, ids), isKept, isKept);
 }
 
 /** Returns `caseData` itself when every link has a target. A lost source is assumed to be confidential. */
 export function removeDanglingLinks(caseData: CaseData): CaseData {
   const hasTarget = (id: string) => hasLinkTarget(caseData, id);
-  const markedCase = markOutlines(caseData, (id) => !hasTarget(id));
+  const markedCase = markRemovedSources(caseData, ({ ids }) => !ids.every(hasTarget));
   return filterCase(markedCase, () => true, hasTarget);
 }
 

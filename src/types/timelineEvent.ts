@@ -10,6 +10,8 @@ export const timelineEventSchema = z.object({
   issueIds: idListSchema,
   exhibitIds: idListSchema,
   clipIds: idListSchema,
+  /** Set when a confidential source is deleted. It keeps the record withheld until its text is edited. */
+  hasDeletedConfidentialSource: z.boolean().optional(),
 });
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
 

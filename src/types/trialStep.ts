@@ -23,6 +23,8 @@ export const trialStepSchema = z.object({
   witnessId: idSchema.nullable(),
   exhibitIds: idListSchema,
   clipIds: idListSchema,
+  /** Set when a confidential source is deleted. It keeps the record withheld until its text is edited. */
+  hasDeletedConfidentialSource: z.boolean().optional(),
   trialDay: z.number().nullable(),
   /** Stored so that the stopwatch survives a locked screen or a killed process. */
   stopwatchStartedAt: timestampSchema.nullable(),

@@ -53,8 +53,13 @@ function validateCustodyEntries(entries: readonly CustodyFormEntry[]): FieldErro
 }
 
 /** Trims the one-line fields and drops the list entries that were left empty. */
-function normalizeFields({ label, ...values }: ExhibitFormValues): typeof EXHIBIT_DEFAULTS {
-  const formerLabels = values.formerLabels.split(/[,;]/).map((formerLabel) => formerLabel.trim());
+function normalizeFields(
+  caseData: CaseData,
+  { label, ...values }: ExhibitFormValues,
+): typeof EXHIBIT_DEFAULTS {
+  const formerLabels = values.formerLabels
+    .split(/[,;]/)
+    .map((text) => parseExhibitNumber(text, caseData)?.label ?? text.trim());
   return {
     ...values,
     title: values.title.trim(),
@@ -85,7 +90,7 @@ export function saveExhibitForm(
     savedExhibit?.label === values.label ? savedExhibit : parseExhibitNumber(values.label, caseData);
   const { prefix, number, suffix, label } = typedNumber ?? suggestedNumber;
   const newNumber = { prefix, number, suffix, label };
-  const fields = normalizeFields(values);
+  const fields = normalizeFields(caseData, values);
   const exhibit = { ...fields, ...newNumber, id: exhibitId, updatedAt: context.now };
 
   assertNoFieldErrors({

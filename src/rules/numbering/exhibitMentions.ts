@@ -30,7 +30,8 @@ interface NumberToken extends NumberParts {
 
 const MAX_RANGE_LENGTH = 20_000;
 const DASH = '[-\\u2010-\\u2015]';
-const PREFIX_SEPARATOR = `[ \\u00a0]?(?:${DASH}|[._#]|No\\.)?[ \\u00a0]?`;
+// What follows the prefix in "PX-3", "PX No. 3" and "PXs 3 and 4"
+const PREFIX_SEPARATOR = `(?:(?<=X)s(?= ))?[ \\u00a0]?(?:${DASH}|[._#]|Nos?\\.)?[ \\u00a0]?`;
 // "Exhibit", "Exs.", "Defendant's Trial Exhibit No."
 const EXHIBIT_WORD = `(?:(plaintiff|pl|defendant|defense|def|joint|government)[.'’s]*\\s(?:trial\\s)?)?(?:exhibit|exh|ex)s?\\b\\.?\\s*(?:nos?\\.\\s*|numbers?\\s|#\\s*)?`;
 
@@ -66,8 +67,8 @@ function readNumber(index: NumberIndex, text: string, offset: number, prefix: st
   if (digitsText) {
     const suffix = normalizeSuffix(typedSuffix);
     const token = { prefix, number: Number(digits), suffix, end: offset + digitsText.length };
-    // "PX-12(b)" and "PX-12.003" cite a part of PX-12, unless such a sub-exhibit exists.
-    const isPinCite = /^(\(|-|\.0)/.test(typedSuffix) && !isKnownNumber(index, token);
+    // "PX-12(b)" and "PX-12.3" cite a part of PX-12, unless such a sub-exhibit exists.
+    const isPinCite = /^[(.-]/.test(typedSuffix) && !isKnownNumber(index, token);
     return isPinCite ? { ...token, suffix: '', end: offset + digits.length } : token;
   }
 

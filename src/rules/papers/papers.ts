@@ -3,6 +3,7 @@ import type { WithheldItem } from '../../types/filteredCase';
 import type { Paper } from '../../types/paper';
 import type { PaperDefinition } from '../../types/paperDefinition';
 import { findRecord } from '../records';
+import { findClipTranscript } from '../transcripts/transcriptLookup';
 import { DESIGNATION_CHART, READ_IN_SCRIPT } from './designationPapers';
 import { ADMITTED_EXHIBITS, EXHIBIT_LIST, FEDERAL_EXHIBIT_LIST, JOINT_EXHIBIT_LIST } from './exhibitLists';
 import { CHRONOLOGY, CUSTODY_LOG, TESTIMONY_BY_ISSUE } from './teamTables';
@@ -47,7 +48,7 @@ export function filterWithheldItems(
   if (!witness && !findRecord(transcripts, subjectId)) return paperItems;
   const sourceIds = witness
     ? [...witness.exhibitIds, ...witness.clipIds]
-    : clips.filter(({ transcriptId }) => transcriptId === subjectId).map(({ id }) => id);
+    : clips.filter((clip) => findClipTranscript(transcripts, clip)?.id === subjectId).map(({ id }) => id);
   const recordIds = new Set([subjectId, ...sourceIds]);
   return paperItems.filter(({ kind, recordId }) => kind === 'issue code' || recordIds.has(recordId));
 }

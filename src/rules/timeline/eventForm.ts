@@ -3,6 +3,7 @@ import { TIMELINE_EVENT_DEFAULTS, type TimelineEvent } from '../../types/timelin
 import { assertNoFieldErrors, type FieldErrors } from '../../utils/errors';
 import { isBlank } from '../../utils/text';
 import { upsertRecord } from '../links';
+import { findRecord } from '../records';
 
 /** The digits of a date: "2024", "03", "14". A part that the user has not given is "". */
 export interface DateParts {
@@ -44,10 +45,9 @@ export function saveEventForm(caseData: CaseData, id: string, values: EventFormV
   else if (!/^[1-9]\d{3}$/.test(year)) errors.date = 'Enter the year as four digits.';
   if (isBlank(values.title)) errors.title = 'Title is required.';
   assertNoFieldErrors(errors);
-  return upsertRecord(caseData, 'events', {
-    ...values,
-    id,
-    date: `${year}-${month}-${day}`,
-    title: values.title.trim(),
-  });
+  const savedEvent = findRecord(caseData.events, id) ?? TIMELINE_EVENT_DEFAULTS;
+  const event = { ...savedEvent, ...values, id, date: `${year}-${month}-${day}`, title: values.title.trim() };
+  if (event.title !== savedEvent.title || event.description !== savedEvent.description)
+    delete event.hasDeletedConfidentialSource;
+  return upsertRecord(caseData, 'events', event);
 }

@@ -10,19 +10,21 @@ import { createTextSearch } from '../../utils/textSearch';
 import { getHigherConfidentiality } from '../confidentiality';
 import { findRecord } from '../records';
 
-/** Equal for "Lee Dep." and "lee dep". */
-function getNameKey(name: string): string {
-  return foldText(name).replace(/[\s.,]/g, '');
+/** Equal for "Lee Dep.", "lee depo" and "(Lee Deposition)". */
+export function getSourceKey(name: string): string {
+  return foldText(name)
+    .replace(/\bdepo(?:sition)?\b/g, 'dep')
+    .replace(/[^\p{L}\d]/gu, '');
 }
 
 type ClipOrigin = Pick<Clip, 'source' | 'transcriptId'>;
 
 const indexTranscriptsByName = memoizeByReference((transcripts: readonly Transcript[]) =>
-  groupItems(transcripts, ({ name }) => getNameKey(name)),
+  groupItems(transcripts, ({ name }) => getSourceKey(name)),
 );
 
 export function listTranscriptsNamed(transcripts: readonly Transcript[], name: string): Transcript[] {
-  return indexTranscriptsByName(transcripts).get(getNameKey(name)) ?? [];
+  return indexTranscriptsByName(transcripts).get(getSourceKey(name)) ?? [];
 }
 
 /** Returns the one transcript that `source` names, or else the one with `transcriptId`. */

@@ -6,7 +6,8 @@ import { formatCalendarDate } from '../../utils/calendarDates';
 import { memoizeByReference } from '../../utils/memoize';
 import { findCites } from '../cites/citeParsing';
 import { compareRanges, containsRange, formatCite } from '../cites/cites';
-import { findNamedSourceKeys, getSourceKey } from './sourceNames';
+import { getSourceKey } from '../transcripts/transcriptLookup';
+import { findNamedSourceKeys } from './sourceNames';
 
 /** A clip typed by hand stands in for a transcript that was never imported. */
 export type CiteSource = Transcript | Clip;

@@ -1,5 +1,5 @@
-import { foldText } from '../../utils/foldText';
 import type { CiteMatch } from '../cites/citeParsing';
+import { getSourceKey } from '../transcripts/transcriptLookup';
 
 const MAX_NAME_WORD_COUNT = 16;
 // "Ann" or "A." in "Ann Lee Dep.", which need not be the case's "Lee Dep."
@@ -9,13 +9,6 @@ const LEAD_IN_PATTERN = /^\(?(?:see|impeach|read|use|cite|compare|per|play|show|
 const CLOSED_NAME_PATTERN = /[;?!]$|^\(.*\)[,.]?$/;
 // What separates the cites of a list: "45:3, 47:1; and 52:8"
 const CITE_SEPARATOR_PATTERN = /^[\s,;&]*(?:and\s+)?$/;
-
-/** Equal for "Lee Dep.", "lee depo" and "(Lee Deposition)". */
-export function getSourceKey(name: string): string {
-  return foldText(name)
-    .replace(/\bdepo(?:sition)?\b/g, 'dep')
-    .replace(/[^\p{L}\d]/gu, '');
-}
 
 /** Finds the longest known name with which `text` ends. */
 function findTrailingName(text: string, sourceKeys: ReadonlySet<string>) {

@@ -52,6 +52,8 @@ export function saveStep(
     id: stepId ?? context.createId(),
     plannedMin: fields.plannedMin ?? 0,
   };
+  if (step.title !== savedStep.title || step.hotCue !== savedStep.hotCue)
+    delete step.hasDeletedConfidentialSource;
   if (step.witnessId !== savedStep.witnessId) step.outlineProgress = null;
   // Typed minutes are the total so far, so a running stopwatch counts on from them.
   if (step.stopwatchStartedAt && step.actualMin !== savedStep.actualMin)

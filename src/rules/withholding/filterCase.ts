@@ -8,7 +8,7 @@ import { formatCite } from '../cites/cites';
 import { getHigherConfidentiality, isConfidential } from '../confidentiality';
 import { sortExhibits } from '../numbering/exhibitNumbers';
 import { getReadiness } from '../readiness/readiness';
-import { findRecord } from '../records';
+import { findClipTranscript, getMinimumClipLevel } from '../transcripts/transcriptLookup';
 import { isUnofferedImpeachment, toWithheldCourtExhibit } from './courtExhibits';
 import { toCourtTranscripts } from './courtTranscripts';
 import { filterRecords } from './filterRecords';
@@ -45,18 +45,18 @@ function createCourtStubs(caseData: CaseData): CourtStubs {
       { transcripts, designations: caseData.designations },
       { isWithheld: true, clipRanges: [] },
     ),
-    clipRanges: caseData.clips
-      .filter(isConfidential)
-      .flatMap(({ transcriptId, startPage, startLine, endPage, endLine }) =>
-        transcriptId ? { transcriptId, range: { startPage, startLine, endPage, endLine } } : [],
-      ),
+    clipRanges: caseData.clips.filter(isConfidential).flatMap((clip) => {
+      const { startPage, startLine, endPage, endLine } = clip;
+      const transcriptId = findClipTranscript(caseData.transcripts, clip)?.id;
+      return transcriptId ? { transcriptId, range: { startPage, startLine, endPage, endLine } } : [];
+    }),
   };
 }
 
 /** Edits keep a clip at or above its transcript's level. This also covers restored data that does not. */
 function applyTranscriptLevels(caseData: CaseData): CaseData {
   const clips = caseData.clips.map((clip) => {
-    const transcriptLevel = findRecord(caseData.transcripts, clip.transcriptId)?.confidentiality ?? 'none';
+    const transcriptLevel = getMinimumClipLevel(caseData.transcripts, clip);
     const confidentiality = getHigherConfidentiality(clip.confidentiality, transcriptLevel);
     return confidentiality === clip.confidentiality ? clip : { ...clip, confidentiality };
   });

@@ -4,10 +4,18 @@ import { TRIAL_STEP_DEFAULTS, type TrialStep } from '../../types/trialStep';
 import type { Witness } from '../../types/witness';
 import { generateOutline } from '../witnesses/outline';
 import { createNoteFilter, WITHHELD_TEXT, type WithholdingContext } from './notes';
+import {
+  getEventReferences,
+  getOutlineReferences,
+  getStepReferences,
+  type SourceReferences,
+} from './sourceReferences';
+
+const DELETED_SOURCE_REASON = 'Draws on a confidential item that has been deleted';
 
 /** Text that names a withheld exhibit counts as a link to it. */
-function findLinkReason(linkedIds: readonly string[], texts: readonly string[], context: WithholdingContext) {
-  const withheldId = linkedIds.find((id) => context.withheldLabels.has(id));
+function findLinkReason({ ids, texts }: SourceReferences, context: WithholdingContext) {
+  const withheldId = ids.find((id) => context.withheldLabels.has(id));
   if (withheldId) return `Draws on ${context.withheldLabels.get(withheldId)}`;
   const namedExhibit = texts.map(context.findNamedExhibit).find(Boolean);
   return namedExhibit ? `Names ${namedExhibit.label}` : null;
@@ -15,18 +23,18 @@ function findLinkReason(linkedIds: readonly string[], texts: readonly string[], 
 
 /** Returns null for a withheld event. */
 export function filterEvent(event: TimelineEvent, context: WithholdingContext): TimelineEvent | null {
-  const reason = findLinkReason(
-    [...event.exhibitIds, ...event.clipIds],
-    [event.title, event.description],
-    context,
-  );
+  const reason = event.hasDeletedConfidentialSource
+    ? DELETED_SOURCE_REASON
+    : findLinkReason(getEventReferences(event), context);
   if (!reason) return event;
   context.reportItem({ kind: 'event', recordId: event.id, title: event.title, reason });
   return null;
 }
 
 export function filterStep(step: TrialStep, context: WithholdingContext): TrialStep {
-  const reason = findLinkReason([...step.exhibitIds, ...step.clipIds], [step.title, step.hotCue], context);
+  const reason = step.hasDeletedConfidentialSource
+    ? DELETED_SOURCE_REASON
+    : findLinkReason(getStepReferences(step), context);
   // The keys of `outlineProgress` are derived from the text of an outline, which may be withheld.
   if (!reason) return { ...step, outlineProgress: null };
   context.reportItem({ kind: 'step', recordId: step.id, title: step.title, reason });
@@ -36,11 +44,8 @@ export function filterStep(step: TrialStep, context: WithholdingContext): TrialS
 
 function findOutlineReason(witness: Witness, context: WithholdingContext): string | null {
   if (!witness.outlineEdited) return null;
-  if (witness.outlineHasDeletedConfidentialSource)
-    return 'Draws on a confidential item that has been deleted';
-  // Current links count too, because a user can type a linked item's content into the outline by hand.
-  const sourceIds = [...witness.outlineSourceIds, ...witness.exhibitIds, ...witness.clipIds];
-  return findLinkReason(sourceIds, [witness.outline], context);
+  if (witness.outlineHasDeletedConfidentialSource) return DELETED_SOURCE_REASON;
+  return findLinkReason(getOutlineReferences(witness), context);
 }
 
 /** `sources` are the filtered issues, exhibits and clips, from which a replacement outline is generated. */

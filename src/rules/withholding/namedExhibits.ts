@@ -8,11 +8,13 @@ import { createTitleMatcher } from './titleMatcher';
 import { listFoldedWords } from './words';
 
 /**
- * Returns a function that finds a confidential exhibit which a text names by its number, a former number,
+ * Returns a function that finds the one of `exhibits` which a text names by its number, a former number,
  * one of its Bates numbers or its title. A call takes time linear in the text, whatever the size of the case.
  */
-export function createNamedExhibitFinder(caseData: CaseData): (text: string) => Exhibit | undefined {
-  const exhibits = caseData.exhibits.filter(isConfidential);
+export function createNamedExhibitFinder(
+  caseData: CaseData,
+  exhibits = caseData.exhibits.filter(isConfidential),
+): (text: string) => Exhibit | undefined {
   if (exhibits.length === 0) return () => undefined;
 
   const findMentions = createMentionFinder(caseData);

@@ -157,3 +157,10 @@ test.each([
     filterClips(clips, { query: '', issueIds: [], witnessId: null, ...filter }).map(({ id }) => id),
   ).toEqual(expectedIds);
 });
+
+test.each(['Lee Depo', 'Lee Deposition'])(
+  'a clip with the source %j takes the level of Lee Dep.',
+  (source) => {
+    expect(saveNewClip({ source }).confidentiality).toBe('confidential');
+  },
+);

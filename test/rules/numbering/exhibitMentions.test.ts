@@ -8,6 +8,7 @@ const findMentions = createMentionFinder(
     numberSeries: [LETTERED_SERIES],
     exhibits: [
       ...[1, 3, 4, 5, 7, 12].map((number) => buildExhibit({ number })),
+      buildExhibit({ number: 1, suffix: '.1' }),
       buildExhibit({ number: 4, suffix: 'A' }),
       buildExhibit({ prefix: 'JX', number: 12, formerLabels: ['OLD-9'] }),
       buildExhibit({ prefix: 'DX', number: 1, label: 'DX-A' }),
@@ -36,7 +37,8 @@ test.each([
   ['PX-4(a)', ['PX-4A']],
   ['PX-12(b)', ['PX-12']],
   ['PX-12.003', ['PX-12']],
-  ['PX-12.1', ['PX-12.1']],
+  ['PX-12.1', ['PX-12']],
+  ['PX-1.1', ['PX-1.1']],
   ['PX-3, 4 and 7', ['PX-3', 'PX-4', 'PX-7']],
   ['Exhibits 3, 5, and 7', ['PX-3', 'PX-5', 'PX-7']],
   ['PX-3–5', ['PX-3', 'PX-4', 'PX-4A', 'PX-5']],

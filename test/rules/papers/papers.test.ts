@@ -62,11 +62,14 @@ describe('designations', () => {
     ]);
   });
 
-  test('the script withholds the lines of a confidential clip in a public transcript', async () => {
+  test.each([
+    ['made in the reader', { transcriptId: 'lee' }],
+    ['typed before the transcript was imported', { source: 'Lee Deposition' }],
+  ])('the script of a public transcript withholds a confidential clip %s', async (_, clipFields) => {
     const caseFields = {
       transcripts: [{ id: 'lee', name: 'Lee Dep.', date: null, confidentiality: 'none' }],
       designations: [buildDesignation({ transcriptId: 'lee', startLine: 1, endLine: 4 })],
-      clips: [buildClip({ transcriptId: 'lee', startLine: 2, endLine: 3, confidentiality: 'confidential' })],
+      clips: [buildClip({ ...clipFields, startLine: 2, endLine: 3, confidentiality: 'confidential' })],
     };
     const { rows } = await buildPaper('readInScript', caseFields, { subjectId: 'lee' });
     expect(rows).toEqual([['45:1–4', 'Plaintiff', 'Q. Who?\n[withheld]\nA. May.']]);

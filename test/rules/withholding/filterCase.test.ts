@@ -1,9 +1,12 @@
-import { removeDanglingLinks } from '../../../src/rules/links';
+import { deleteRecords, removeDanglingLinks } from '../../../src/rules/links';
+import { saveEventForm, toEventFormValues } from '../../../src/rules/timeline/eventForm';
+import { saveStep, toStepFormValues } from '../../../src/rules/trial/stepForm';
 import { filterCase } from '../../../src/rules/withholding/filterCase';
 import { formatWithheldCounts } from '../../../src/rules/withholding/summary';
 import {
   buildCase,
   buildClip,
+  buildEditContext,
   buildEvent,
   buildExhibit,
   buildStep,
@@ -88,6 +91,37 @@ test.each([
   const { witnesses, replacedOutlineWitnessIds } = await filterRecords({ witnesses: [witness] });
   expect(witnesses[0].outline).toBe('Other\n• PX-2 Invoice');
   expect([...replacedOutlineWitnessIds]).toEqual([witness.id]);
+});
+
+describe.each([
+  ['links', { exhibitIds: [confidentialExhibit.id] }, 'Margin of 40%'],
+  ['names', {}, 'Margin of 40% in PX-1'],
+])('text that %s a confidential exhibit', (_, links, text) => {
+  const { events, steps, witnesses } = deleteRecords(
+    buildCase({
+      exhibits: [confidentialExhibit],
+      events: [buildEvent({ ...links, description: text })],
+      steps: [buildStep({ ...links, hotCue: text })],
+      witnesses: [buildWitness({ ...links, outline: text, outlineEdited: true })],
+    }),
+    [confidentialExhibit.id],
+  );
+
+  test('stays withheld after the exhibit is deleted', async () => {
+    const { filteredCase } = await filterCase(buildCase({ events, steps, witnesses }), {}, ignoreProgress);
+    expect(JSON.stringify(filteredCase.caseData)).not.toContain('Margin');
+  });
+
+  test.each([
+    [text, 2],
+    ['Prices rose', 0],
+  ])('saved as %j after the deletion leaves %i records withheld', async (savedText, expectedCount) => {
+    const eventValues = { ...toEventFormValues(events[0]), description: savedText };
+    const stepValues = { ...toStepFormValues(steps[0], 0), hotCue: savedText };
+    const caseWithEvent = saveEventForm(buildCase({ events, steps }), events[0].id, eventValues);
+    const caseData = saveStep(caseWithEvent, steps[0].id, stepValues, buildEditContext());
+    expect((await filterCase(caseData, {}, ignoreProgress)).withheldItems).toHaveLength(expectedCount);
+  });
 });
 
 test('keeps an edited outline that never drew on a confidential item', async () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { createExhibitFormValues, saveExhibitForm } from '../../../src/rules/exhibits/exhibitForm';
 import { createNamedExhibitFinder } from '../../../src/rules/withholding/namedExhibits';
-import { buildCase, buildExhibit } from '../../builders/caseRecords';
+import { buildCase, buildEditContext, buildExhibit } from '../../builders/caseRecords';
 
 const BATES = { batesStart: 'ABC0050', batesEnd: 'ABC0100' };
 const DATED_BATES = { batesStart: 'ABC-2024-000100-CONF', batesEnd: 'ABC-2024-000110-CONF' };
@@ -19,6 +20,9 @@ test.each([
   ['See PX-1.', {}],
   ['see px 001', {}],
   ['Exhibit 1', {}],
+  ['PXs 12 and 1', {}],
+  ['PX Nos. 12, 1', {}],
+  ['the total at PX-1.2', {}],
   ['PX-12 and 1', {}],
   ['PX-3–5', { number: 4 }],
   ['Was PX-40', { formerLabels: ['PX-40'] }],
@@ -55,6 +59,17 @@ test.each([
   ['Lee’s e-mail', { title: 'Lee’s e-mail' }],
 ])('%j does not name the exhibit %j', (text, exhibitFields) => {
   expect(isNamed(text, exhibitFields)).toBe(false);
+});
+
+test.each(['px-40', 'PX 40', '40'])('a former number typed as %j names the exhibit', (formerLabels) => {
+  const values = {
+    ...createExhibitFormValues('PX-1'),
+    title: 'Memo',
+    confidentiality: 'confidential',
+    formerLabels,
+  };
+  const caseData = saveExhibitForm(buildCase(), 'memo', values, buildEditContext());
+  expect(createNamedExhibitFinder(caseData)('See PX-40')?.id).toBe('memo');
 });
 
 test('a Bates number is found exactly when one of several overlapping ranges holds it', () => {
