@@ -1,9 +1,6 @@
 import { toBinaryString, type ImageFormat } from './fileFormat';
+import { hasJpegEndMarker } from './jpegStructure';
 import { readPngStructure } from './pngStructure';
-
-const JPEG_MARKER_PREFIX = 0xff;
-const JPEG_START_OF_SCAN = 0xda;
-const JPEG_END_OF_IMAGE = 0xd9;
 
 /** The signature and the IHDR chunk. */
 const PNG_HEADER_LENGTH = 33;
@@ -16,27 +13,6 @@ const WEBP_ALPHA_FLAG = 0x10;
 const GIF_HEADER_LENGTH = 4096;
 const GIF_CONTROL_BLOCK = '\x21\xf9\x04';
 const GIF_TRANSPARENCY_FLAG = 0x01;
-
-/** Skips whole segments, because the EXIF segment holds a thumbnail with markers of its own. */
-function findJpegScanOffset(bytes: Uint8Array): number | null {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  let offset = 2;
-  while (offset + 4 <= bytes.length) {
-    const isMarker = bytes[offset] === JPEG_MARKER_PREFIX && bytes[offset + 1] !== JPEG_MARKER_PREFIX;
-    if (isMarker && bytes[offset + 1] === JPEG_START_OF_SCAN) return offset;
-    offset += isMarker ? 2 + view.getUint16(offset + 2) : 1;
-  }
-  return null;
-}
-
-/** Cameras append data after the end marker, so the marker need not be the last two bytes. */
-function hasJpegEndMarker(bytes: Uint8Array): boolean {
-  const scanOffset = findJpegScanOffset(bytes) ?? bytes.length;
-  for (let offset = bytes.length - 2; offset > scanOffset; offset--) {
-    if (bytes[offset] === JPEG_MARKER_PREFIX && bytes[offset + 1] === JPEG_END_OF_IMAGE) return true;
-  }
-  return false;
-}
 
 function hasPngEndChunk(bytes: Uint8Array): boolean {
   return (

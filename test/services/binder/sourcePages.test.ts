@@ -146,6 +146,16 @@ test.each([
   },
 );
 
+test.each([0xe1, 0xed, 0xfe])('a photo is embedded without its metadata segment %i', (marker) => {
+  const segment = Buffer.concat([Buffer.of(0xff, marker, 0, 10), Buffer.from('Location')]);
+  const embedBytes = (bytes) => {
+    const pdf = PDF.create();
+    return [...pdf.getObject(importImagePage(pdf, bytes).resources.getDict('XObject').get('Image')).data];
+  };
+  const photoBytes = Buffer.concat([JPEG_BYTES.subarray(0, 2), segment, JPEG_BYTES.subarray(2)]);
+  expect(embedBytes(photoBytes)).toEqual([...JPEG_BYTES]);
+});
+
 test('a one-bit PNG keeps its pixels', () => {
   const buildChunk = (type, data) =>
     Buffer.concat([Buffer.of(0, 0, 0, data.length), Buffer.from(type), data, Buffer.alloc(4)]);

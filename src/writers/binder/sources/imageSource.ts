@@ -2,6 +2,7 @@ import '../../../utils/polyfills';
 import { Matrix, PdfDict, type PDF, type PDFImage } from '@libpdf/core';
 import { loadView } from 'exifreader';
 import { detectFileFormat } from '../../../readers/attachments/fileFormat';
+import { removeJpegMetadata } from '../../../readers/attachments/jpegStructure';
 import { getContentStream, createNumberArray } from '../pdfObjects';
 import { embedPng } from './pngImage';
 import type { SourcePage } from './sourcePage';
@@ -23,7 +24,7 @@ function readJpegOrientation(bytes: Uint8Array): number {
 }
 
 function embedJpeg(pdf: PDF, bytes: Uint8Array): PDFImage {
-  const image = pdf.embedJpeg(bytes);
+  const image = pdf.embedJpeg(removeJpegMetadata(bytes));
   const stream = pdf.getObject(image.ref);
   // A CMYK JPEG stores inverted values, which would print as a negative.
   if (stream instanceof PdfDict && stream.getName('ColorSpace')?.value === 'DeviceCMYK') {
