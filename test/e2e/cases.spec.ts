@@ -51,3 +51,11 @@ test('the browser Back button asks before leaving a changed form', async ({ page
   await confirmDialog(page, 'Keep editing');
   await expect(getField(page, 'Court')).toHaveValue('D. Or.');
 });
+
+test('a date typed with a two-digit year is in this century', async ({ page }) => {
+  await getButton(page, 'Edit case').click();
+  await page.getByLabel('Trial date', { exact: true }).pressSequentially('030431');
+  await saveForm(page);
+  await getButton(page, 'Edit case').click();
+  await expect(page.getByLabel('Trial date', { exact: true })).toHaveValue('2031-03-04');
+});
