@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { applyDraft, createDraft } from '../../src/screens/forms/draftChanges';
-import { buildCase, buildExhibit, buildWitness } from '../builders/caseRecords';
-import { fillField, pressControl, renderCase } from './renderApp';
+import { buildCase, buildDesignation, buildExhibit, buildWitness } from '../builders/caseRecords';
+import { buildDeposition } from '../builders/deposition';
+import { fillField, pressControl, renderApp, renderCase } from './renderApp';
 
 const exhibit = buildExhibit();
 
@@ -36,6 +37,32 @@ test('text whose draft could not be stored survives a visit to another screen', 
   await pressControl(/^PX-1/);
   await pressControl('Back');
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Ask about price.');
+});
+
+test('ranges drafted for one transcript are not restored into another', async () => {
+  const transcripts = ['Lee Dep.', 'Ortiz Dep.'].map((name) => buildDeposition({ name }).transcript);
+  async function openDesignationList(transcriptName) {
+    await pressControl('Designations', 'tab');
+    await pressControl('Transcript', 'checkbox');
+    await pressControl(transcriptName, 'checkbox');
+    await pressControl('Add designations');
+  }
+  const { device } = await renderCase(
+    buildCase({
+      transcripts,
+      designations: transcripts.map(({ id }) => buildDesignation({ transcriptId: id })),
+    }),
+    { tab: 'Clips' },
+  );
+  await openDesignationList(/Lee Dep/);
+  await fillField('Page:line ranges', '45:3-8');
+  screen.unmount();
+
+  renderApp(device);
+  await pressControl(/^Smith v. Acme/);
+  await pressControl('Clips', 'tab');
+  await openDesignationList(/Ortiz Dep/);
+  expect(await screen.findByLabelText('Page:line ranges')).toHaveDisplayValue('');
 });
 
 test.each([

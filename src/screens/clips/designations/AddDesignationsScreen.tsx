@@ -41,10 +41,12 @@ export function AddDesignationsScreen({ navigation, route }: ScreenProps<'AddDes
     });
   }
 
+  const defaultTranscriptId = route.params?.transcriptId ?? onlyTranscriptId ?? null;
   const form = useRecordForm<DesignationListValues>({
-    draftKey: 'designation:new',
+    // A draft omits unchanged fields, so under one key its ranges would be restored into another transcript.
+    draftKey: `designationList:${defaultTranscriptId}`,
     savedValues: {
-      transcriptId: route.params?.transcriptId ?? onlyTranscriptId ?? null,
+      transcriptId: defaultTranscriptId,
       designator: { party: ourSide ?? 'plaintiff', kind: 'designation' },
       listText: '',
       keepsRemarks: true,

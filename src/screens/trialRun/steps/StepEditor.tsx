@@ -25,7 +25,7 @@ export function StepEditor({ recordId, onClose }: StepEditorProps) {
   const steps = useCaseData((caseData) => caseData.steps);
   const step = useEditedRecord(steps, recordId);
   const form = useRecordForm({
-    draftKey: `step:${step?.id ?? 'new'}`,
+    draftKey: `step:${recordId ?? 'new'}`,
     savedValues: toStepFormValues(step ?? TRIAL_STEP_DEFAULTS, step ? steps.indexOf(step) : -1),
     saveValues: (values) =>
       editCase({
