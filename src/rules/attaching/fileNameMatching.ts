@@ -68,11 +68,12 @@ export function createFileNameMatcher({ exhibits, numberSeries }: NumberedCase, 
     ({ key }) => key,
   );
 
-  /** In a name, "PX-12-B" is a sub-exhibit and not a pin cite, and only an unspaced dash makes a range. */
+  /** In a name, "PX-12-B" and "PX-12.1" are sub-exhibits, not pin cites. Only an unspaced dash makes a range. */
   function readMention(text: string, { start, end, numberKeys }: ExhibitMention): ExhibitNumber[] {
     const toNumber = (key = '') => createExhibitNumber(parseLabel(key, numberSeries), numberSeries);
-    const [, letter = ''] = /^[-(]([a-z])(?![a-z\d-])/i.exec(text.slice(end)) ?? [];
-    const first = toNumber(numberKeys[0] + letter.toUpperCase());
+    const [, letter = '', decimals = ''] =
+      /^(?:[-(]([a-z])(?![a-z\d-])|(\.[1-9]\d*))/i.exec(text.slice(end)) ?? [];
+    const first = toNumber(numberKeys[0] + letter.toUpperCase() + decimals);
     const last = toNumber(numberKeys.at(-1));
     const isRange =
       numberKeys.length > 1 && !text.slice(start, end).includes(' - ') && findExhibitByNumber(exhibits, last);

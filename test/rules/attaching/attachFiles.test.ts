@@ -60,6 +60,7 @@ test.each([
   ['PX-1-3.pdf', ['PX-1', 'PX-3']],
   ['PX-120.pdf', []],
   ['PX-12-B.pdf', []],
+  ['PX-12.1.pdf', []],
   ['12-3-2023 letter.pdf', []],
   ['1 March 2023 letter.pdf', []],
   ['Lee Dep. Ex. 12.pdf', []],
