@@ -48,7 +48,7 @@ export interface CourtExhibit extends Pick<Exhibit, AllowedExhibitField> {
   offeredDate: string | null;
   ruling: CourtRuling | null;
   file: CourtFile | null;
-  /** A withheld exhibit has only its number, Bates range, description and ruling, and no `file`. */
+  /** `file` is null because the exhibit is confidential, or has the same file as one that is. */
   isWithheld: boolean;
 }
 

@@ -2,7 +2,7 @@ import type { CaseData } from './caseData';
 import type { CiteRange } from './cite';
 import type { CourtExhibit, CourtTranscript } from './courtCase';
 
-export type WithheldRecordKind = 'exhibit' | 'clip' | 'transcript' | 'event' | 'step' | 'outline';
+export type WithheldRecordKind = 'exhibit' | 'file' | 'clip' | 'transcript' | 'event' | 'step' | 'outline';
 
 /** The free-text fields that can read "[withheld]", by the names that the Export screen shows. */
 export type NoteKind =
@@ -50,6 +50,8 @@ export interface FilteredCase {
 /** What court lists alone keep of withheld records. */
 export interface CourtStubs {
   exhibits: { exhibit: CourtExhibit; isUnofferedImpeachment: boolean }[];
+  /** Includes each exhibit that is not confidential but has the file of one that is. */
+  withheldFileExhibitIds: ReadonlySet<string>;
   transcripts: CourtTranscript[];
   clipRanges: { transcriptId: string; range: CiteRange }[];
 }

@@ -45,7 +45,10 @@ test('an admitted exhibit with no file blocks the jury set', async () => {
 });
 
 test('an undecided confidential exhibit blocks the jury set', async () => {
-  await openExport(/Jury set/, [ADMITTED, { ...ADMITTED, confidentiality: 'confidential' }]);
+  await openExport(/Jury set/, [
+    ADMITTED,
+    { ...ADMITTED, content: 'Secret', confidentiality: 'confidential' },
+  ]);
   await screen.findByText('1_Contract.pdf');
   expect(screen.getByRole('button', { name: 'Export jury set' })).toBeDisabled();
 });
@@ -55,4 +58,16 @@ test('the jury set holds a confidential exhibit once it is included', async () =
   await pressControl('Include', 'radio');
   await pressControl('Export jury set');
   expect(await listSharedPaths(device)).toEqual(['Plaintiff/1_Confidential document.pdf']);
+});
+
+test('an exhibit with the file of a confidential one can be left out of the jury set', async () => {
+  const device = await openExport(/Jury set/, [
+    ADMITTED,
+    { ...ADMITTED, content: 'Secret' },
+    { content: 'Secret', confidentiality: 'confidential' },
+  ]);
+  await screen.findByText(/PX-2 Contract \(same file as PX-3\)/);
+  await pressControl('Leave out', 'radio');
+  await pressControl('Export jury set');
+  expect(await listSharedPaths(device)).toEqual(['Plaintiff/1_Contract.pdf']);
 });

@@ -5,6 +5,7 @@ import type { StoredFile } from '../../types/storedFile';
 import { toSafeFileName } from '../../utils/fileNames';
 import { isConfidential } from '../confidentiality';
 import { findRecord } from '../records';
+import { isCourtStub } from '../withholding/courtExhibits';
 
 /** A volume is built in memory, which peaks at several times its size. */
 const MAX_VOLUME_BYTES = 50 * 1024 * 1024;
@@ -44,7 +45,7 @@ export function resolveBinderScope(
   return { exhibitIds: kind === 'selection' ? selectedIds : null, witnessId: null };
 }
 
-/** A withheld exhibit is left out whole: it has no index row and no slip sheet. */
+/** A withheld confidential exhibit is left out whole: it has no index row and no slip sheet. */
 export function createBinder(courtCase: CourtCase, settings: BinderSettings): Binder {
   const selectedIds = settings.exhibitIds && new Set(settings.exhibitIds);
   const witness = findRecord(courtCase.witnesses, settings.witnessId);
@@ -53,7 +54,7 @@ export function createBinder(courtCase: CourtCase, settings: BinderSettings): Bi
     caption: courtCase.caption,
     title: witness ? `Exhibits for ${witness.name}` : generalTitle,
     exhibits: courtCase.exhibits.filter(
-      ({ id, isWithheld }) => !isWithheld && (selectedIds?.has(id) ?? true),
+      (exhibit) => !isCourtStub(exhibit) && (selectedIds?.has(exhibit.id) ?? true),
     ),
     batesSequence: settings.batesSequence,
   };

@@ -1,5 +1,6 @@
 import type { Exhibit } from '../../types/exhibit';
 import type { ExhibitNumber, NumberSeries } from '../../types/numberSeries';
+import { listKeys } from '../../utils/collections';
 import type { OfferingParty } from '../importing/listChoices';
 import {
   createExhibitNumber,
@@ -13,9 +14,9 @@ import type { NumberedCase } from './numberIndex';
 
 const USUAL_PREFIXES: Record<OfferingParty, string> = { plaintiff: 'PX', defendant: 'DX', joint: 'JX' };
 const PARTY_PREFIX_PATTERNS: Record<OfferingParty, RegExp> = {
-  plaintiff: /^(P|PT?X|PLT?F?|GX)$/,
-  defendant: /^(D|DT?X|DEF)$/,
-  joint: /^(J|JT?X)$/,
+  plaintiff: /^(P|PT?X|PEX?|PLT?F?|PLAINTIFFS?|GX)$/,
+  defendant: /^(D|DT?X|DEX?|DF|DEFT?|DEFENDANTS?)$/,
+  joint: /^(J|JT?X|JEX?|JT|JOINT)$/,
 };
 const MAX_FIRST_NUMBER = 999_999;
 /** ZZ, or 27 repeated letters. */
@@ -25,6 +26,10 @@ const MAX_FIRST_LETTERED_NUMBER = 702;
 export function listPrefixes({ details, numberSeries, exhibits }: NumberedCase): string[] {
   const prefixes = new Set([...numberSeries, ...exhibits].map(({ prefix }) => prefix));
   return [...new Set([details.defaultPrefix, ...[...prefixes].sort()])];
+}
+
+export function getPrefixParty(prefix: string): OfferingParty | undefined {
+  return listKeys(PARTY_PREFIX_PATTERNS).find((party) => PARTY_PREFIX_PATTERNS[party].test(prefix));
 }
 
 /** The first of `casePrefixes` that is usual for `party`, or else PX, DX or JX. */

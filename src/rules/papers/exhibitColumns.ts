@@ -3,6 +3,7 @@ import type { CourtExhibit } from '../../types/courtCase';
 import type { DataColumn } from '../../types/paperDefinition';
 import { formatBatesRange } from '../exhibits/bates';
 import { isAdmitted } from '../trial/exhibitRecord';
+import { isCourtStub } from '../withholding/courtExhibits';
 import { formatOptionalDate } from './cells';
 
 function formatRulingCell({ ruling }: CourtExhibit): string {
@@ -50,7 +51,7 @@ const EXHIBIT_COLUMNS = {
   party: {
     heading: 'Offered By',
     width: 58,
-    formatCell: ({ party, isWithheld }) => (isWithheld ? '' : OFFERING_PARTY_LABELS[party]),
+    formatCell: (exhibit) => (isCourtStub(exhibit) ? '' : OFFERING_PARTY_LABELS[exhibit.party]),
   },
   sponsor: { heading: 'Sponsoring Witness', width: 76, formatCell: ({ sponsorName }) => sponsorName },
   use: {

@@ -14,7 +14,7 @@ export function toCourtCase(
   const exhibits = [
     ...caseData.exhibits
       .filter((exhibit) => includesImpeachment || !isUnofferedImpeachment(caseData, exhibit))
-      .map((exhibit) => toCourtExhibit(caseData, exhibit)),
+      .map((exhibit) => toCourtExhibit(caseData, exhibit, courtStubs.withheldFileExhibitIds.has(exhibit.id))),
     ...courtStubs.exhibits
       .filter((stub) => includesImpeachment || !stub.isUnofferedImpeachment)
       .map((stub) => stub.exhibit),

@@ -3,18 +3,12 @@ import type { CourtExhibit, CourtFile, CourtRuling, ListingParty } from '../../t
 import type { Attachment, Exhibit } from '../../types/exhibit';
 import { isBlank } from '../../utils/text';
 import { isConfidential } from '../confidentiality';
+import { getPrefixParty } from '../numbering/series';
 import { getExhibitRecord } from '../trial/exhibitRecord';
 import { findRecord } from '../records';
 
-const PARTY_PREFIX_PATTERNS: [ListingParty, RegExp][] = [
-  ['plaintiff', /^(P|PX|PE|PTX|PEX|PL|PLF|PLTF|PLAINTIFFS?)$/],
-  ['defendant', /^(D|DX|DE|DTX|DEX|DF|DEF|DEFT|DEFENDANTS?)$/],
-  ['joint', /^(J|JX|JE|JTX|JEX|JT|JOINT)$/],
-];
-
 function getListingParty({ details }: CaseData, { offeringParty, prefix }: Exhibit): ListingParty {
-  const prefixParty = PARTY_PREFIX_PATTERNS.find(([, pattern]) => pattern.test(prefix))?.[0];
-  return offeringParty ?? prefixParty ?? details.ourSide ?? 'plaintiff';
+  return offeringParty ?? getPrefixParty(prefix) ?? details.ourSide ?? 'plaintiff';
 }
 
 function getCourtDescription(exhibit: Exhibit): string {
@@ -52,6 +46,11 @@ export function isUnofferedImpeachment(caseData: CaseData, exhibit: Exhibit): bo
   return !hasOffer && (ruling === null || ruling.kind === 'withdrawn');
 }
 
+/** A stub has only its number, Bates range, description and ruling. */
+export function isCourtStub(exhibit: CourtExhibit): boolean {
+  return exhibit.isWithheld && isConfidential(exhibit);
+}
+
 /** `party` stays only to put the number on the right side's list. */
 export function toWithheldCourtExhibit(caseData: CaseData, exhibit: Exhibit): CourtExhibit {
   const { id, prefix, number, suffix, label, batesStart, batesEnd, confidentiality } = exhibit;
@@ -78,7 +77,7 @@ export function toWithheldCourtExhibit(caseData: CaseData, exhibit: Exhibit): Co
   };
 }
 
-export function toCourtExhibit(caseData: CaseData, exhibit: Exhibit): CourtExhibit {
+export function toCourtExhibit(caseData: CaseData, exhibit: Exhibit, isFileWithheld: boolean): CourtExhibit {
   const { entries, offer } = getExhibitRecord(caseData.recordEntries, exhibit.id);
   return {
     ...toWithheldCourtExhibit(caseData, exhibit),
@@ -89,6 +88,6 @@ export function toCourtExhibit(caseData: CaseData, exhibit: Exhibit): CourtExhib
     markedDate: entries.find(({ kind }) => kind === 'shown' || kind === 'offered')?.date ?? null,
     offeredDate: offer?.date ?? null,
     file: exhibit.attachment && toCourtFile(exhibit.attachment),
-    isWithheld: false,
+    isWithheld: isFileWithheld,
   };
 }

@@ -9,6 +9,7 @@ import { getHigherConfidentiality, isConfidential } from '../confidentiality';
 import { sortExhibits } from '../numbering/exhibitNumbers';
 import { getReadiness } from '../readiness/readiness';
 import { findClipTranscript, getMinimumClipLevel } from '../transcripts/transcriptLookup';
+import { findConfidentialCopy } from './confidentialFiles';
 import { isUnofferedImpeachment, toWithheldCourtExhibit } from './courtExhibits';
 import { toCourtTranscripts } from './courtTranscripts';
 import { filterRecords } from './filterRecords';
@@ -41,6 +42,11 @@ function createCourtStubs(caseData: CaseData): CourtStubs {
       exhibit: toWithheldCourtExhibit(caseData, exhibit),
       isUnofferedImpeachment: isUnofferedImpeachment(caseData, exhibit),
     })),
+    withheldFileExhibitIds: new Set(
+      caseData.exhibits
+        .filter((exhibit) => findConfidentialCopy(caseData.exhibits, exhibit))
+        .map(({ id }) => id),
+    ),
     transcripts: toCourtTranscripts(
       { transcripts, designations: caseData.designations },
       { isWithheld: true, clipRanges: [] },
@@ -74,7 +80,7 @@ export async function filterCase(
   if (includesConfidential) {
     return {
       filteredCase: { caseData, score, replacedOutlineWitnessIds: new Set(), hasWithheldItems: false },
-      courtStubs: { exhibits: [], transcripts: [], clipRanges: [] },
+      courtStubs: { exhibits: [], withheldFileExhibitIds: new Set(), transcripts: [], clipRanges: [] },
       withheldItems: [],
     };
   }

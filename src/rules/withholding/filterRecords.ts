@@ -1,12 +1,14 @@
 import { COLLECTION_NAMES, type CaseData } from '../../types/caseData';
 import type { Clip } from '../../types/clip';
 import type { Designation } from '../../types/designation';
+import type { Exhibit } from '../../types/exhibit';
 import type { Issue } from '../../types/issue';
 import type { ReportProgress } from '../../types/progress';
 import type { RecordEntry } from '../../types/trialRecord';
 import { formatCite } from '../cites/cites';
 import { isConfidential } from '../confidentiality';
 import { findRecord } from '../records';
+import { findConfidentialCopy } from './confidentialFiles';
 import { filterEvent, filterStep, filterWitness } from './linkedRecords';
 import { createNoteFilter, filterExhibitNotes, type WithholdingContext } from './notes';
 
@@ -41,6 +43,15 @@ export async function filterRecords(
     return { id, code: filterNote('issue code', code), label: filterNote('issue label', label) };
   }
 
+  function filterExhibit(exhibit: Exhibit): Exhibit | null {
+    if (isConfidential(exhibit)) return null;
+    const copy = findConfidentialCopy(caseData.exhibits, exhibit);
+    if (!copy) return filterExhibitNotes(exhibit, context);
+    const title = `${exhibit.label} ${exhibit.title}`;
+    context.reportItem({ kind: 'file', recordId: exhibit.id, title, reason: `Same file as ${copy.label}` });
+    return filterExhibitNotes({ ...exhibit, attachment: null }, context);
+  }
+
   function filterClip(clip: Clip): Clip | null {
     if (isConfidential(clip)) return null;
     const filterNote = createNoteFilter(context, clip.id, formatCite(clip.source, clip));
@@ -68,9 +79,7 @@ export async function filterRecords(
 
   const sources = {
     issues: await filterCollection(caseData.issues, filterIssue),
-    exhibits: await filterCollection(caseData.exhibits, (exhibit) =>
-      isConfidential(exhibit) ? null : filterExhibitNotes(exhibit, context),
-    ),
+    exhibits: await filterCollection(caseData.exhibits, filterExhibit),
     clips: await filterCollection(caseData.clips, filterClip),
   };
   // Nothing is spread from `caseData`, so that a new collection fails to compile until it has a rule here.

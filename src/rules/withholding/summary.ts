@@ -3,6 +3,7 @@ import { formatCount } from '../../utils/text';
 
 const RECORD_NOUNS: Record<WithheldRecordKind, string> & Partial<Record<WithheldItem['kind'], string>> = {
   exhibit: 'Exhibit',
+  file: 'File',
   clip: 'Clip',
   transcript: 'Transcript',
   event: 'Event',

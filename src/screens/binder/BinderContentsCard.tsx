@@ -20,6 +20,7 @@ interface BinderContentsCardProps {
 
 function describePages(exhibit: CourtExhibit): string {
   if (getPrintableFile(exhibit)) return formatCount(countExhibitPages(exhibit), 'page');
+  if (exhibit.isWithheld) return 'Slip sheet: same file as a confidential exhibit';
   return exhibit.file ? 'Slip sheet: its file can’t be printed' : 'Slip sheet: no file attached';
 }
 

@@ -111,7 +111,7 @@ export function BinderForm() {
         </Card>
         <WithheldCard
           items={preview?.withheldItems}
-          explanation="The binder has no page, index row or bookmark for these."
+          explanation="The binder has no page, index row or bookmark for a withheld exhibit. A withheld file gets a slip sheet."
         />
         {preview && <BinderContentsCard exhibits={preview.exhibits} output={output} />}
       </ScrollPage>

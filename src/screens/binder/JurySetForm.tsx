@@ -10,12 +10,10 @@ import { Row } from '../../components/Row';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Tile } from '../../components/Tile';
 import { TruncatedList } from '../../components/TruncatedList';
-import { CONFIDENTIALITY_LABELS } from '../../constants/labels';
 import { getJuryFile, listAdmittedExhibits, listJurySetEntries } from '../../rules/binder/jurySet';
 import { isConfidential } from '../../rules/confidentiality';
 import { toCourtCase } from '../../rules/withholding/courtCase';
 import { createJurySetFormat } from '../../services/binder/jurySetFormat';
-import type { Exhibit } from '../../types/exhibit';
 import { DEFAULT_EXPORT_OPTIONS } from '../../types/exportFormat';
 import { formatCount } from '../../utils/text';
 import { useShareExport } from '../export/useShareExport';
@@ -26,10 +24,12 @@ import { useMissingFileCheck } from './useMissingFileCheck';
 const DECISION_LABELS = { include: 'Include', omit: 'Leave out' };
 
 interface JurySetFormProps {
-  admittedExhibits: readonly Exhibit[];
+  admittedCount: number;
+  /** One line for each admitted exhibit that needs the user's decision. */
+  confidentialItems: string[];
 }
 
-export function JurySetForm({ admittedExhibits }: JurySetFormProps) {
+export function JurySetForm({ admittedCount, confidentialItems }: JurySetFormProps) {
   const shareExport = useShareExport();
   const isFileMissing = useMissingFileCheck();
   const [decision, setDecision] = useState<keyof typeof DECISION_LABELS | null>(null);
@@ -46,11 +46,10 @@ export function JurySetForm({ admittedExhibits }: JurySetFormProps) {
       addsStickers,
     );
   }, [withholding, addsStickers]);
-  const confidentialExhibits = admittedExhibits.filter(isConfidential);
   const exhibitsWithoutFile = entries
     .map(({ exhibit }) => exhibit)
     .filter((exhibit) => !exhibit.file || isFileMissing(getJuryFile(exhibit)));
-  const needsDecision = confidentialExhibits.length > 0 && decision === null;
+  const needsDecision = confidentialItems.length > 0 && decision === null;
 
   function shareJurySet() {
     const format = createJurySetFormat({ omitsWithheld: decision === 'omit', addsStickers });
@@ -60,16 +59,13 @@ export function JurySetForm({ admittedExhibits }: JurySetFormProps) {
   return (
     <>
       <ScrollPage>
-        {confidentialExhibits.length > 0 && (
+        {confidentialItems.length > 0 && (
           <Card title="Admitted and confidential">
             <ListNotice
               tone="confidential"
               icon="lock-closed"
               message="Decide whether the jury gets these before you export the set."
-              items={confidentialExhibits.map(
-                ({ label, title, confidentiality }) =>
-                  `${label} ${title} (${CONFIDENTIALITY_LABELS[confidentiality]})`,
-              )}
+              items={confidentialItems}
             />
             <ChoiceField
               label="Confidential exhibits"
@@ -83,7 +79,7 @@ export function JurySetForm({ admittedExhibits }: JurySetFormProps) {
         <Card title="What goes in">
           <AppText variant="detail" color="secondary">
             {withholding
-              ? `${entries.length} of ${formatCount(admittedExhibits.length, 'admitted exhibit')}, in a folder for each party. Ask the clerk which kinds of file the jury room can open.`
+              ? `${entries.length} of ${formatCount(admittedCount, 'admitted exhibit')}, in a folder for each party. Ask the clerk which kinds of file the jury room can open.`
               : 'Checking the admitted exhibits…'}
           </AppText>
           <SwitchField

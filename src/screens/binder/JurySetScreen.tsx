@@ -3,8 +3,8 @@ import { DetailHeader } from '../../components/DetailHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
-import { isConfidential } from '../../rules/confidentiality';
 import { sortExhibits } from '../../rules/numbering/exhibitNumbers';
+import { describeFileProtection } from '../../rules/withholding/confidentialFiles';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { JurySetForm } from './JurySetForm';
@@ -13,10 +13,10 @@ export function JurySetScreen({ navigation }: ScreenProps<'JurySet'>) {
   const exhibits = useCaseData((caseData) => caseData.exhibits);
   const admittedExhibits = sortExhibits(exhibits).filter(({ status }) => status === 'admitted');
   // A decision covers only the confidential exhibits that the user saw, so a different set resets the form.
-  const formKey = admittedExhibits
-    .filter(isConfidential)
-    .map(({ id }) => id)
-    .join();
+  const confidentialItems = admittedExhibits.flatMap((exhibit) => {
+    const protection = describeFileProtection(exhibits, exhibit);
+    return protection ? `${exhibit.label} ${exhibit.title} (${protection})` : [];
+  });
   return (
     <Screen>
       <DetailHeader
@@ -25,7 +25,11 @@ export function JurySetScreen({ navigation }: ScreenProps<'JurySet'>) {
         onBack={navigation.goBack}
       />
       {admittedExhibits.length > 0 ? (
-        <JurySetForm key={formKey} admittedExhibits={admittedExhibits} />
+        <JurySetForm
+          key={confidentialItems.join()}
+          admittedCount={admittedExhibits.length}
+          confidentialItems={confidentialItems}
+        />
       ) : (
         <ScrollPage>
           <EmptyState

@@ -27,7 +27,8 @@ export function useBinderPreview(exhibitIds: BinderSettings['exhibitIds'], optio
       exhibits: options.includesImpeachment ? withImpeachment : withoutImpeachment,
       impeachmentCount: withImpeachment.length - withoutImpeachment.length,
       withheldItems: withholding.withheldItems.filter(
-        ({ kind, recordId }) => kind === 'exhibit' && (selectedIds?.has(recordId) ?? true),
+        ({ kind, recordId }) =>
+          (kind === 'exhibit' || kind === 'file') && (selectedIds?.has(recordId) ?? true),
       ),
     };
   }, [withholding, courtCases, exhibitIds, options.includesImpeachment]);

@@ -63,6 +63,11 @@ describe('exhibit lists', () => {
     expect(paper).toMatchObject({ title: 'Plaintiff’s Exhibit List', firstCells: ['PX-1', 'JX-1'] });
   });
 
+  test('a government exhibit is not on the defendant’s list', async () => {
+    const caseFields = { details: { ourSide: 'defendant' }, exhibits: [buildExhibit({ prefix: 'GX' })] };
+    expect((await buildPaper('exhibitList', caseFields, { subjectId: 'defendant' })).rows).toEqual([]);
+  });
+
   test('the joint list groups by offering party, or else by prefix', async () => {
     const exhibits = [...partyExhibits, buildExhibit({ number: 2, offeringParty: 'defendant' })];
     expect(listSections(await buildPaper('jointExhibitList', { exhibits }))).toEqual([

@@ -12,6 +12,7 @@ import {
   buildStep,
   buildWitness,
 } from '../../builders/caseRecords';
+import { buildCaseWithFiles } from '../../builders/storedAttachments';
 import { buildMarkedCase } from '../../leaks/markedCase';
 import { createTestDevice, ignoreProgress } from '../../standIns/testDevice';
 
@@ -141,6 +142,16 @@ test('a public exhibit keeps its title, and a public clip its testimony, whateve
     clips: [buildClip({ text: 'I read the secret pricing memo.' })],
   };
   expect(await filterRecords(records)).toMatchObject(records);
+});
+
+test('a public exhibit stays without a file that a confidential exhibit also has', async () => {
+  const { caseData } = buildCaseWithFiles([
+    { content: 'Memo', confidentiality: 'confidential' },
+    { content: 'Memo' },
+  ]);
+  const { filteredCase, withheldItems } = await filterCase(caseData, {}, ignoreProgress);
+  expect(filteredCase.caseData.exhibits).toMatchObject([{ label: 'PX-2', attachment: null }]);
+  expect(withheldItems.at(-1)).toMatchObject({ kind: 'file', reason: 'Same file as PX-1' });
 });
 
 test('the filtered copy has no dangling link', async () => {

@@ -6,7 +6,12 @@ import { buildCaseWithFiles } from '../../builders/storedAttachments';
 import { exportFormat, readPdf } from './binderTestSupport';
 
 const ADMITTED = { status: 'admitted', content: buildExhibitPdf() };
-const CONFIDENTIAL = { ...ADMITTED, confidentiality: 'confidential', title: 'Secret pricing' };
+const CONFIDENTIAL = {
+  ...ADMITTED,
+  content: 'Secret',
+  confidentiality: 'confidential',
+  title: 'Secret pricing',
+};
 
 async function exportJurySet(caseWithFiles, settings = {}, options = {}) {
   const format = createJurySetFormat({ omitsWithheld: false, addsStickers: false, ...settings });
@@ -65,6 +70,14 @@ test.each([false, true])('missing files stop it by name when addsStickers is %s'
 
 test('a confidential exhibit stops it until the user decides', async () => {
   await expect(listPaths([ADMITTED, CONFIDENTIAL])).rejects.toThrow('confidential exhibits: PX-2.');
+});
+
+test('an exhibit with the file of a confidential one stops it until the user decides', async () => {
+  const exhibits = [
+    { ...ADMITTED, content: CONFIDENTIAL.content },
+    { ...CONFIDENTIAL, status: 'ready' },
+  ];
+  await expect(listPaths(exhibits)).rejects.toThrow('confidential exhibits: PX-1.');
 });
 
 test('a confidential exhibit can be left out', async () => {
