@@ -1,14 +1,18 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/scales';
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
+import { useTabBottomInset } from './useTabBottomInset';
 
 /** FlashList keeps the first visible row in view by default, which hides rows that a filter adds above it. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** FlashList's default on a phone. In a browser it would mount twice as far beyond the viewport. */
 const DRAW_DISTANCE = 250;
+
+/** A phone's keyboard covers the last rows. A browser would also blur the search box when a filter scrolls the list. */
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 const RowSeparator = () => <View style={styles.rowGap} />;
 const CardSeparator = () => <View style={styles.cardGap} />;
@@ -28,6 +32,7 @@ export function VirtualList<Item extends { id: string }>({
   renderItem,
   ...listProps
 }: VirtualListProps<Item>) {
+  const paddingBottom = ADD_BUTTON_CLEARANCE + useTabBottomInset();
   // FlashList records row indexes while rendering, so an interrupted deferred render can leave one past `data`.
   const renderExistingItem = useCallback<ListRenderItem<Item>>(
     (row) => (row.item === undefined ? null : renderItem(row)),
@@ -39,16 +44,17 @@ export function VirtualList<Item extends { id: string }>({
       drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemId}
       ItemSeparatorComponent={SEPARATORS[spacing]}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md, paddingBottom: ADD_BUTTON_CLEARANCE },
+  content: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
   rowGap: { height: SPACE.sm },
   cardGap: { height: SPACE.md },
 });

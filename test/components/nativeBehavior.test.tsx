@@ -1,10 +1,11 @@
 import { act, render, renderHook, screen } from '@testing-library/react-native';
-import { Dimensions, Modal, Platform } from 'react-native';
+import { Dimensions, Modal, Platform, ScrollView } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { AddButton } from '../../src/components/AddButton';
 import { ConfirmProvider, useConfirm } from '../../src/components/ConfirmProvider';
 import { LongTaskProvider } from '../../src/components/LongTaskProvider';
 import { ModalPanel } from '../../src/components/ModalPanel';
+import { VirtualList } from '../../src/components/VirtualList';
 
 const INSETS = { top: 0, right: 0, bottom: 48, left: 0 };
 
@@ -19,6 +20,11 @@ test.each([
 ])('at width %i the add button is raised by %i for the home bar', (width, marginBottom) => {
   renderWithInsets(<AddButton label="Add" onPress={jest.fn()} />, width);
   expect(screen.getByRole('button')).toHaveStyle({ marginBottom });
+});
+
+test('dragging a list dismisses the keyboard', () => {
+  render(<VirtualList data={[]} renderItem={() => null} />);
+  expect(screen.UNSAFE_getByType(ScrollView).props.keyboardDismissMode).toBe('on-drag');
 });
 
 test('the view that a long task hides is never flattened', () => {
