@@ -7,9 +7,9 @@ import {
   transformRectangle,
   type ResolveReference,
 } from './binder/pdfObjects';
-import { serializePdf } from './binder/serializePdf';
 import { importPdfPages } from './binder/sources/pdfSource';
 import { addPageForSource, appendSourceContent, getUprightBounds } from './binder/sources/placeSource';
+import { serializePdf } from './pdf/serializePdf';
 
 /** By the number of colour components. */
 const FILL_COLOR_OPERATORS: Record<number, string> = { 1: 'g', 3: 'rg', 4: 'k' };
@@ -38,5 +38,5 @@ export async function flattenPdf(bytes: Uint8Array, fontFile: Uint8Array): Promi
     const boxOperators = source.annotations.map((annotation) => formatOpaqueBox(pdf, annotation)).join('');
     if (boxOperators !== '') page.dict.getArray('Contents')?.push(getContentStream(pdf, boxOperators));
   }
-  return serializePdf(pdf, '', ignoreProgress);
+  return serializePdf(pdf, { title: '', compressesStreams: false, reportProgress: ignoreProgress });
 }
