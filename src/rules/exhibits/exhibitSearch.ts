@@ -1,9 +1,9 @@
 import type { Exhibit, ExhibitStatus } from '../../types/exhibit';
 import { foldText } from '../../utils/foldText';
 import { memoizeByReference } from '../../utils/memoize';
-import { getBatesPageNumber, parseBatesNumber } from './bates';
 import { isConfidential } from '../confidentiality';
-import { sortExhibits } from '../numbering/exhibitNumbers';
+import { parseExhibitNumber, sortExhibits } from '../numbering/exhibitNumbers';
+import { getBatesPageNumber, parseBatesNumber } from './bates';
 
 export interface ExhibitFilter {
   query: string;
@@ -75,4 +75,20 @@ export function filterExhibits(
       (statuses.length === 0 || statuses.includes(exhibit.status)) &&
       (!isConfidentialOnly || isConfidential(exhibit)),
   );
+}
+
+const NO_DEFAULT_PREFIX = { numberSeries: [], details: { defaultPrefix: '' } };
+
+/** The binder's search, led by the exhibits with the typed number. "12" leads with PX-12, PX-12A and DX-12. */
+export function searchExhibitsByNumberFirst(exhibits: readonly Exhibit[], query: string): readonly Exhibit[] {
+  const matches = searchExhibits(exhibits, query);
+  const typedNumber = parseExhibitNumber(query, NO_DEFAULT_PREFIX);
+  if (!typedNumber) return matches;
+  const numberMatches = sortExhibits(exhibits).filter(
+    ({ prefix, number, suffix }) =>
+      number === typedNumber.number &&
+      prefix.startsWith(typedNumber.prefix) &&
+      suffix.startsWith(typedNumber.suffix),
+  );
+  return [...new Set([...numberMatches, ...matches])];
 }

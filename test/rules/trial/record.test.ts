@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { upsertExhibits } from '../../../src/rules/exhibits/exhibitEdits';
-import { getExhibitRecord, getStandingEntry } from '../../../src/rules/trial/exhibitRecord';
-import { deleteRecordEntry, getOpenCourtDay, logRecordEntry } from '../../../src/rules/trial/recordEntries';
+import { searchExhibitsByNumberFirst } from '../../../src/rules/exhibits/exhibitSearch';
 import { endCourtDay, startCourtDay, suggestTrialDay } from '../../../src/rules/trial/courtDays';
 import { saveRecordEntry, toEntryFormValues } from '../../../src/rules/trial/entryForm';
-import { searchExhibitsByNumberFirst } from '../../../src/rules/trial/exhibitLookup';
+import { getExhibitRecord, getStandingEntry } from '../../../src/rules/trial/exhibitRecord';
+import { deleteRecordEntry, getOpenCourtDay, logRecordEntry } from '../../../src/rules/trial/recordEntries';
 import { buildRestChecklist } from '../../../src/rules/trial/restChecklist';
 import {
   buildCase,

@@ -6,9 +6,10 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Inline } from '../../../components/Inline';
 import { SearchBox } from '../../../components/SearchBox';
+import { useSearchWarmup } from '../../../components/useSearchWarmup';
 import { VirtualList } from '../../../components/VirtualList';
 import { SPACE } from '../../../constants/scales';
-import { searchExhibitsByNumberFirst } from '../../../rules/trial/exhibitLookup';
+import { searchExhibitsByNumberFirst } from '../../../rules/exhibits/exhibitSearch';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { Exhibit } from '../../../types/exhibit';
 import type { AppNavigation } from '../../../types/routes/navigation';
@@ -16,7 +17,6 @@ import { isBlank } from '../../../utils/text';
 import { CourtDayRow } from '../courtDay/CourtDayRow';
 import { ExhibitSheet } from './ExhibitSheet';
 import { RecordExhibitRow } from './RecordExhibitRow';
-import { useSearchWarmup } from '../../../components/useSearchWarmup';
 
 const TOOLS = [
   { label: 'Before you rest', icon: 'checkmark-done-outline', routeName: 'BeforeYouRest' },
