@@ -8,8 +8,8 @@ import { useLongTask } from '../../components/LongTaskProvider';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
-import { showErrorToast } from '../../components/toast';
 import { useFileDrop } from '../../components/useFileDrop';
+import { useFilePicker } from '../../components/useFilePicker';
 import { reviewBackup, type BackupReview } from '../../services/backup/restoreBackup';
 import type { PickedFile } from '../../types/files';
 import type { ScreenProps } from '../../types/routes/navigation';
@@ -38,14 +38,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
     }
   }
 
-  async function chooseFile() {
-    try {
-      await reviewFile(await device.pickFiles({ multiple: false }));
-    } catch (error) {
-      showErrorToast(error, 'The file couldn’t be opened. The device may be out of space.');
-    }
-  }
-
+  const chooseFile = useFilePicker({ multiple: false }, reviewFile);
   useFileDrop(reviewFile);
 
   return (

@@ -10,7 +10,7 @@ import { useLongTask } from '../../components/LongTaskProvider';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
-import { showErrorToast } from '../../components/toast';
+import { useFilePicker } from '../../components/useFilePicker';
 import type { ListTable } from '../../types/exhibitList';
 import type { PickedFile } from '../../types/files';
 import type { ScreenProps } from '../../types/routes/navigation';
@@ -54,13 +54,7 @@ export function ImportExhibitsScreen({ navigation }: ScreenProps<'ImportExhibits
     }
   }
 
-  function pickList() {
-    device.pickFiles({ multiple: false }).then(
-      ([file]) => loadList(file),
-      (error: unknown) => showErrorToast(error, 'Couldn’t open that file.'),
-    );
-  }
-
+  const pickList = useFilePicker({ multiple: false }, ([file]) => loadList(file));
   useDroppedFiles(([file]) => loadList(file));
   const { requestClose } = useLeaveGuard({ isChanged: !isBlank(pastedText) }, navigation.goBack);
 

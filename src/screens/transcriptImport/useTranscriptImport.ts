@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useDevice } from '../../components/DeviceContext';
 import { useLongTask } from '../../components/LongTaskProvider';
 import { showErrorToast } from '../../components/toast';
+import { useFilePicker } from '../../components/useFilePicker';
 import { addTranscripts } from '../../rules/transcripts/addTranscripts';
 import type { PendingImport } from '../../rules/transcripts/pendingImport';
 import { readTranscriptFiles, type RefusedFile } from '../../services/transcripts/transcriptImport';
@@ -36,11 +37,7 @@ export function useTranscriptImport() {
     setIsBusy(false);
   }
 
-  function chooseFiles() {
-    device
-      .pickFiles({ multiple: true })
-      .then(addFiles, (error: unknown) => showErrorToast(error, 'Couldn’t open the file picker.'));
-  }
+  const chooseFiles = useFilePicker({ multiple: true }, addFiles);
 
   const updateImport = useCallback((next: PendingImport) => {
     setImports((current) =>
