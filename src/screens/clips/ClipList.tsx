@@ -3,16 +3,16 @@ import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { DetailPane } from '../../components/useDetailPane';
+import { useSearchWarmup } from '../../components/useSearchWarmup';
 import { VirtualList } from '../../components/VirtualList';
 import { filterClips, searchClips, type ClipFilter } from '../../rules/clips/clips';
 import { useCaseData } from '../../stores/StoreProvider';
+import { NoMatches } from '../filters/NoMatches';
+import { PickerFilterChip } from '../filters/PickerFilterChip';
+import { SearchAndIssueFilters } from '../filters/SearchAndIssueFilters';
 import { WITNESS_SOURCE } from '../forms/pickerSources';
 import { ClipCard } from './ClipCard';
-import { NoMatches } from './filters/NoMatches';
-import { SearchAndIssueFilters } from './filters/SearchAndIssueFilters';
-import { PickerFilterChip } from './filters/PickerFilterChip';
 import { ImportTranscriptButton } from './transcripts/ImportTranscriptButton';
-import { useSearchWarmup } from '../../components/useSearchWarmup';
 
 const NO_FILTER: ClipFilter = { query: '', issueIds: [], witnessId: null };
 

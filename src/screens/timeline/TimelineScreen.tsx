@@ -6,16 +6,16 @@ import { ListHeader } from '../../components/ListHeader';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { useDetailPane } from '../../components/useDetailPane';
+import { useSearchWarmup } from '../../components/useSearchWarmup';
 import { VirtualList } from '../../components/VirtualList';
 import { filterEvents, searchEvents, type EventFilter } from '../../rules/timeline/timeline';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/routes/navigation';
 import { formatCount } from '../../utils/text';
-import { NoMatches } from '../clips/filters/NoMatches';
-import { SearchAndIssueFilters } from '../clips/filters/SearchAndIssueFilters';
+import { NoMatches } from '../filters/NoMatches';
+import { SearchAndIssueFilters } from '../filters/SearchAndIssueFilters';
 import { EventEditor } from './EventEditor';
 import { EventRow } from './EventRow';
-import { useSearchWarmup } from '../../components/useSearchWarmup';
 
 const NO_FILTER: EventFilter = { query: '', issueIds: [] };
 

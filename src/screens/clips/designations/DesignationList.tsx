@@ -12,10 +12,10 @@ import { listDesignationRows, type DesignationFilter } from '../../../rules/desi
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { AppNavigation } from '../../../types/routes/navigation';
 import { listKeys } from '../../../utils/collections';
+import { FilterBand } from '../../filters/FilterBand';
+import { NoMatches } from '../../filters/NoMatches';
+import { PickerFilterChip } from '../../filters/PickerFilterChip';
 import { TRANSCRIPT_SOURCE } from '../../forms/pickerSources';
-import { FilterBand } from '../filters/FilterBand';
-import { NoMatches } from '../filters/NoMatches';
-import { PickerFilterChip } from '../filters/PickerFilterChip';
 import { ImportTranscriptButton } from '../transcripts/ImportTranscriptButton';
 import { DesignationHeading } from './DesignationHeading';
 import { DesignationRow } from './DesignationRow';

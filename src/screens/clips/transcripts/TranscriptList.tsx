@@ -7,8 +7,8 @@ import { VirtualList } from '../../../components/VirtualList';
 import { searchTranscripts } from '../../../rules/transcripts/transcriptLookup';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { AppNavigation } from '../../../types/routes/navigation';
-import { FilterBand } from '../filters/FilterBand';
-import { NoMatches } from '../filters/NoMatches';
+import { FilterBand } from '../../filters/FilterBand';
+import { NoMatches } from '../../filters/NoMatches';
 import { ImportTranscriptButton } from './ImportTranscriptButton';
 import { TranscriptCard } from './TranscriptCard';
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { defineStyles } from '../../../components/theme';
-import { SPACE } from '../../../constants/scales';
+import { defineStyles } from '../../components/theme';
+import { SPACE } from '../../constants/scales';
 
 /** Continues a `ListHeader` as the header of a `VirtualList`, so that the filters scroll out of the way. */
 export function FilterBand({ children }: PropsWithChildren) {

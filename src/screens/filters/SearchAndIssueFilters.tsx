@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { Chip } from '../../../components/Chip';
-import { ChipScroller } from '../../../components/ChipScroller';
-import { SearchBox } from '../../../components/SearchBox';
-import { useCaseData } from '../../../stores/StoreProvider';
-import { toggleItem } from '../../../utils/collections';
+import { Chip } from '../../components/Chip';
+import { ChipScroller } from '../../components/ChipScroller';
+import { SearchBox } from '../../components/SearchBox';
+import { useCaseData } from '../../stores/StoreProvider';
+import { toggleItem } from '../../utils/collections';
 import { FilterBand } from './FilterBand';
 
 interface SearchAndIssueFiltersProps<Filter> extends PropsWithChildren {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Chip } from '../../../components/Chip';
-import { PickerSheet, type PickerSource } from '../../../components/inputs/PickerSheet';
-import { findRecord } from '../../../rules/records';
+import { Chip } from '../../components/Chip';
+import { PickerSheet, type PickerSource } from '../../components/inputs/PickerSheet';
+import { findRecord } from '../../rules/records';
 
 interface PickerFilterChipProps<Item> {
   /** Shown while the filter is off: "Witness". */

@@ -1,5 +1,5 @@
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 
 interface NoMatchesProps {
   /** Lower case: "clips". */
