@@ -1,3 +1,5 @@
+import { toBinaryString } from '../../utils/bytes';
+
 export type ImageFormat = 'jpg' | 'png' | 'gif' | 'webp' | 'heic';
 
 /** The formats that the app can display, named by their usual file extension. */
@@ -14,11 +16,6 @@ const SIGNATURES: [FileFormat, RegExp][] = [
   ['webp', /^RIFF[^]{4}WEBP/],
   ['heic', /^[^]{4}ftyp(?:hei[cxms]|hev[cx]|m[is]f1)/],
 ];
-
-/** Maps each byte to the character with the same code. For short ranges only. */
-export function toBinaryString(bytes: Uint8Array): string {
-  return String.fromCharCode(...bytes);
-}
 
 /** Returns the format of the content, or null for one that the app cannot display. */
 export function detectFileFormat(bytes: Uint8Array, extension: string): FileFormat | null {

@@ -1,4 +1,5 @@
-import { toBinaryString, type ImageFormat } from './fileFormat';
+import { toBinaryString } from '../../utils/bytes';
+import type { ImageFormat } from './fileFormat';
 import { hasJpegEndMarker } from './jpegStructure';
 import { readPngStructure } from './pngStructure';
 

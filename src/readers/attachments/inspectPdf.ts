@@ -1,6 +1,6 @@
 import '../../utils/polyfills';
 import { PDF, PdfDict, type PdfRef } from '@libpdf/core';
-import { toBinaryString } from './fileFormat';
+import { toBinaryString } from '../../utils/bytes';
 
 /** PDF readers look for the end-of-file marker in this many trailing bytes. */
 const TRAILER_LENGTH = 1024;

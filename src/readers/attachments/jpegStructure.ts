@@ -1,4 +1,4 @@
-import { concatenateBytes } from '../../utils/bytes';
+import { concatenateBytes, createDataView } from '../../utils/bytes';
 
 const MARKER_PREFIX = 0xff;
 const MARKER_LENGTH = 2;
@@ -16,7 +16,7 @@ interface Segment {
 
 /** Skips whole segments, because the EXIF segment holds a thumbnail with markers of its own. */
 function readHeader(bytes: Uint8Array): { segments: Segment[]; scanOffset: number } {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const view = createDataView(bytes);
   const segments: Segment[] = [];
   let offset = MARKER_LENGTH;
   while (offset + 4 <= bytes.length) {

@@ -1,4 +1,4 @@
-import { toBinaryString } from './fileFormat';
+import { createDataView, toBinaryString } from '../../utils/bytes';
 
 const SIGNATURE_LENGTH = 8;
 /** The length, type and CRC fields around a chunk's data. */
@@ -24,7 +24,7 @@ export interface PngStructure {
 
 /** Reads the header and lists the chunks. It decodes no pixels. */
 export function readPngStructure(bytes: Uint8Array): PngStructure {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const view = createDataView(bytes);
   const chunks: PngChunk[] = [];
   let offset = SIGNATURE_LENGTH;
   while (offset + CHUNK_OVERHEAD <= bytes.length) {

@@ -5,6 +5,7 @@ import { isNumberField } from '../../rules/importing/listColumns';
 import type { ListTable } from '../../types/exhibitList';
 import type { PickedFile } from '../../types/files';
 import type { ReportProgress } from '../../types/progress';
+import { toBinaryString } from '../../utils/bytes';
 import { formatByteSize } from '../../utils/byteSize';
 import { UserError } from '../../utils/errors';
 import { buildListTable } from './buildListTable';
@@ -27,7 +28,7 @@ function assertSizeLimit(size: number): void {
 
 /** Goes by content, because programs save CSV and HTML under the name .xls. */
 async function readSourceTables(bytes: Uint8Array): Promise<SourceTable[]> {
-  const signature = String.fromCharCode(...bytes.subarray(0, 4));
+  const signature = toBinaryString(bytes.subarray(0, 4));
   if (signature === ZIP_SIGNATURE) return (await readWordTables(bytes)) ?? readWorkbook(bytes);
   if (signature === LEGACY_OFFICE_SIGNATURE) return readWorkbook(bytes);
   if (signature === '%PDF') {

@@ -3,6 +3,7 @@ import { ensureString } from 'ensure-string';
 import type { PickedFile } from '../../types/files';
 import type { ReportProgress } from '../../types/progress';
 import type { ParsedTranscript } from '../../types/transcript';
+import { toBinaryString } from '../../utils/bytes';
 import { UserError } from '../../utils/errors';
 import { formatCount, isBlank } from '../../utils/text';
 import type { Sheet } from './lines/rows';
@@ -53,7 +54,7 @@ export async function readTranscript(
 ): Promise<ParsedTranscript> {
   if (/\.ptx$/i.test(file.name)) throw new UserError(REFUSALS.ptx);
   const header = await file.readBytes(0, Math.min(file.byteSize, HEADER_BYTE_COUNT));
-  const isPdf = String.fromCharCode(...header).includes('%PDF-');
+  const isPdf = toBinaryString(header).includes('%PDF-');
   const maxMegabytes = isPdf ? MAX_PDF_MEGABYTES : MAX_TEXT_MEGABYTES;
   if (file.byteSize > maxMegabytes * 1024 * 1024) {
     throw new UserError(`This file is larger than ${maxMegabytes} MB. Import each volume as its own file.`);

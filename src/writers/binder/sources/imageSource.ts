@@ -3,6 +3,7 @@ import { Matrix, PdfDict, type PDF, type PDFImage } from '@libpdf/core';
 import { loadView } from 'exifreader';
 import { detectFileFormat } from '../../../readers/attachments/fileFormat';
 import { removeJpegMetadata } from '../../../readers/attachments/jpegStructure';
+import { createDataView } from '../../../utils/bytes';
 import { getContentStream, createNumberArray } from '../pdfObjects';
 import { embedPng } from './pngImage';
 import type { SourcePage } from './sourcePage';
@@ -19,7 +20,7 @@ const ORIENTATION_MATRICES: Record<number, Matrix> = {
 };
 
 function readJpegOrientation(bytes: Uint8Array): number {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const view = createDataView(bytes);
   return Number(loadView(view, { includeTags: { exif: ['Orientation'] } }).Orientation?.value ?? 1);
 }
 
