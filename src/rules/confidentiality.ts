@@ -9,3 +9,13 @@ export function getHigherConfidentiality(first: Confidentiality, second: Confide
   const levels = confidentialitySchema.options;
   return levels.indexOf(first) >= levels.indexOf(second) ? first : second;
 }
+
+export function getHighestConfidentiality(
+  items: readonly { confidentiality: Confidentiality }[],
+): Confidentiality {
+  return items.map(({ confidentiality }) => confidentiality).reduce(getHigherConfidentiality, 'none');
+}
+
+export function isLowerConfidentiality(level: Confidentiality, otherLevel: Confidentiality): boolean {
+  return getHigherConfidentiality(level, otherLevel) !== level;
+}

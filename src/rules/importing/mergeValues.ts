@@ -1,15 +1,12 @@
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import type { Exhibit } from '../../types/exhibit';
 import type { ImportOptions } from '../../types/exhibitList';
+import { isLowerConfidentiality } from '../confidentiality';
 import { getBatesKey } from '../exhibits/bates';
-import { getHigherConfidentiality } from '../confidentiality';
 import { getStatusChangeKind } from '../trial/recordEntries';
 
 export function lowersConfidentiality(previous: Exhibit, { confidentiality }: Partial<Exhibit>): boolean {
-  return (
-    confidentiality !== undefined &&
-    getHigherConfidentiality(previous.confidentiality, confidentiality) !== confidentiality
-  );
+  return confidentiality !== undefined && isLowerConfidentiality(confidentiality, previous.confidentiality);
 }
 
 function mergeNotes(previousNote: string, listNote = ''): string {

@@ -2,7 +2,7 @@ import { CONFIDENTIALITY_LABELS } from '../../constants/labels';
 import type { CaseData } from '../../types/caseData';
 import type { Confidentiality } from '../../types/fields';
 import { toSafeFileName } from '../../utils/fileNames';
-import { getHigherConfidentiality } from '../confidentiality';
+import { getHighestConfidentiality } from '../confidentiality';
 
 /** Keeps the longest name, in a script of 3 bytes a character, within the usual limit of 255 bytes. */
 const FILE_NAME_PART_LENGTH = 38;
@@ -13,7 +13,7 @@ export const REPLACED_OUTLINE_NOTE =
 
 /** Returns the highest level among `items` as a list of one legend, or an empty list for None. */
 export function listConfidentialityLegends(items: readonly { confidentiality: Confidentiality }[]): string[] {
-  const level = items.map(({ confidentiality }) => confidentiality).reduce(getHigherConfidentiality, 'none');
+  const level = getHighestConfidentiality(items);
   return level === 'none' ? [] : [CONFIDENTIALITY_LABELS[level]];
 }
 

@@ -1,7 +1,7 @@
 import { useConfirm } from '../../components/ConfirmProvider';
 import { showToast } from '../../components/toast';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
-import { addBoardItems } from '../../rules/presenting/board';
+import { isLowerConfidentiality } from '../../rules/confidentiality';
 import {
   addIssues,
   linkExhibitsToWitness,
@@ -10,8 +10,8 @@ import {
   updateExhibits,
   type GetExhibitChanges,
 } from '../../rules/exhibits/bulkEdits';
-import { getHigherConfidentiality } from '../../rules/confidentiality';
 import { deleteRecords } from '../../rules/links';
+import { addBoardItems } from '../../rules/presenting/board';
 import { findRecords } from '../../rules/records';
 import { useCaseStore } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
@@ -40,8 +40,8 @@ export function useBulkActions(exhibitIds: readonly string[], onDeleted: () => v
 
   async function setConfidentiality(confidentiality: Confidentiality) {
     const levelLabel = CONFIDENTIALITY_LABELS[confidentiality];
-    const loweredCount = findRecords(caseStore.getState().caseData.exhibits, exhibitIds).filter(
-      (exhibit) => getHigherConfidentiality(exhibit.confidentiality, confidentiality) !== confidentiality,
+    const loweredCount = findRecords(caseStore.getState().caseData.exhibits, exhibitIds).filter((exhibit) =>
+      isLowerConfidentiality(confidentiality, exhibit.confidentiality),
     ).length;
     const isConfirmed =
       loweredCount === 0 ||

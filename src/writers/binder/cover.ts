@@ -1,5 +1,5 @@
 import type { PdfRef } from '@libpdf/core';
-import { getHigherConfidentiality } from '../../rules/confidentiality';
+import { getHighestConfidentiality } from '../../rules/confidentiality';
 import type { Binder } from '../../types/binder';
 import type { CourtExhibit } from '../../types/courtCase';
 import type { Confidentiality } from '../../types/fields';
@@ -39,9 +39,7 @@ function describeExhibits(exhibits: readonly CourtExhibit[]): string {
 export function insertCover({ pdf, fonts }: OutputDocument, binder: Binder, volume: Volume): PdfRef {
   const page = pdf.addPage({ ...LETTER_PORTRAIT, insertAt: 0 });
   const canvas = createPageCanvas(page);
-  const confidentiality = volume.exhibits
-    .map((exhibit) => exhibit.confidentiality)
-    .reduce(getHigherConfidentiality, 'none');
+  const confidentiality = getHighestConfidentiality(volume.exhibits);
   const blocks = [
     { text: binder.title.toUpperCase(), font: fonts.bold, fontSize: 24 },
     { text: volume.name, font: fonts.bold, fontSize: 18 },
