@@ -1,4 +1,4 @@
-import type { Exhibit, ExhibitStatus } from '../types/exhibit';
+import type { Exhibit, ExhibitStatus, OfferingParty } from '../types/exhibit';
 import type { Confidentiality, Party } from '../types/fields';
 import type { ChargedSide, ClockSide } from '../types/trialClock';
 import type { RecordEntry } from '../types/trialRecord';
@@ -24,7 +24,7 @@ export const CONFIDENTIALITY_LABELS: Record<Confidentiality, string> = {
 
 export const PARTY_LABELS: Record<Party, string> = { plaintiff: 'Plaintiff', defendant: 'Defendant' };
 
-export const OFFERING_PARTY_LABELS: Record<NonNullable<Exhibit['offeringParty']>, string> = {
+export const OFFERING_PARTY_LABELS: Record<OfferingParty, string> = {
   ...PARTY_LABELS,
   joint: 'Joint',
 };

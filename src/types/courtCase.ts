@@ -1,7 +1,7 @@
 import type { CaseDetails } from './caseData';
 import type { CiteRange } from './cite';
 import type { Designation } from './designation';
-import type { Attachment, Exhibit } from './exhibit';
+import type { Attachment, Exhibit, OfferingParty } from './exhibit';
 import type { ExhibitNumber } from './numberSeries';
 import type { PaperLayout } from './paperLayout';
 import type { StoredFile } from './storedFile';
@@ -14,8 +14,6 @@ export type CaseCaption = Pick<
   CaseDetails,
   'name' | 'court' | 'docketNumber' | 'plaintiffs' | 'defendants' | 'judge' | 'ourSide'
 >;
-
-export type ListingParty = NonNullable<Exhibit['offeringParty']>;
 
 export interface CourtRuling {
   kind: 'admitted' | 'admittedLimited' | 'reserved' | 'excluded' | 'withdrawn';
@@ -41,7 +39,7 @@ export interface CourtExhibit extends Pick<Exhibit, AllowedExhibitField> {
   /** The neutral description, or else a non-confidential title, or else "Confidential document". */
   description: string;
   /** The offering party, or else the party that the prefix implies, or else our side. */
-  party: ListingParty;
+  party: OfferingParty;
   sponsorName: string;
   /** The date of the first record entry made in court. */
   markedDate: string | null;

@@ -72,6 +72,7 @@ export const exhibitSchema = exhibitNumberSchema.extend({
   updatedAt: timestampSchema,
 });
 export type Exhibit = z.infer<typeof exhibitSchema>;
+export type OfferingParty = NonNullable<Exhibit['offeringParty']>;
 
 export const EXHIBIT_DEFAULTS: Omit<Exhibit, 'id' | 'updatedAt' | keyof ExhibitNumber> = {
   title: '',

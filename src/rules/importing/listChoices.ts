@@ -1,8 +1,6 @@
-import type { Exhibit, ExhibitStatus } from '../../types/exhibit';
+import type { Exhibit, ExhibitStatus, OfferingParty } from '../../types/exhibit';
 import type { Confidentiality } from '../../types/fields';
 import { foldText } from '../../utils/foldText';
-
-export type OfferingParty = NonNullable<Exhibit['offeringParty']>;
 
 /** Returns a parser that gives the first choice whose pattern matches the text's words, or null. */
 function createChoiceParser<Choice>(patterns: [Choice, RegExp][]): (text: string) => Choice | null {

@@ -1,9 +1,10 @@
 import { NUMBER_FIELDS } from '../../constants/exhibitList';
 import type { CaseData } from '../../types/caseData';
+import type { OfferingParty } from '../../types/exhibit';
 import type { ListColumn, ListRow } from '../../types/exhibitList';
 import { splitExhibitNumber, type TypedNumber } from '../numbering/exhibitNumbers';
 import { getPartyPrefix, listPrefixes } from '../numbering/series';
-import { parseParty, type OfferingParty } from './listChoices';
+import { parseParty } from './listChoices';
 import { isPlaceholder, listCells } from './listColumns';
 
 /** The number cell of one row. */

@@ -1,7 +1,6 @@
-import type { Exhibit } from '../../types/exhibit';
+import type { Exhibit, OfferingParty } from '../../types/exhibit';
 import type { ExhibitNumber, NumberSeries } from '../../types/numberSeries';
 import { listKeys } from '../../utils/collections';
-import type { OfferingParty } from '../importing/listChoices';
 import {
   createExhibitNumber,
   getSeriesStyle,

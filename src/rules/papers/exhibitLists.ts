@@ -1,5 +1,6 @@
 import { OFFERING_PARTY_LABELS, PARTY_LABELS } from '../../constants/labels';
-import type { CourtCase, CourtExhibit, ListingParty } from '../../types/courtCase';
+import type { CourtCase, CourtExhibit } from '../../types/courtCase';
+import type { OfferingParty } from '../../types/exhibit';
 import { partySchema } from '../../types/fields';
 import type { CourtPaperDefinition, DataColumn, PaperSubject } from '../../types/paperDefinition';
 import { formatCalendarDate } from '../../utils/calendarDates';
@@ -23,7 +24,7 @@ interface ExhibitListSettings extends Pick<CourtPaperDefinition, 'key' | 'name' 
   ) => { title: string; sections: ExhibitSection[] };
 }
 
-const PARTY_HEADINGS: Record<ListingParty, string> = {
+const PARTY_HEADINGS: Record<OfferingParty, string> = {
   joint: 'Joint Exhibits',
   plaintiff: 'Plaintiff’s Exhibits',
   defendant: 'Defendant’s Exhibits',

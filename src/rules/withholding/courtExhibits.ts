@@ -1,13 +1,13 @@
 import type { CaseData } from '../../types/caseData';
-import type { CourtExhibit, CourtFile, CourtRuling, ListingParty } from '../../types/courtCase';
-import type { Attachment, Exhibit } from '../../types/exhibit';
+import type { CourtExhibit, CourtFile, CourtRuling } from '../../types/courtCase';
+import type { Attachment, Exhibit, OfferingParty } from '../../types/exhibit';
 import { isBlank } from '../../utils/text';
 import { isConfidential } from '../confidentiality';
 import { getPrefixParty } from '../numbering/series';
-import { getExhibitRecord } from '../trial/exhibitRecord';
 import { findRecord } from '../records';
+import { getExhibitRecord } from '../trial/exhibitRecord';
 
-function getListingParty({ details }: CaseData, { offeringParty, prefix }: Exhibit): ListingParty {
+function getListingParty({ details }: CaseData, { offeringParty, prefix }: Exhibit): OfferingParty {
   return offeringParty ?? getPrefixParty(prefix) ?? details.ourSide ?? 'plaintiff';
 }
 
