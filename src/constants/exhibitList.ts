@@ -30,3 +30,15 @@ export const LIST_FIELD_LABELS = {
 } as const;
 
 export const NUMBER_FIELDS = ['number', 'jointNumber', 'plaintiffNumber', 'defendantNumber'] as const;
+
+export const MANIFEST_HEADINGS = [
+  'Number',
+  'Title',
+  'Status',
+  'Confidentiality',
+  'BatesStart',
+  'BatesEnd',
+  'Source',
+  'Custodian',
+  'Issues',
+];

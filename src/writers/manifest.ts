@@ -1,21 +1,10 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
+import { MANIFEST_HEADINGS } from '../constants/exhibitList';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../constants/labels';
 import { sortExhibits } from '../rules/numbering/exhibitNumbers';
 import { formatIssueCodes } from '../rules/papers/cells';
 import type { CaseData } from '../types/caseData';
-
-const HEADER = [
-  'Number',
-  'Title',
-  'Status',
-  'Confidentiality',
-  'BatesStart',
-  'BatesEnd',
-  'Source',
-  'Custodian',
-  'Issues',
-];
 
 /** Without it, Excel reads the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -41,6 +30,6 @@ export function encodeManifest(caseData: Pick<CaseData, 'exhibits' | 'issues'>):
     exhibit.custodian,
     formatIssueCodes(caseData, exhibit.issueIds),
   ]);
-  const csvText = Papa.unparse([HEADER, ...rows.map((row) => row.map(escapeCell))]);
+  const csvText = Papa.unparse([MANIFEST_HEADINGS, ...rows.map((row) => row.map(escapeCell))]);
   return utf8fromStringLoose(`${BYTE_ORDER_MARK}${csvText}\r\n`);
 }

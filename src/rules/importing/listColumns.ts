@@ -1,4 +1,4 @@
-import { NUMBER_FIELDS } from '../../constants/exhibitList';
+import { MANIFEST_HEADINGS, NUMBER_FIELDS } from '../../constants/exhibitList';
 import type { ListColumn, ListField, ListRow } from '../../types/exhibitList';
 import { groupItems } from '../../utils/groupItems';
 import { memoizeByReference } from '../../utils/memoize';
@@ -20,7 +20,6 @@ const CUMULATIVE_FIELDS: ListField[] = [
   'foundationNotes',
   'servedObjection',
 ];
-const MANIFEST_HEADER = 'Number,Title,Status,Confidentiality,BatesStart,BatesEnd,Source,Custodian,Issues';
 
 export function isNumberField(field: ListField | null): boolean {
   return NUMBER_FIELDS.some((numberField) => numberField === field);
@@ -28,7 +27,7 @@ export function isNumberField(field: ListField | null): boolean {
 
 /** The app's own manifest holds stored values, so none of its text is interpreted or tidied. */
 export function isManifest(columns: readonly ListColumn[]): boolean {
-  return columns.map(({ heading }) => heading).join() === MANIFEST_HEADER;
+  return columns.map(({ heading }) => heading).join() === MANIFEST_HEADINGS.join();
 }
 
 /** What people type in a cell that has no value. */
