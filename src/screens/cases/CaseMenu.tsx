@@ -10,7 +10,7 @@ import { showErrorToast } from '../../components/toast';
 import { getCaseNameError } from '../../rules/case/caseDetails';
 import type { CaseSummary } from '../../services/caseStorage/caseIndex';
 import { deleteCase } from '../../services/caseStorage/caseLifecycle';
-import { duplicateCase, renameCase } from '../../services/closedCases';
+import { duplicateCase, renameCase } from '../../services/caseStorage/closedCases';
 import { useCaseList } from '../../stores/StoreProvider';
 import { SAVE_FAILED_MESSAGE } from '../../stores/useCaseEdits';
 import { foldText } from '../../utils/foldText';

@@ -13,7 +13,7 @@ import { SPACE } from '../../constants/scales';
 import { PAPERS } from '../../rules/papers/papers';
 import type { PaperDefinition } from '../../types/paperDefinition';
 import type { AppNavigation } from '../../types/routes/navigation';
-import { BackupStatusRow } from '../center/BackupStatusRow';
+import { BackupStatusRow } from '../backup/BackupStatusRow';
 import { CaseExports } from './CaseExports';
 import { PaperPane } from './PaperScreen';
 

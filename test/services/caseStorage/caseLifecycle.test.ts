@@ -1,7 +1,7 @@
 import { rebuildCaseIndex } from '../../../src/services/caseStorage/caseIndex';
 import { deleteCase, removeIncompleteCases } from '../../../src/services/caseStorage/caseLifecycle';
+import { duplicateCase } from '../../../src/services/caseStorage/closedCases';
 import { loadCase } from '../../../src/services/caseStorage/loadCase';
-import { duplicateCase } from '../../../src/services/closedCases';
 import { createDraftStorage } from '../../../src/services/drafts';
 import { buildWitness } from '../../builders/caseRecords';
 import { ignoreProgress } from '../../standIns/testDevice';

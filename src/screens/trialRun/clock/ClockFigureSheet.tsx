@@ -7,7 +7,7 @@ import { Sheet } from '../../../components/Sheet';
 import { CLOCK_SIDE_LABELS } from '../../../constants/labels';
 import { applyClerkFigure, setBudget, type ClerkFigureValues } from '../../../rules/trial/clockEdits';
 import type { ClockSide } from '../../../types/trialClock';
-import { useSheetForm } from '../useSheetForm';
+import { useSheetForm } from '../../forms/useSheetForm';
 
 const BASIS_LABELS = { used: 'Time used', left: 'Time left' };
 

@@ -2,7 +2,7 @@ import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/inputs/TextField';
 import { Sheet } from '../../../components/Sheet';
 import { stopOvernightClock } from '../../../rules/trial/overnightClock';
-import { useSheetForm } from '../useSheetForm';
+import { useSheetForm } from '../../forms/useSheetForm';
 
 interface StopTimeSheetProps {
   onHidden: () => void;

@@ -7,7 +7,7 @@ import { startCourtDay, suggestTrialDay } from '../../../rules/trial/courtDays';
 import { useMirroring } from '../../../stores/mirrorStore';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { toCalendarDate } from '../../../utils/calendarDates';
-import { useSheetForm } from '../useSheetForm';
+import { useSheetForm } from '../../forms/useSheetForm';
 
 interface StartCourtDaySheetProps {
   onHidden: () => void;

@@ -3,10 +3,10 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { DisplayFile, PageState } from '../../../types/board';
 import type { Size } from '../../../types/geometry';
 import { FIT_VIEWPORT, fitViewport } from '../../../utils/pageGeometry';
+import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { FilePlaceholder } from './FilePlaceholder';
 import type { PageHandlers } from './PageGestures';
 import { StagePage } from './StagePage';
-import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedDocument } from './usePagedDocument';
 
 /** Lets a page turn paint before work on the page after it starts. */

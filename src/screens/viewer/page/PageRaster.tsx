@@ -2,7 +2,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { PAGE_COLORS } from '../../../constants/board';
 import type { PagePlacement } from '../../../types/geometry';
 import type { PagedDocument, PageProps } from '../../../types/presentation';
-import { useDebouncedValue } from './useDebouncedValue';
+import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 
 /** 48 MB as RGBA, and about 350 dpi on a Letter page. Safari refuses a canvas over 16.7 million pixels. */
 const MAX_RASTER_PIXELS = 12_000_000;

@@ -1,13 +1,13 @@
-import { listCaseFiles } from '../rules/case/caseFiles';
-import { copyCase } from '../rules/case/copyCase';
-import type { Device } from '../types/device';
-import type { ReportProgress } from '../types/progress';
-import { UserError } from '../utils/errors';
-import { addCase, runWithCaseLock } from './caseStorage/caseLifecycle';
-import { loadCase } from './caseStorage/loadCase';
-import { saveCase } from './caseStorage/saveCase';
-import type { StoredCase } from './caseStorage/storedCase';
-import { createEditContext } from './editContext';
+import { listCaseFiles } from '../../rules/case/caseFiles';
+import { copyCase } from '../../rules/case/copyCase';
+import type { Device } from '../../types/device';
+import type { ReportProgress } from '../../types/progress';
+import { UserError } from '../../utils/errors';
+import { createEditContext } from '../editContext';
+import { addCase, runWithCaseLock } from './caseLifecycle';
+import { loadCase } from './loadCase';
+import { saveCase } from './saveCase';
+import type { StoredCase } from './storedCase';
 
 function runWithIntactCase(
   device: Device,

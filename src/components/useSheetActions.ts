@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { hideToast } from '../../components/toast';
+import { hideToast } from './toast';
 
 /** The state of a sheet that starts open and can leave for another screen once it is out of sight. */
 export function useSheetActions(onHidden: () => void) {

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { showErrorToast } from '../../components/toast';
+import { useSheetActions } from '../../components/useSheetActions';
 import type { Edit } from '../../stores/caseStore';
 import { SAVE_FAILED_MESSAGE, useCaseEdits } from '../../stores/useCaseEdits';
 import { ValidationError, type FieldErrors } from '../../utils/errors';
-import { useSheetActions } from './useSheetActions';
 
 /** The state of a sheet that asks for a figure or two. It starts open, and closes when its edit is saved. */
 export function useSheetForm<Values extends object>(initialValues: Values, onHidden: () => void) {
