@@ -2,7 +2,6 @@ import type { CaseData } from '../../types/caseData';
 import type { CiteRange } from '../../types/cite';
 import type { Clip } from '../../types/clip';
 import type { Transcript } from '../../types/transcript';
-import { formatCalendarDate } from '../../utils/calendarDates';
 import { memoizeByReference } from '../../utils/memoize';
 import { findCites } from '../cites/citeParsing';
 import { compareRanges, containsRange, formatCite } from '../cites/cites';
@@ -111,19 +110,4 @@ export function createCiteLinkFinder(
 export function createClipLink({ transcripts }: Pick<CaseData, 'transcripts'>, clip: Clip): CiteLink {
   const source = transcripts.find(({ id }) => id === clip.transcriptId) ?? clip;
   return { label: formatCite(clip.source, clip), range: clip, source, candidates: [source] };
-}
-
-/** "page 45, lines 3 through 20" */
-export function formatSpokenRange({ startPage, startLine, endPage, endLine }: CiteRange): string {
-  if (startPage !== endPage)
-    return `page ${startPage}, line ${startLine}, through page ${endPage}, line ${endLine}`;
-  return `page ${startPage}, ${startLine === endLine ? `line ${startLine}` : `lines ${startLine} through ${endLine}`}`;
-}
-
-/** "Lee Deposition, Mar 4, 2026, page 45, lines 3 through 20" */
-export function formatSpokenCite(source: CiteSource, range: CiteRange): string {
-  const name = getSourceName(source).replace(/\bDepo?\.(?= |$)/, 'Deposition');
-  return [name, source.date && formatCalendarDate(source.date), formatSpokenRange(range)]
-    .filter(Boolean)
-    .join(', ');
 }

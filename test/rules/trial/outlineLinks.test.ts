@@ -1,5 +1,6 @@
-import { createCiteLinkFinder, formatSpokenCite } from '../../../src/rules/trial/citeLinks';
+import { createCiteLinkFinder } from '../../../src/rules/trial/citeLinks';
 import { createExhibitLinkFinder } from '../../../src/rules/trial/exhibitLinks';
+import { formatSpokenCite } from '../../../src/rules/trial/spokenCites';
 import { buildCase, buildClip, buildExhibit } from '../../builders/caseRecords';
 
 function buildSource(id, name, overrides = {}) {

@@ -5,7 +5,8 @@ import { ConfidentialityBadge } from '../../../components/ConfidentialityBadge';
 import { Inline } from '../../../components/Inline';
 import { defineStyles } from '../../../components/theme';
 import { RADIUS, SPACE } from '../../../constants/scales';
-import { formatSpokenCite, type CiteSource } from '../../../rules/trial/citeLinks';
+import type { CiteSource } from '../../../rules/trial/citeLinks';
+import { formatSpokenCite } from '../../../rules/trial/spokenCites';
 import type { CiteRange } from '../../../types/cite';
 
 interface SpokenCiteProps extends PropsWithChildren {

@@ -11,7 +11,7 @@ import {
   getMissingRangeError,
   listCitedLines,
 } from '../../../rules/transcripts/transcriptLines';
-import { formatSpokenRange } from '../../../rules/trial/citeLinks';
+import { formatSpokenRange } from '../../../rules/trial/spokenCites';
 import { useTranscriptPages } from '../../../stores/useTranscriptPages';
 import type { CiteRange } from '../../../types/cite';
 import type { Transcript } from '../../../types/transcript';
