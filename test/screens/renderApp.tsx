@@ -1,5 +1,5 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { Animated, Image } from 'react-native';
+import { Image } from 'react-native';
 import { App } from '../../App';
 import { hideToast } from '../../src/components/toast';
 import { addCase } from '../../src/services/caseStorage/caseLifecycle';
@@ -11,13 +11,11 @@ configure({ asyncUtilTimeout: 20_000 });
 // jest-expo mocks the native getSize with a callback, but React Native 0.86 calls it as a promise.
 jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(320, 240));
 
-// An animation's frames run on timers, outside `act`, so each animation jumps to its end.
-jest.spyOn(Animated, 'timing').mockImplementation((animatedValue, { toValue }) => ({
-  start(onEnd) {
-    animatedValue.setValue(toValue);
-    onEnd?.({ finished: true });
-  },
-}));
+// These tests run the whole app on real timers and wait with `findBy`, so animations and debounces update
+// state outside `act`. This turns off React's warning about that, and no other console output.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // react-native-modal reads this deprecated export, whose getter logs a warning.
 jest
