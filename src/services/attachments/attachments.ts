@@ -1,4 +1,4 @@
-import { MAX_ATTACHMENT_BYTES, MAX_DIRECT_PNG_PIXELS, MIME_TYPES } from '../../constants/attachments';
+import { MAX_ATTACHMENT_BYTES, MAX_DIRECT_PNG_PIXELS } from '../../constants/attachments';
 import { detectFileFormat, type ImageFormat } from '../../readers/attachments/fileFormat';
 import { declaresTransparency, isImageTruncated } from '../../readers/attachments/imageStructure';
 import { canEmbedPng, readPngStructure } from '../../readers/attachments/pngStructure';
@@ -10,6 +10,7 @@ import { formatByteSize } from '../../utils/byteSize';
 import { UserError } from '../../utils/errors';
 import { getExtension, removeExtension } from '../../utils/fileExtensions';
 import { toSafeFileName } from '../../utils/fileNames';
+import { getMimeType } from '../../utils/mimeTypes';
 import { writeAndShareFile } from '../sharing';
 import { storeFile } from '../storedFiles';
 
@@ -72,7 +73,7 @@ export async function storeAttachment(device: Device, caseId: string, file: Pick
     return {
       ...(await storeFile(device, caseId, bytes, format ?? extension)),
       originalName: file.name,
-      mimeType: MIME_TYPES.get(format ?? extension) ?? 'application/octet-stream',
+      mimeType: getMimeType(format ?? extension),
       kind: 'other',
       pageCount: null,
       rendition: null,

@@ -25,7 +25,6 @@ export async function backUpCase(
 
   await writeAndShareFile(device, {
     fileName,
-    mimeType: 'application/zip',
     writeContent: async (writeChunk) => {
       missingStoredNames = await writeBackup(setLastBackupAt(caseData, now), {
         // An unreadable file is reported like a missing one, so that it cannot block the whole backup.

@@ -6,9 +6,9 @@ import type { WriteChunk } from '../../types/files';
 import { UserError } from '../../utils/errors';
 import type { StampingResult } from '../../writers/binder/exhibitStamper';
 import { formatMissingCharacterWarning } from '../../writers/pdf/pdfFonts';
+import { writeZip } from '../../writers/zip';
 import { writeAndShareFile } from '../sharing';
 import { loadStampingContext } from './stampingContext';
-import { writeZip } from '../../writers/zip';
 
 function reportWarnings(
   { unreadableLabels, missingCharacters }: StampingResult,
@@ -46,7 +46,6 @@ async function exportBinder(
 
   await writeAndShareFile(context.device, {
     fileName: `${formatExportName(binder)}.${isOnePdf ? 'pdf' : 'zip'}`,
-    mimeType: isOnePdf ? 'application/pdf' : 'application/zip',
     writeContent,
   });
   reportWarnings(writer.result, context);

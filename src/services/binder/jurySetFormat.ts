@@ -34,7 +34,6 @@ async function exportJurySet(
   const jurySet = { caption: courtCase.caption, exhibits, addsStickers: settings.addsStickers };
   await writeAndShareFile(context.device, {
     fileName: `${formatExportName({ ...jurySet, title: 'Jury Set' })}.zip`,
-    mimeType: 'application/zip',
     writeContent: (writeChunk) => writeJurySet(jurySet, stampingContext, writeChunk),
   });
 }

@@ -28,7 +28,6 @@ export async function replaceDamagedCase(device: Device, caseData: CaseData): Pr
 export function shareRawCaseData(device: Device, caseId: string): Promise<void> {
   return writeAndShareFile(device, {
     fileName: 'Casebound raw case data - CONFIDENTIAL.txt',
-    mimeType: 'text/plain',
     writeContent: async (writeChunk) => {
       const caseKeys = (await device.storage.getAllKeys()).filter((key) => parseCaseId(key) === caseId);
       for (const key of caseKeys) {

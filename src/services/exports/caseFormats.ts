@@ -11,7 +11,6 @@ export const MANIFEST_FORMAT: ExportFormat = {
     const legends = listTeamLegends({ exhibits: caseData.exhibits, clips: [] });
     await writeAndShareFile(device, {
       fileName: formatExportFileName(caseData.details.name, 'Manifest', legends, 'csv'),
-      mimeType: 'text/csv',
       writeContent: (writeChunk) => writeChunk(encodeManifest(caseData)),
     });
   },

@@ -7,40 +7,28 @@ import { writeAndShareFile } from '../sharing';
 import { loadPdfFontFiles } from './pdfFontFiles';
 import { preparePaper } from './preparePaper';
 
-interface PaperEncoder {
-  mimeType: string;
-  encodePaper: (paper: Paper, context: ExportContext) => Promise<Uint8Array>;
-}
+type EncodePaper = (paper: Paper, context: ExportContext) => Promise<Uint8Array>;
 
-const PAPER_ENCODERS: Record<PaperFileType, PaperEncoder> = {
-  pdf: {
-    mimeType: 'application/pdf',
-    async encodePaper(paper, { device, reportProgress, reportWarning }) {
-      const { encodePdfPaper } = await import('../../readers/documentChunk');
-      const { bytes, missingCharacters } = await encodePdfPaper(
-        paper,
-        await loadPdfFontFiles(device),
-        reportProgress,
-      );
-      const warning = formatMissingCharacterWarning(missingCharacters);
-      if (warning) reportWarning(`${warning} The Word file keeps every character.`);
-      return bytes;
-    },
+const PAPER_ENCODERS: Record<PaperFileType, EncodePaper> = {
+  async pdf(paper, { device, reportProgress, reportWarning }) {
+    const { encodePdfPaper } = await import('../../readers/documentChunk');
+    const { bytes, missingCharacters } = await encodePdfPaper(
+      paper,
+      await loadPdfFontFiles(device),
+      reportProgress,
+    );
+    const warning = formatMissingCharacterWarning(missingCharacters);
+    if (warning) reportWarning(`${warning} The Word file keeps every character.`);
+    return bytes;
   },
-  docx: {
-    mimeType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-    async encodePaper(paper, { reportProgress }) {
-      const { encodeDocxPaper } = await import('../../writers/papers/docxPaper');
-      return encodeDocxPaper(paper, reportProgress);
-    },
+  async docx(paper, { reportProgress }) {
+    const { encodeDocxPaper } = await import('../../writers/papers/docxPaper');
+    return encodeDocxPaper(paper, reportProgress);
   },
-  xlsx: {
-    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    async encodePaper({ body, ...paper }, { reportProgress }) {
-      if (body.kind !== 'table') throw new Error(`XLSX needs a table body, but body.kind is "${body.kind}".`);
-      const { encodeXlsxPaper } = await import('../../readers/documentChunk');
-      return encodeXlsxPaper({ ...paper, body }, reportProgress);
-    },
+  async xlsx({ body, ...paper }, { reportProgress }) {
+    if (body.kind !== 'table') throw new Error(`XLSX needs a table body, but body.kind is "${body.kind}".`);
+    const { encodeXlsxPaper } = await import('../../readers/documentChunk');
+    return encodeXlsxPaper({ ...paper, body }, reportProgress);
   },
 };
 
@@ -57,14 +45,13 @@ export function createPaperFormat(
     context: ExportContext,
   ) {
     const { device, reportProgress } = context;
-    const { mimeType, encodePaper } = PAPER_ENCODERS[fileType];
+    const encodePaper = PAPER_ENCODERS[fileType];
     const paper = await preparePaper(sourceDefinition, source, { device, caseId, subjectId }).buildPaper();
     const bytes = await encodePaper(paper, context);
     // The libraries' last step cannot be interrupted, so this delivers a Cancel pressed during it.
     await reportProgress(1, 1);
     await writeAndShareFile(device, {
       fileName: formatExportFileName(paper.caption.name, paper.title, paper.legends, fileType),
-      mimeType,
       writeContent: (writeChunk) => writeChunk(bytes),
     });
   }
