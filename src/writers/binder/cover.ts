@@ -1,4 +1,5 @@
 import type { PdfRef } from '@libpdf/core';
+import { LETTER_PORTRAIT } from '../../constants/pageSizes';
 import { getHighestConfidentiality } from '../../rules/confidentiality';
 import type { Binder } from '../../types/binder';
 import type { CourtExhibit } from '../../types/courtCase';
@@ -8,7 +9,7 @@ import { formatCount } from '../../utils/text';
 import { createPageCanvas } from '../pdf/pageCanvas';
 import { drawCaption } from '../pdf/pdfCaption';
 import { wrapText } from '../pdf/textLayout';
-import { LETTER_PORTRAIT, type OutputDocument } from './stampedPages';
+import type { OutputDocument } from './stampedPages';
 
 const MARGIN = 72;
 const TITLE_GAP = 60;

@@ -1,13 +1,14 @@
 import '../../utils/polyfills';
 import { PdfArray, type PdfRef } from '@libpdf/core';
 import { RECORD_ENTRY_LABELS } from '../../constants/labels';
+import { LETTER_PORTRAIT } from '../../constants/pageSizes';
 import { formatBatesRange } from '../../rules/exhibits/bates';
 import type { CourtExhibit } from '../../types/courtCase';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { createPageCanvas, LINE_HEIGHT_RATIO, type PageCanvas } from '../pdf/pageCanvas';
 import type { TextStyle } from '../pdf/textLayout';
 import { createPageLink } from './navigation';
-import { LETTER_PORTRAIT, type OutputDocument } from './stampedPages';
+import type { OutputDocument } from './stampedPages';
 import { wrapAndTruncateText } from './truncatedText';
 
 const MARGIN = 54;

@@ -1,5 +1,6 @@
 import '../../utils/polyfills';
 import { Matrix, type PDF, type PdfRef } from '@libpdf/core';
+import { LETTER_LANDSCAPE, LETTER_PORTRAIT } from '../../constants/pageSizes';
 import { formatBatesRange } from '../../rules/exhibits/bates';
 import type { CourtExhibit } from '../../types/courtCase';
 import { createPageCanvas } from '../pdf/pageCanvas';
@@ -10,8 +11,6 @@ import type { SourcePage } from './sources/sourcePage';
 import { drawStamps, getContentArea, type PageStamps } from './stamps';
 import { wrapAndTruncateText } from './truncatedText';
 
-export const LETTER_PORTRAIT = { width: 612, height: 792 };
-const LETTER_LANDSCAPE = { width: 792, height: 612 };
 const SLIP_SHEET = { margin: 96, top: 250, blockGap: 14, maxLineCount: 12 };
 
 export interface OutputDocument {

@@ -1,4 +1,5 @@
 import type { Confidentiality } from '../../types/fields';
+import type { Size } from '../../types/geometry';
 import type { PageCanvas, TextBox } from '../pdf/pageCanvas';
 import type { PdfFont, PdfFonts } from '../pdf/pdfFonts';
 import type { Bounds } from './pdfObjects';
@@ -16,11 +17,6 @@ const LEGENDS: Record<Confidentiality, string | null> = {
   confidential: 'CONFIDENTIAL',
   attorneysEyesOnly: 'CONFIDENTIAL – ATTORNEYS’ EYES ONLY',
 };
-
-export interface PageSize {
-  width: number;
-  height: number;
-}
 
 export interface PageStamps {
   exhibitLabel: string;
@@ -69,7 +65,7 @@ function drawSticker(canvas: PageCanvas, fonts: PdfFonts, stamps: PageStamps, le
   }
 }
 
-function drawFooter(canvas: PageCanvas, fonts: PdfFonts, stamps: PageStamps, page: PageSize) {
+function drawFooter(canvas: PageCanvas, fonts: PdfFonts, stamps: PageStamps, page: Size) {
   const top = page.height - EDGE_MARGIN - BAND_HEIGHT;
   const width = (page.width - PAGE_NUMBER_WIDTH) / 2 - SIDE_MARGIN;
   const pageLabel = `${stamps.exhibitLabel} · Page ${stamps.pageIndex + 1} of ${stamps.pageCount}`;
@@ -94,7 +90,7 @@ function drawFooter(canvas: PageCanvas, fonts: PdfFonts, stamps: PageStamps, pag
   }
 }
 
-export function drawStamps(canvas: PageCanvas, fonts: PdfFonts, stamps: PageStamps, page: PageSize): void {
+export function drawStamps(canvas: PageCanvas, fonts: PdfFonts, stamps: PageStamps, page: Size): void {
   const stickerInset = SIDE_MARGIN + STICKER.width;
   const legend = LEGENDS[stamps.confidentiality];
   if (legend) {
@@ -114,7 +110,7 @@ function getHeaderHeight({ pageIndex, confidentiality }: PageStamps): number {
 }
 
 /** Returns the printable part of the page that no stamp touches. */
-export function getContentArea(stamps: PageStamps, page: PageSize): Bounds {
+export function getContentArea(stamps: PageStamps, page: Size): Bounds {
   const y = EDGE_MARGIN + BAND_HEIGHT + CONTENT_GAP;
   return {
     x: EDGE_MARGIN,

@@ -1,8 +1,7 @@
+import { LETTER_LANDSCAPE, LETTER_PORTRAIT } from '../../constants/pageSizes';
 import type { Paper, PaperColumn } from '../../types/paper';
 
 // All lengths are in points.
-const LETTER_SHORT_EDGE = 612;
-const LETTER_LONG_EDGE = 792;
 const TABLE_FONT_SIZE = 10;
 /** The width of an average bold character at `TABLE_FONT_SIZE`, with some to spare. */
 const HEADING_CHARACTER_WIDTH = 5.4;
@@ -38,8 +37,8 @@ export function computePageLayout({ body }: Paper): PageLayout {
   const columns = body.kind === 'table' ? body.columns : [];
   const minimumWidths = columns.map(getMinimumWidth);
   const minimumTotal = sumWidths(minimumWidths);
-  const isLandscape = minimumTotal > LETTER_SHORT_EDGE - 2 * PAGE_MARGIN;
-  const pageWidth = isLandscape ? LETTER_LONG_EDGE : LETTER_SHORT_EDGE;
+  const isLandscape = minimumTotal > LETTER_PORTRAIT.width - 2 * PAGE_MARGIN;
+  const { width: pageWidth, height: pageHeight } = isLandscape ? LETTER_LANDSCAPE : LETTER_PORTRAIT;
   const contentWidth = pageWidth - 2 * PAGE_MARGIN;
 
   const freeWidth = contentWidth - minimumTotal;
@@ -49,7 +48,7 @@ export function computePageLayout({ body }: Paper): PageLayout {
   return {
     isLandscape,
     pageWidth,
-    pageHeight: isLandscape ? LETTER_SHORT_EDGE : LETTER_LONG_EDGE,
+    pageHeight,
     contentWidth,
     columnWidths: minimumWidths.map(
       (width, index) => width + (freeWidth * (weights[index] ?? 0)) / totalWeight,
