@@ -6,10 +6,9 @@ import { formatBatesRange } from '../../rules/exhibits/bates';
 import type { CourtExhibit } from '../../types/courtCase';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { createPageCanvas, LINE_HEIGHT_RATIO, type PageCanvas } from '../pdf/pageCanvas';
-import type { TextStyle } from '../pdf/textLayout';
+import { wrapAndTruncateText, type TextStyle } from '../pdf/textLayout';
 import { createPageLink } from './navigation';
 import type { OutputDocument } from './stampedPages';
-import { wrapAndTruncateText } from './truncatedText';
 
 const MARGIN = 54;
 const TABLE_TOP = 84;

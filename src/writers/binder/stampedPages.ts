@@ -5,11 +5,11 @@ import { formatBatesRange } from '../../rules/exhibits/bates';
 import type { CourtExhibit } from '../../types/courtCase';
 import { createPageCanvas } from '../pdf/pageCanvas';
 import type { PdfFonts } from '../pdf/pdfFonts';
+import { wrapAndTruncateText } from '../pdf/textLayout';
 import type { Bounds } from './pdfObjects';
 import { addPageForSource, appendSourceContent, getUprightBounds } from './sources/placeSource';
 import type { SourcePage } from './sources/sourcePage';
 import { drawStamps, getContentArea, type PageStamps } from './stamps';
-import { wrapAndTruncateText } from './truncatedText';
 
 const SLIP_SHEET = { margin: 96, top: 250, blockGap: 14, maxLineCount: 12 };
 
