@@ -10,18 +10,13 @@ import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { IssueField } from '../forms/IssueField';
 import { ClipLinksField, ExhibitLinksField } from '../forms/linkFields';
-import { useEditedRecord } from '../forms/useEditedRecord';
+import { useEditedRecord, type RecordEditorProps } from '../forms/useEditedRecord';
 import { useRecordForm } from '../forms/useRecordForm';
 import { EventDateField } from './EventDateField';
 
 const PRECISION_LABELS = { day: 'Day', month: 'Month', year: 'Year' };
 
-interface EventEditorProps {
-  recordId: string | undefined;
-  onClose: () => void;
-}
-
-export function EventEditor({ recordId, onClose }: EventEditorProps) {
+export function EventEditor({ recordId, onClose }: RecordEditorProps) {
   const { editCase } = useCaseEdits();
   const event = useEditedRecord(
     useCaseData((caseData) => caseData.events),

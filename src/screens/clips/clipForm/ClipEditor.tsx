@@ -10,19 +10,14 @@ import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
 import { IssueField } from '../../forms/IssueField';
 import { WitnessLinkField } from '../../forms/linkFields';
-import { useEditedRecord } from '../../forms/useEditedRecord';
+import { useEditedRecord, type RecordEditorProps } from '../../forms/useEditedRecord';
 import { useRecordForm } from '../../forms/useRecordForm';
 import { UsedByCard } from '../../links/UsedByCard';
 import { usePageLoader } from '../transcripts/usePageLoader';
 import { ClipConfidentialityField } from './ClipConfidentialityField';
 import { ClipTestimonyCard } from './ClipTestimonyCard';
 
-interface ClipEditorProps {
-  recordId: string | undefined;
-  onClose: () => void;
-}
-
-export function ClipEditor({ recordId, onClose }: ClipEditorProps) {
+export function ClipEditor({ recordId, onClose }: RecordEditorProps) {
   const loadPages = usePageLoader();
   const { editCase } = useCaseEdits();
   const transcripts = useCaseData((caseData) => caseData.transcripts);

@@ -17,7 +17,7 @@ import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
 import { FlagCard } from '../../forms/FlagCard';
 import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
-import { useEditedRecord } from '../../forms/useEditedRecord';
+import { useEditedRecord, type RecordEditorProps } from '../../forms/useEditedRecord';
 import { useRecordForm } from '../../forms/useRecordForm';
 import { UsedByCard } from '../../links/UsedByCard';
 import { AttachmentCard } from './AttachmentCard';
@@ -26,12 +26,6 @@ import { DetailsCard } from './DetailsCard';
 import { FoundationCard } from './FoundationCard';
 import { ObjectionsCard } from './ObjectionsCard';
 import { OptionalCards } from './OptionalCards';
-
-interface ExhibitEditorProps {
-  /** Undefined for a new exhibit. */
-  recordId: string | undefined;
-  onClose: () => void;
-}
 
 /** A save that rewrites other records or drops a file offers Undo. */
 function describeSave(caseData: CaseData, exhibit: Exhibit | undefined, values: ExhibitFormValues) {
@@ -49,7 +43,7 @@ function describeSave(caseData: CaseData, exhibit: Exhibit | undefined, values: 
   return { label: `Edited ${exhibit.label}` };
 }
 
-export function ExhibitEditor({ recordId, onClose }: ExhibitEditorProps) {
+export function ExhibitEditor({ recordId, onClose }: RecordEditorProps) {
   const navigation = useNavigation<AppNavigation>();
   const caseStore = useCaseStore();
   const { editCase } = useCaseEdits();

@@ -12,15 +12,10 @@ import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
 import { ClipLinksField, ExhibitLinksField, WitnessLinkField } from '../../forms/linkFields';
-import { useEditedRecord } from '../../forms/useEditedRecord';
+import { useEditedRecord, type RecordEditorProps } from '../../forms/useEditedRecord';
 import { useRecordForm } from '../../forms/useRecordForm';
 
-interface StepEditorProps {
-  recordId: string | undefined;
-  onClose: () => void;
-}
-
-export function StepEditor({ recordId, onClose }: StepEditorProps) {
+export function StepEditor({ recordId, onClose }: RecordEditorProps) {
   const { editCase } = useCaseEdits();
   const steps = useCaseData((caseData) => caseData.steps);
   const step = useEditedRecord(steps, recordId);

@@ -20,18 +20,12 @@ import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
 import { ClipLinksField, ExhibitLinksField } from '../../forms/linkFields';
-import { useEditedRecord } from '../../forms/useEditedRecord';
+import { useEditedRecord, type RecordEditorProps } from '../../forms/useEditedRecord';
 import { useRecordForm } from '../../forms/useRecordForm';
 import { UsedByCard } from '../../links/UsedByCard';
 import { OutlineCard } from './OutlineCard';
 
-interface WitnessEditorProps {
-  /** Undefined for a new witness. */
-  recordId: string | undefined;
-  onClose: () => void;
-}
-
-export function WitnessEditor({ recordId, onClose }: WitnessEditorProps) {
+export function WitnessEditor({ recordId, onClose }: RecordEditorProps) {
   const { editCase } = useCaseEdits();
   const witnesses = useCaseData((caseData) => caseData.witnesses);
   const witness = useEditedRecord(witnesses, recordId);
