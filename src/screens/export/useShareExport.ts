@@ -10,7 +10,7 @@ import type { ExportFormat, ExportOptions } from '../../types/exportFormat';
 const EXPORT_FAILED_MESSAGE =
   'Couldn’t share the file. Check that the device has free space, then try again.';
 
-/** Returns a function that runs an export under a progress bar. It resolves to false after a failure or Cancel. */
+/** Returns a function that runs an export under a progress bar. A failure shows in a toast. */
 export function useShareExport() {
   const device = useDevice();
   const caseStore = useCaseStore();
@@ -21,7 +21,7 @@ export function useShareExport() {
     progressTitle: string,
     format: ExportFormat,
     options: ExportOptions,
-  ): Promise<boolean> {
+  ): Promise<void> {
     if (!EXPORT_FORMATS.some(({ key }) => key === format.key)) {
       throw new Error(
         `Format "${format.key}" must be listed in EXPORT_FORMATS, so that the leak test covers it.`,
@@ -35,7 +35,7 @@ export function useShareExport() {
       );
     } catch (error) {
       showErrorToast(error, EXPORT_FAILED_MESSAGE);
-      return false;
+      return;
     }
     if (warnings.length > 0) {
       await confirm({
@@ -45,6 +45,5 @@ export function useShareExport() {
         cancelLabel: null,
       });
     }
-    return true;
   };
 }
