@@ -1,7 +1,7 @@
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { ScreenProps } from '../../../types/routes/navigation';
+import { DeletedRecordScreen } from '../../forms/DeletedRecordScreen';
 import { useEditedRecord } from '../../forms/useEditedRecord';
-import { DeletedRecordScreen } from '../DeletedRecordScreen';
 import { DesignationEditor } from './DesignationEditor';
 
 export function DesignationFormScreen({ navigation, route }: ScreenProps<'DesignationForm'>) {

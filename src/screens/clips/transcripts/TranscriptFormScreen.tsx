@@ -7,6 +7,7 @@ import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { ScreenProps } from '../../../types/routes/navigation';
 import type { Transcript } from '../../../types/transcript';
+import { DeletedRecordScreen } from '../../forms/DeletedRecordScreen';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
 import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormDateField } from '../../forms/FormDateField';
@@ -16,7 +17,6 @@ import { FormTextField } from '../../forms/FormTextField';
 import { WitnessLinkField } from '../../forms/linkFields';
 import { useEditedRecord } from '../../forms/useEditedRecord';
 import { useRecordForm } from '../../forms/useRecordForm';
-import { DeletedRecordScreen } from '../DeletedRecordScreen';
 
 export function TranscriptFormScreen({ navigation, route }: ScreenProps<'TranscriptForm'>) {
   const transcripts = useCaseData((caseData) => caseData.transcripts);

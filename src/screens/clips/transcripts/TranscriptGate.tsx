@@ -9,7 +9,7 @@ import { findRecord } from '../../../rules/records';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useTranscriptPages } from '../../../stores/useTranscriptPages';
 import type { Transcript, TranscriptPage } from '../../../types/transcript';
-import { DeletedRecordScreen } from '../DeletedRecordScreen';
+import { DeletedRecordScreen } from '../../forms/DeletedRecordScreen';
 
 export interface LoadedTranscript {
   transcript: Transcript;
