@@ -4,6 +4,7 @@ import { saveClipForm, toClipFormValues, type ClipFormValues } from '../../../ru
 import { findClipTranscript } from '../../../rules/transcripts/transcriptLookup';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
+import { usePageLoader } from '../../../stores/usePageLoader';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
 import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
@@ -13,7 +14,6 @@ import { WitnessLinkField } from '../../forms/linkFields';
 import { useEditedRecord, type RecordEditorProps } from '../../forms/useEditedRecord';
 import { useRecordForm } from '../../forms/useRecordForm';
 import { UsedByCard } from '../../links/UsedByCard';
-import { usePageLoader } from '../transcripts/usePageLoader';
 import { ClipConfidentialityField } from './ClipConfidentialityField';
 import { ClipTestimonyCard } from './ClipTestimonyCard';
 

@@ -8,6 +8,7 @@ import {
 } from '../../../rules/designations/designationPaste';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
+import { usePageLoader } from '../../../stores/usePageLoader';
 import type { ScreenProps } from '../../../types/routes/navigation';
 import { ValidationError } from '../../../utils/errors';
 import { formatCount } from '../../../utils/text';
@@ -17,7 +18,6 @@ import { FormTextField } from '../../forms/FormTextField';
 import { TranscriptLinkField } from '../../forms/linkFields';
 import { useRecordForm } from '../../forms/useRecordForm';
 import { CITE_INPUT_PROPS } from '../citeInputProps';
-import { usePageLoader } from '../transcripts/usePageLoader';
 import { DesignationListPreview } from './DesignationListPreview';
 import { DesignatorField } from './DesignatorField';
 

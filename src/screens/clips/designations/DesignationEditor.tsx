@@ -6,6 +6,7 @@ import { formatDesignationKind, RULING_LABELS } from '../../../rules/designation
 import { findRecord } from '../../../rules/records';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
+import { usePageLoader } from '../../../stores/usePageLoader';
 import type { Designation } from '../../../types/designation';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
 import { FormChoiceField } from '../../forms/FormChoiceField';
@@ -14,7 +15,6 @@ import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
 import { useRecordForm } from '../../forms/useRecordForm';
 import { CITE_INPUT_PROPS } from '../citeInputProps';
-import { usePageLoader } from '../transcripts/usePageLoader';
 import { DesignatedTestimonyCard } from './DesignatedTestimonyCard';
 import { DesignatorField } from './DesignatorField';
 

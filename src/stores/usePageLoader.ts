@@ -1,7 +1,7 @@
-import { useDevice } from '../../../components/DeviceContext';
-import { requireTranscript } from '../../../rules/transcripts/transcriptLookup';
-import { loadTranscriptPages } from '../../../services/transcripts/transcriptFiles';
-import { useCaseStore } from '../../../stores/StoreProvider';
+import { useDevice } from '../components/DeviceContext';
+import { requireTranscript } from '../rules/transcripts/transcriptLookup';
+import { loadTranscriptPages } from '../services/transcripts/transcriptFiles';
+import { useCaseStore } from './StoreProvider';
 
 /** For Save handlers, which must wait for a transcript's pages before they can validate a cite. */
 export function usePageLoader() {
