@@ -1,6 +1,5 @@
-import { createHash } from 'node:crypto';
-import { TRANSCRIPT_FILE_VERSION } from '../../src/types/transcript';
-import { buildIssue, buildStep, buildWitness, createTestId } from './caseRecords';
+import { buildIssue, buildStep, buildWitness } from './caseRecords';
+import { buildDeposition } from './deposition';
 import { buildExhibitPdf } from './exhibitPdfs';
 import { buildCaseWithFiles } from './storedAttachments';
 
@@ -17,30 +16,13 @@ const OUTLINE = [
 ].join('\n');
 
 /** A one-page transcript with `question` on 45:13 and `answer` on 45:14. */
-function buildDeposition({ id: witnessId }, name, question, answer) {
+function buildOnePageDeposition({ id: witnessId }, name, question, answer) {
   const texts = Array.from({ length: 25 }, (_, index) =>
     index % 2 === 0 ? `Q. Question ${index + 1}?` : 'A. Yes.',
   );
   texts.splice(12, 2, question, answer);
-  const content = Buffer.from(
-    JSON.stringify({ version: TRANSCRIPT_FILE_VERSION, pages: [{ page: 45, firstLine: 1, texts }] }),
-  );
-  const textFile = {
-    storedName: `${createTestId()}.json`,
-    byteSize: content.length,
-    sha256: createHash('sha256').update(content).digest('hex'),
-  };
-  const pageFields = { firstPage: 45, lastPage: 45, pageCount: 1, readingPosition: null };
-  const transcript = {
-    id: createTestId(),
-    name,
-    date: '2026-03-04',
-    witnessId,
-    confidentiality: 'none',
-    textFile,
-    ...pageFields,
-  };
-  return { transcript, content };
+  const lines = texts.map((text, index) => ({ line: index + 1, text }));
+  return buildDeposition({ name, date: '2026-03-04', witnessId, pages: [{ page: 45, lines }] });
 }
 
 /** A case on the morning of trial, with its files: an opening, a cross with an outline, and a direct. */
@@ -49,8 +31,8 @@ export function buildTrialCase() {
   const lee = buildWitness({ side: 'opposing', examType: 'cross', outline: OUTLINE, outlineEdited: true });
   const ortiz = buildWitness({ name: 'Sam Ortiz' });
   const depositions = [
-    buildDeposition(ortiz, 'Ortiz Dep.', 'Q. Who mailed the notice?', 'A. I mailed it myself.'),
-    buildDeposition(lee, 'Lee Dep.', 'Q. When did you read the notice?', 'A. The day it came.'),
+    buildOnePageDeposition(ortiz, 'Ortiz Dep.', 'Q. Who mailed the notice?', 'A. I mailed it myself.'),
+    buildOnePageDeposition(lee, 'Lee Dep.', 'Q. When did you read the notice?', 'A. The day it came.'),
   ];
   const content = buildExhibitPdf();
   const { caseData, files } = buildCaseWithFiles(
@@ -77,7 +59,6 @@ export function buildTrialCase() {
       ],
     },
   );
-  for (const deposition of depositions)
-    files[deposition.transcript.textFile.storedName] = new Uint8Array(deposition.content);
+  for (const deposition of depositions) Object.assign(files, deposition.files);
   return { caseData, files };
 }

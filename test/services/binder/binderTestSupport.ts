@@ -1,22 +1,15 @@
 import '../../../src/utils/polyfills';
 import { getDocumentProxy } from 'unpdf';
 import { createBinderFormat } from '../../../src/services/binder/binderFormat';
-import { runExport } from '../../../src/services/exports/runExport';
 import { DEFAULT_BINDER_SETTINGS } from '../../../src/types/binder';
-import { DEFAULT_EXPORT_OPTIONS } from '../../../src/types/exportFormat';
 import { writeCaseFiles } from '../../builders/storedAttachments';
-import { createTestDevice, ignoreProgress } from '../../standIns/testDevice';
+import { createTestDevice } from '../../standIns/testDevice';
+import { runTestExport } from '../exports/exportTestSupport';
 
-export async function exportFormat(
-  format,
-  caseWithFiles,
-  { device = createTestDevice(), reportProgress = ignoreProgress, ...options } = {},
-) {
-  const warnings = [];
+export async function exportFormat(format, caseWithFiles, { device = createTestDevice(), ...options } = {}) {
   await writeCaseFiles(device, caseWithFiles);
-  const context = { device, reportProgress, reportWarning: (message) => warnings.push(message) };
-  await runExport(format, caseWithFiles.caseData, { ...DEFAULT_EXPORT_OPTIONS, ...options }, context);
-  return { ...device.sharedFiles[0], warnings };
+  const { file, warnings } = await runTestExport(format, caseWithFiles.caseData, { device, ...options });
+  return { ...file, warnings };
 }
 
 export function exportBinder(caseWithFiles, settings = {}, options = {}) {
