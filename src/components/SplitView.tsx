@@ -19,7 +19,12 @@ export function SplitView({ pane, renderDetail, children }: SplitViewProps) {
     <View style={styles.container}>
       {(isDesktop || !pane.detail) && <View style={styles.list}>{children}</View>}
       {pane.detail && (
-        <View key={pane.detail.recordId} style={[styles.detail, { paddingTop: top }]}>
+        <View
+          key={pane.detail.recordId}
+          role="region"
+          aria-label="Details"
+          style={[styles.detail, { paddingTop: top }]}
+        >
           <DetailPaneContext value={pane.setLeaveGuard}>
             {renderDetail(pane.detail.recordId)}
           </DetailPaneContext>

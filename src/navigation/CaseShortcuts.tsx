@@ -11,15 +11,17 @@ export function CaseShortcuts() {
   // The screen under the neutral cover is still focused.
   const isCovered = useMirrorState((state) => state.isCovered);
 
-  useKeyPress(({ key, hasCommandModifier, hasShiftModifier, isInTextField, preventDefault }) => {
-    if (isCovered || !hasCommandModifier) return;
-    if (key.toLowerCase() === 'k' && !hasShiftModifier) {
-      preventDefault();
-      navigation.navigate('Find', undefined, { pop: true });
-    } else if (key.toLowerCase() === 'z' && !isInTextField) {
-      preventDefault();
-      void (hasShiftModifier ? redoEdit() : undoEdit());
-    }
-  });
+  useKeyPress(
+    ({ key, hasCommandModifier, hasShiftModifier, isInTextField, isDialogOpen, preventDefault }) => {
+      if (isCovered || isDialogOpen || !hasCommandModifier) return;
+      if (key.toLowerCase() === 'k' && !hasShiftModifier) {
+        preventDefault();
+        navigation.navigate('Find', undefined, { pop: true });
+      } else if (key.toLowerCase() === 'z' && !isInTextField) {
+        preventDefault();
+        void (hasShiftModifier ? redoEdit() : undoEdit());
+      }
+    },
+  );
   return null;
 }

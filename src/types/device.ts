@@ -25,6 +25,8 @@ export interface KeyPress {
   hasCommandModifier: boolean;
   hasShiftModifier: boolean;
   isInTextField: boolean;
+  /** A sheet or the progress overlay covers the screen. */
+  isDialogOpen: boolean;
   preventDefault: () => void;
 }
 

@@ -1,4 +1,5 @@
 import './coveredScreens.css';
+import './focus/focusRing.css';
 import { Asset } from 'expo-asset';
 import { enableScreens } from 'react-native-screens';
 import type { Device } from '../../types/device';
@@ -7,6 +8,8 @@ import { BrowserDateInput } from './BrowserDateInput';
 import { acquireCaseLock } from './caseLock';
 import { createDownload } from './download';
 import { browserMedia } from './exhibitMedia';
+import { enableFocusManagement } from './focus/focusManagement';
+import { enableListNavigation } from './focus/listNavigation';
 import { enableSpaceKeyActivation, subscribeToKeyPresses } from './keyboard';
 import { listenForFileDrops, pickFiles, subscribeToFileDrops } from './pickedFiles';
 import { browserPresentation } from './presentation';
@@ -31,6 +34,8 @@ export function createDevice(): Device {
   // Off by default in a browser, where inactive tabs would then stay in the keyboard focus order.
   enableScreens();
   enableSpaceKeyActivation();
+  enableFocusManagement();
+  enableListNavigation();
   listenForFileDrops();
   return {
     ...commonDevice,

@@ -7,6 +7,7 @@ export const subscribeToKeyPresses: Device['subscribeToKeyPresses'] = (listener)
       hasCommandModifier: event.ctrlKey || event.metaKey,
       hasShiftModifier: event.shiftKey,
       isInTextField: event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement,
+      isDialogOpen: document.querySelector('[aria-modal=true]') !== null,
       preventDefault: () => event.preventDefault(),
     });
   // react-native-web stops key events in text fields from bubbling, so listen in the capture phase.

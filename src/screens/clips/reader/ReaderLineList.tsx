@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, type ViewToken } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ListRowFrame } from '../../../components/ListRowFrame';
 import { containsPosition } from '../../../rules/cites/cites';
 import type { MarkSources } from '../../../rules/transcripts/lineMarks';
 import type { CitedLine, CiteRange } from '../../../types/cite';
@@ -86,16 +87,18 @@ export function ReaderLineList({
       onScroll={() => setHasScrolled(true)}
       onViewableItemsChanged={trackTopLine}
       renderItem={({ item, index }) => (
-        <ReaderLine
-          line={item}
-          height={getRowLayout(index).length}
-          layout={layout}
-          markSources={markSources}
-          startsPage={lines[index - 1]?.page !== item.page}
-          isSelected={selection !== null && containsPosition(selection, item)}
-          isTarget={scrollRequest.target !== null && containsPosition(scrollRequest.target, item)}
-          onPress={onPressLine}
-        />
+        <ListRowFrame>
+          <ReaderLine
+            line={item}
+            height={getRowLayout(index).length}
+            layout={layout}
+            markSources={markSources}
+            startsPage={lines[index - 1]?.page !== item.page}
+            isSelected={selection !== null && containsPosition(selection, item)}
+            isTarget={scrollRequest.target !== null && containsPosition(scrollRequest.target, item)}
+            onPress={onPressLine}
+          />
+        </ListRowFrame>
       )}
     />
   );

@@ -1,0 +1,1 @@
+export const LIST_ROW_ID_PREFIX = 'list-row-';
