@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 import { resolveColor, type ColorRole, type Tone } from '../constants/palette';
 import { TEXT_STYLES } from '../constants/scales';
 import { usePalette } from './theme';
@@ -10,11 +10,19 @@ interface AppTextProps extends TextProps {
   isFigure?: boolean;
 }
 
+/** Larger text gets more lines, so that it is truncated after about the same number of words. */
+function scaleLineLimit({ numberOfLines, maxFontSizeMultiplier }: TextProps): number | undefined {
+  if (!numberOfLines) return undefined;
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier ?? Infinity);
+  return Math.max(numberOfLines, Math.round(numberOfLines * fontScale));
+}
+
 export function AppText({ variant = 'body', color = 'text', isFigure, style, ...textProps }: AppTextProps) {
   const palette = usePalette();
   return (
     <Text
       {...textProps}
+      numberOfLines={scaleLineLimit(textProps)}
       style={[styles[variant], isFigure && styles.figure, { color: resolveColor(palette, color) }, style]}
     />
   );

@@ -39,7 +39,12 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox', variant = 
 }
 
 const useStyles = defineStyles((palette) => ({
-  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: RADIUS.pill },
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.pill,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

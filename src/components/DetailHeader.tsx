@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ELEVATION, SPACE } from '../constants/scales';
+import { ELEVATION, MAX_HEADER_FONT_SCALE, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { IconButton } from './IconButton';
@@ -29,11 +29,21 @@ export function DetailHeader({ title, subtitle, onBack, actions }: DetailHeaderP
         onPress={onBack}
       />
       <View style={styles.titles}>
-        <AppText role="heading" variant="heading" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="muted" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

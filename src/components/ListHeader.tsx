@@ -1,11 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE } from '../constants/scales';
+import { MAX_HEADER_FONT_SCALE, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { IconButton } from './IconButton';
+import { Inline } from './Inline';
 import { defineStyles } from './theme';
+
+/** The actions wrap under a title that would otherwise be narrower than this. */
+const MIN_TITLE_WIDTH = 130;
 
 interface ListHeaderProps extends PropsWithChildren {
   title: string;
@@ -25,16 +29,21 @@ export function ListHeader({ title, subtitle, actions, onBack, children }: ListH
       <View style={styles.titleRow}>
         {onBack && <IconButton icon="arrow-back" label="Back" variant="onBand" onPress={onBack} />}
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" color="onBand">
+          <AppText
+            role="heading"
+            variant="title"
+            color="onBand"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </AppText>
           {!!subtitle && (
-            <AppText variant="detail" color="onBandSecondary">
+            <AppText variant="detail" color="onBandSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
               {subtitle}
             </AppText>
           )}
         </View>
-        {actions}
+        {!!actions && <Inline style={styles.actions}>{actions}</Inline>}
       </View>
       {children}
     </View>
@@ -48,6 +57,14 @@ const useStyles = defineStyles((palette) => ({
     paddingBottom: SPACE.md,
     backgroundColor: palette.band,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: 48 },
-  titles: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: 48,
+  },
+  titles: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
+  actions: { maxWidth: '100%' },
 }));

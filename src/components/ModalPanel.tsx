@@ -3,12 +3,12 @@ import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACE } from '../constants/scales';
+import { MAX_HEADER_FONT_SCALE, RADIUS, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { defineStyles, usePalette } from './theme';
+import { defineStyles } from './theme';
 import { ToastHost } from './ToastHost';
-import { useLayoutSize } from './useLayoutSize';
+import { useIsShortWindow, useLayoutSize } from './useLayoutSize';
 
 const ANIMATION_MS = 140;
 
@@ -20,7 +20,7 @@ export interface ModalPanelProps extends PropsWithChildren {
   onHidden?: () => void;
   /** `content` fits and scrolls its children. `list` is full height, for children that scroll themselves. */
   variant?: 'content' | 'list';
-  /** Buttons that stay in view under the children. */
+  /** Buttons that stay in view under the children, or scroll with them in a short window. */
   footer?: ReactNode;
 }
 
@@ -38,13 +38,13 @@ export function ModalPanel({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isSheet = useLayoutSize() === 'phone';
+  const isFooterScrolled = useIsShortWindow() && variant === 'content';
   // On iOS, onModalHide fires before the view controller is dismissed, which dismisses a picker opened then.
   const hiddenEventProps = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
     <Modal
       isVisible={isOpen}
       aria-label={title}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       {...hiddenEventProps}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
@@ -53,7 +53,14 @@ export function ModalPanel({
       animationOutTiming={ANIMATION_MS}
       backdropTransitionInTiming={ANIMATION_MS}
       backdropTransitionOutTiming={ANIMATION_MS}
-      backdropColor={usePalette().backdrop}
+      // The default backdrop is an unnamed control, and would be the first to take focus.
+      customBackdrop={
+        <View
+          style={styles.backdrop}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
+      }
       backdropOpacity={1}
       deviceWidth={width}
       deviceHeight={height}
@@ -77,7 +84,12 @@ export function ModalPanel({
         >
           {isSheet && <View style={styles.handle} />}
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
+            <AppText
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
@@ -87,9 +99,10 @@ export function ModalPanel({
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
+              {isFooterScrolled && footer}
             </ScrollView>
           )}
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          {!!footer && !isFooterScrolled && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       {isOpen && <ToastHost />}
@@ -99,6 +112,7 @@ export function ModalPanel({
 
 const useStyles = defineStyles((palette) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: palette.backdrop },
   frame: { flex: 1, pointerEvents: 'box-none' },
   sheetFrame: { justifyContent: 'flex-end' },
   dialogFrame: { alignItems: 'center', justifyContent: 'center', marginBottom: SPACE.section },

@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.control },
   body: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.gutter, marginBottom: -SPACE.md },
-  action: { justifyContent: 'center', maxWidth: '100%' },
+  action: { maxWidth: '100%', paddingVertical: SPACE.md },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { getActiveOutline } from '../constants/palette';
 import { ELEVATION, RADIUS, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { CheckboxIcon } from './CheckboxIcon';
 import { defineStyles } from './theme';
 import { Touchable } from './Touchable';
+
+/** With less room than this at the default font size, the text wraps onto a line of its own. */
+const MIN_TEXT_WIDTH = 88;
 
 interface RowProps extends PropsWithChildren {
   title: string;
@@ -46,7 +49,7 @@ export function Row({
     <>
       {isChecked !== undefined && <CheckboxIcon isChecked={isChecked} size={24} />}
       {leading}
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
         <AppText variant="label" numberOfLines={2}>
           {title}
         </AppText>
@@ -88,11 +91,14 @@ const useStyles = defineStyles((palette) => ({
   content: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACE.md,
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
   cardContent: { paddingHorizontal: SPACE.md, paddingVertical: 10 },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 }));

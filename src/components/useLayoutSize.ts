@@ -2,9 +2,16 @@ import { useWindowDimensions } from 'react-native';
 
 const TABLET_MIN_WIDTH = 700;
 const DESKTOP_MIN_WIDTH = 1024;
+const TALL_WINDOW_MIN_HEIGHT = 500;
 
 export function useLayoutSize(): 'phone' | 'tablet' | 'desktop' {
   const { width } = useWindowDimensions();
   if (width >= DESKTOP_MIN_WIDTH) return 'desktop';
   return width >= TABLET_MIN_WIDTH ? 'tablet' : 'phone';
+}
+
+/** True for a phone in landscape or with large text, where fixed bars would leave the content no room. */
+export function useIsShortWindow(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < TALL_WINDOW_MIN_HEIGHT;
 }

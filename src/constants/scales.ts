@@ -12,6 +12,9 @@ export const INPUT_HEIGHT = 48;
 export const MAX_FORM_WIDTH = 720;
 export const CENTERED_COLUMN = { alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH } as const;
 
+/** Fixed headers grow less than other text, as the system's own do, so that they leave the content room. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const FONT_FAMILY = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { PickerSheet } from '../../components/inputs/PickerSheet';
@@ -21,6 +21,8 @@ type SheetName = 'status' | 'confidentiality' | 'issues' | 'witness';
 
 /** Two rows of three on a phone, and one row in landscape and on wider screens. */
 const BUTTON_MIN_WIDTH = 104;
+/** A third row would leave the list no room, so a narrower bar scrolls sideways. */
+const MIN_WIDTH_FOR_TWO_ROWS = 340;
 
 const STATUS_ICONS: Record<ExhibitStatus, IconName> = {
   draft: 'create-outline',
@@ -39,6 +41,8 @@ interface BulkActionBarProps {
 
 export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsInTwoRows = width / fontScale >= MIN_WIDTH_FOR_TWO_ROWS;
   const marginBottom = useTabBottomInset() + SPACE.sm;
 
   const witnesses = useCaseData((caseData) => caseData.witnesses);
@@ -69,20 +73,26 @@ export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
 
   return (
     <View role="toolbar" aria-label="Selected exhibits" style={[styles.bar, { marginBottom }]}>
-      {buttons.map(({ label, icon, onPress, isDestructive }) => (
-        <Touchable
-          key={label}
-          label={label}
-          disabled={exhibitIds.length === 0}
-          onPress={() => onPress()}
-          style={styles.button}
-        >
-          <Icon name={icon} color={isDestructive ? 'danger' : 'tealText'} />
-          <AppText variant="smallLabel" color={isDestructive ? 'danger' : 'tealText'}>
-            {label}
-          </AppText>
-        </Touchable>
-      ))}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={fitsInTwoRows && styles.wrappedButtons}
+      >
+        {buttons.map(({ label, icon, onPress, isDestructive }) => (
+          <Touchable
+            key={label}
+            label={label}
+            disabled={exhibitIds.length === 0}
+            onPress={() => onPress()}
+            style={styles.button}
+          >
+            <Icon name={icon} color={isDestructive ? 'danger' : 'tealText'} />
+            <AppText variant="smallLabel" color={isDestructive ? 'danger' : 'tealText'}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
       <MenuSheet
         {...getSheetProps('status', 'Status of')}
         items={listKeys(EXHIBIT_STATUS_LABELS).map((status) => ({
@@ -116,14 +126,13 @@ export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
 
 const useStyles = defineStyles((palette) => ({
   bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     margin: SPACE.sm,
     padding: SPACE.xs,
     borderRadius: RADIUS.card,
     backgroundColor: palette.card,
     boxShadow: ELEVATION.floating,
   },
+  wrappedButtons: { flexWrap: 'wrap', width: '100%' },
   button: {
     flexGrow: 1,
     minWidth: BUTTON_MIN_WIDTH,

@@ -85,6 +85,7 @@ const useStyles = defineStyles((palette) => ({
     alignItems: 'center',
     gap: SPACE.md,
     padding: SPACE.lg,
+    paddingRight: SPACE.xs,
     borderRadius: RADIUS.card,
     backgroundColor: palette.card,
     boxShadow: ELEVATION.card,

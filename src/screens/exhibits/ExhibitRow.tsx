@@ -65,7 +65,7 @@ export function ExhibitRow({ exhibit, isWide, hasWarning, ...rowProps }: Exhibit
       <Inline style={styles.badges}>
         {badges}
         {shortFacts !== '' && (
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText variant="caption" color="muted">
             {shortFacts}
           </AppText>
         )}

@@ -4,11 +4,19 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { defineStyles } from '../../../components/theme';
 import { CONFIDENTIALITY_LABELS } from '../../../constants/labels';
-import { MAX_FORM_WIDTH, MIN_TARGET_SIZE, RADIUS, SPACE } from '../../../constants/scales';
+import {
+  MAX_FORM_WIDTH,
+  MAX_HEADER_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACE,
+} from '../../../constants/scales';
 import { isConfidential } from '../../../rules/confidentiality';
 import type { PaneContent } from '../../../types/board';
 import { DocumentStage } from '../../viewer/page/DocumentStage';
 import type { PageHandlers } from '../../viewer/page/PageGestures';
+
+const MIN_TITLE_WIDTH = 100;
 
 /** The audience window passes `content` alone. */
 interface ExhibitPaneProps {
@@ -19,7 +27,7 @@ interface ExhibitPaneProps {
 
 function PaneBody({ content: { label, body }, handlers, onRevealChange }: ExhibitPaneProps) {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const maxLineCount = width > height ? 1 : 3;
 
   if (!body?.file) {
@@ -55,21 +63,32 @@ function PaneBody({ content: { label, body }, handlers, onRevealChange }: Exhibi
   return (
     <>
       <View style={styles.header}>
-        <AppText role="heading" variant="title" color="accent">
+        <AppText role="heading" variant="title" color="accent" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {label}
         </AppText>
-        <AppText variant="cardTitle" numberOfLines={maxLineCount} style={styles.title}>
+        <AppText
+          variant="cardTitle"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          numberOfLines={maxLineCount}
+          style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        >
           {title}
         </AppText>
         {file.pageCount > 1 && (
-          <AppText variant="label" color="secondary" isFigure>
+          <AppText variant="label" color="secondary" isFigure maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             p. {pageState.pageNumber} of {file.pageCount}
           </AppText>
         )}
       </View>
       <DocumentStage {...pageState} file={file} label={label} handlers={handlers} />
       {description !== '' && (
-        <AppText variant="detail" color="secondary" numberOfLines={maxLineCount} style={styles.description}>
+        <AppText
+          variant="detail"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          numberOfLines={maxLineCount}
+          style={styles.description}
+        >
           {description}
         </AppText>
       )}
@@ -120,8 +139,14 @@ const useStyles = defineStyles((palette) => ({
   },
   bannerText: { flexShrink: 1 },
   hideButton: { marginLeft: 'auto' },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.sm },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+    paddingHorizontal: SPACE.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   description: { paddingHorizontal: SPACE.sm, textAlign: 'center' },
   textOnly: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.lg, padding: SPACE.lg },
   centeredText: { maxWidth: MAX_FORM_WIDTH, textAlign: 'center' },

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { ActionBar } from '../../../components/ActionBar';
 import { AppText } from '../../../components/AppText';
 import { Screen } from '../../../components/Screen';
 import { useKeyPress } from '../../../components/useKeyPress';
+import { useIsShortWindow } from '../../../components/useLayoutSize';
 import { getRangeStart } from '../../../rules/cites/cites';
 import { listTranscriptDesignations } from '../../../rules/designations/designationList';
 import type { MarkSources } from '../../../rules/transcripts/lineMarks';
@@ -23,8 +23,6 @@ import { useLineSelection } from './useLineSelection';
 import { useReadingPosition } from './useReadingPosition';
 
 const CONTEXT_LINE_COUNT = 1;
-/** A shorter window has no room for the jump box, the selection's actions and the lines together. */
-const MIN_TALL_WINDOW_HEIGHT = 480;
 
 interface TranscriptReaderProps extends LoadedTranscript {
   /** Null opens at the remembered position. */
@@ -63,11 +61,11 @@ export function TranscriptReader({ transcript, pages, initialTarget }: Transcrip
     createScrollRequest(lines, initialTarget, transcript.readingPosition),
   );
 
-  const { height, fontScale } = useWindowDimensions();
-  const showsJumpBox = selection === null || height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  // A short window has no room for the jump box, the selection's actions and the lines together.
+  const showsJumpBox = !useIsShortWindow() || selection === null;
 
-  useKeyPress(({ key }) => {
-    if (key === 'Escape') clearSelection();
+  useKeyPress(({ key, isDialogOpen }) => {
+    if (key === 'Escape' && !isDialogOpen) clearSelection();
   });
 
   return (
