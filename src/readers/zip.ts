@@ -2,9 +2,12 @@ import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { ensureString } from 'ensure-string';
 import type { PickedFile } from '../types/files';
 import { CancelledError, UserError } from '../utils/errors';
+import type { PickedFileReader } from '../utils/zipLibrary';
 
 const MAX_ENTRY_COUNT = 50_000;
 const MAX_ENTRY_MEGABYTES = 500;
+const MAX_DIRECT_READ_BYTES = 1024 * 1024;
+const LOCAL_HEADER = { length: 30, nameLengthOffset: 26, extraLengthOffset: 28 };
 
 /** Metadata that macOS and Windows add when they compress a directory. */
 const SYSTEM_ENTRY_PATTERN = /^__MACOSX\/|(^|\/)(\.DS_Store|Thumbs\.db|desktop\.ini)$/;
@@ -35,7 +38,19 @@ export function assertEntrySize(
   }
 }
 
-function toZipEntry(entry: FileEntry, zipName: string): ZipEntry {
+/** Reads an uncompressed entry unchecked. zip.js sets up streams for each entry, which costs more than a small read. */
+async function readStoredEntry(reader: PickedFileReader, { offset, uncompressedSize }: FileEntry) {
+  const header = new DataView((await reader.readUint8Array(offset, LOCAL_HEADER.length)).buffer);
+  const nameLength = header.getUint16(LOCAL_HEADER.nameLengthOffset, true);
+  const extraLength = header.getUint16(LOCAL_HEADER.extraLengthOffset, true);
+  return reader.readUint8Array(offset + LOCAL_HEADER.length + nameLength + extraLength, uncompressedSize);
+}
+
+function toZipEntry(
+  entry: FileEntry,
+  zipName: string,
+  readEntry: (entry: FileEntry) => Promise<Uint8Array>,
+): ZipEntry {
   const path = entry.filename.replaceAll('\\', '/');
   const byteSize = entry.uncompressedSize;
   return {
@@ -44,11 +59,7 @@ function toZipEntry(entry: FileEntry, zipName: string): ZipEntry {
     byteSize,
     readBytes: async (start, end) => {
       assertEntrySize({ path, byteSize }, zipName);
-      const { Uint8ArrayWriter } = await import('../utils/zipLibrary');
-      // zip.js rejects as soon as the output exceeds the declared size.
-      const bytes = await entry
-        .getData(new Uint8ArrayWriter())
-        .catch(replaceError(`“${path}” in “${zipName}” is damaged.`));
+      const bytes = await readEntry(entry).catch(replaceError(`“${path}” in “${zipName}” is damaged.`));
       return bytes.subarray(start, end);
     },
   };
@@ -59,8 +70,9 @@ export async function readZipEntries(
   zipFile: PickedFile,
   { skipsCrcCheck = false }: ZipReadOptions = {},
 ): Promise<ZipEntry[]> {
-  const { PickedFileReader, ZipReader } = await import('../utils/zipLibrary');
-  const zipReader = new ZipReader(new PickedFileReader(zipFile), {
+  const { PickedFileReader, Uint8ArrayWriter, ZipReader } = await import('../utils/zipLibrary');
+  const reader = new PickedFileReader(zipFile);
+  const zipReader = new ZipReader(reader, {
     checkSignature: !skipsCrcCheck,
     // macOS writes UTF-8 names without the zip format's UTF-8 flag.
     decodeText: (bytes) => ensureString(bytes),
@@ -77,7 +89,15 @@ export async function readZipEntries(
   if (entries.some((entry) => entry.encrypted)) {
     throw new UserError(`“${zipFile.name}” is protected by a password. Use a zip that has none.`);
   }
+
+  function readEntry(entry: FileEntry): Promise<Uint8Array> {
+    const isSmallAndStored = entry.compressionMethod === 0 && entry.uncompressedSize <= MAX_DIRECT_READ_BYTES;
+    if (skipsCrcCheck && isSmallAndStored) return readStoredEntry(reader, entry);
+    // zip.js rejects as soon as the output exceeds the declared size.
+    return entry.getData(new Uint8ArrayWriter());
+  }
+
   return entries
-    .flatMap((entry) => (entry.directory ? [] : toZipEntry(entry, zipFile.name)))
+    .flatMap((entry) => (entry.directory ? [] : toZipEntry(entry, zipFile.name, readEntry)))
     .filter(({ path }) => !SYSTEM_ENTRY_PATTERN.test(path));
 }

@@ -21,6 +21,6 @@ export async function importList(content, { caseData = buildCase(), ...optionOve
     rejections: plan.rows
       .filter(({ outcome }) => outcome === 'rejected')
       .map(({ rowNumber, reason }) => `${rowNumber}: ${reason}`),
-    nextCase: applyImport(caseData, tables[0], options, buildEditContext()),
+    nextCase: applyImport(caseData, plan, buildEditContext()),
   };
 }

@@ -1,18 +1,11 @@
 import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
-import type { ImportOptions, ListTable } from '../../types/exhibitList';
 import { upsertExhibits } from '../exhibits/exhibitEdits';
 import { upsertRecords } from '../links';
-import { isAcceptedRow, planImport } from './planImport';
+import { isAcceptedRow, type ImportPlan } from './planImport';
 
-/** Imports the new and changed rows of `table` as one edit. */
-export function applyImport(
-  caseData: CaseData,
-  table: ListTable,
-  options: ImportOptions,
-  context: EditContext,
-): CaseData {
-  const plan = planImport(caseData, table, options, context);
+/** Imports the new and changed rows as one edit. `plan` must have been made for `caseData`. */
+export function applyImport(caseData: CaseData, plan: ImportPlan, context: EditContext): CaseData {
   const rows = plan.rows.filter(isAcceptedRow).filter(({ outcome }) => outcome !== 'unchanged');
 
   let next = upsertRecords(caseData, 'numberSeries', plan.newSeries);

@@ -159,7 +159,7 @@ function readSponsorId(context: RowContext): string | undefined {
 
 /** Reads every mapped cell of `row` except its number. */
 export function readRowValues(row: ListRow, settings: ValueSettings): RowValues {
-  const context: RowContext = { ...settings, row, warnings: [] };
+  const context: RowContext = { row, warnings: [], ...settings };
   const values: Partial<Exhibit> = {
     ...readBates(context),
     date: readDate(context),

@@ -38,10 +38,11 @@ function buildTrie(exhibits: readonly Exhibit[]): TrieNode {
 export function createTitleMatcher(exhibits: readonly Exhibit[]) {
   const root = buildTrie(exhibits);
   return function findExhibitByTitle(words: readonly string[]): Exhibit | undefined {
-    for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
+    const stems = words.map(removeFinalS);
+    for (let startIndex = 0; startIndex < stems.length; startIndex += 1) {
       let node: TrieNode | undefined = root;
       for (let index = startIndex; node && !node.exhibit; index += 1)
-        node = node.children.get(removeFinalS(words[index] ?? ''));
+        node = node.children.get(stems[index] ?? '');
       if (node) return node.exhibit;
     }
     return undefined;

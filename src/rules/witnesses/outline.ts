@@ -7,7 +7,8 @@ import { isActiveExhibit } from '../exhibits/exhibitStatus';
 import { groupItemsByIssue, listWitnessItems, type WitnessLinks } from './linkedItems';
 
 function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  // A single space is not matched, so that typical text is not rebuilt word by word.
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** "p.45:3–20: I signed it. (Lee Dep.)" */

@@ -39,17 +39,19 @@ export function ImportPreview({ tables, onChooseAnother, onImported }: ImportPre
   const [table, setTable] = useState(tables[0]);
   const [options, setOptions] = useState(() => getDefaultImportOptions(caseData));
 
-  const summary = useMemo(
-    () => summarizePlan(caseData, planImport(caseData, table, options, createEditContext(device))),
+  const plan = useMemo(
+    () => planImport(caseData, table, options, createEditContext(device)),
     [caseData, table, options, device],
   );
+  const summary = useMemo(() => summarizePlan(caseData, plan), [caseData, plan]);
   const mappingError = getMappingError(table);
   const countText = formatCount(summary.importedCount, 'exhibit');
 
   async function importRows() {
-    const isSaved = await runEdit(`Imported ${countText}`, (currentCase, context) =>
-      applyImport(currentCase, table, options, context),
-    );
+    const isSaved = await runEdit(`Imported ${countText}`, (currentCase, context) => {
+      const currentPlan = currentCase === caseData ? plan : planImport(currentCase, table, options, context);
+      return applyImport(currentCase, currentPlan, context);
+    });
     if (isSaved) onImported();
   }
 
