@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ExhibitTile } from '../../components/ExhibitTile';
 import { ListNotice } from '../../components/ListNotice';
 import { Row } from '../../components/Row';
-import { Tile } from '../../components/Tile';
 import { TruncatedList } from '../../components/TruncatedList';
 import { CONFIDENTIALITY_LABELS } from '../../constants/labels';
 import { countExhibitPages, getPrintableFile, splitIntoVolumes } from '../../rules/binder/binderContents';
@@ -62,7 +62,7 @@ export const BinderContentsCard = memo(function BinderContentsCard({
               describePages(exhibit),
               isConfidential(exhibit) && CONFIDENTIALITY_LABELS[exhibit.confidentiality],
             ])}
-            leading={<Tile text={exhibit.label} tone={isConfidential(exhibit) ? 'confidential' : 'teal'} />}
+            leading={<ExhibitTile exhibit={exhibit} />}
           />
         )}
       />

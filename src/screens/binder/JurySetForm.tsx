@@ -3,15 +3,14 @@ import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ExhibitTile } from '../../components/ExhibitTile';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { SwitchField } from '../../components/inputs/SwitchField';
 import { ListNotice } from '../../components/ListNotice';
 import { Row } from '../../components/Row';
 import { ScrollPage } from '../../components/ScrollPage';
-import { Tile } from '../../components/Tile';
 import { TruncatedList } from '../../components/TruncatedList';
 import { getJuryFile, listAdmittedExhibits, listJurySetEntries } from '../../rules/binder/jurySet';
-import { isConfidential } from '../../rules/confidentiality';
 import { toCourtCase } from '../../rules/withholding/courtCase';
 import { createJurySetFormat } from '../../services/binder/jurySetFormat';
 import { DEFAULT_EXPORT_OPTIONS } from '../../types/exportFormat';
@@ -96,9 +95,7 @@ export function JurySetForm({ admittedCount, confidentialItems }: JurySetFormPro
                 variant="flat"
                 title={fileName}
                 facts={directory}
-                leading={
-                  <Tile text={exhibit.label} tone={isConfidential(exhibit) ? 'confidential' : 'teal'} />
-                }
+                leading={<ExhibitTile exhibit={exhibit} />}
               />
             )}
           />

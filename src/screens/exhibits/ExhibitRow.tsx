@@ -2,14 +2,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { ConfidentialityBadge } from '../../components/ConfidentialityBadge';
+import { ExhibitTile } from '../../components/ExhibitTile';
 import { Inline } from '../../components/Inline';
 import { Row } from '../../components/Row';
-import { Tile } from '../../components/Tile';
 import { EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import { SPACE } from '../../constants/scales';
 import { EXHIBIT_STATUS_TONES } from '../../constants/tones';
 import { formatBatesRange } from '../../rules/exhibits/bates';
-import { isConfidential } from '../../rules/confidentiality';
 import type { Exhibit } from '../../types/exhibit';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { formatCount, joinFacts } from '../../utils/text';
@@ -31,8 +30,8 @@ function formatFileFact({ attachment }: Exhibit): string | null {
 }
 
 export function ExhibitRow({ exhibit, isWide, hasWarning, ...rowProps }: ExhibitRowProps) {
-  const { title, label, status, batesStart, custodian, date } = exhibit;
-  const tile = <Tile text={label} tone={isConfidential(exhibit) ? 'confidential' : 'teal'} />;
+  const { title, status, batesStart, custodian, date } = exhibit;
+  const tile = <ExhibitTile exhibit={exhibit} />;
   const badges = (
     <>
       <Badge label={EXHIBIT_STATUS_LABELS[status]} tone={EXHIBIT_STATUS_TONES[status]} />

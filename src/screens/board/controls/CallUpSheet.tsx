@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
+import { ExhibitTile } from '../../../components/ExhibitTile';
 import { TextField } from '../../../components/inputs/TextField';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
-import { Tile } from '../../../components/Tile';
 import { VirtualList } from '../../../components/VirtualList';
 import { REFERENCE_INPUT_PROPS } from '../../../constants/board';
 import { CONFIDENTIALITY_LABELS } from '../../../constants/labels';
@@ -42,7 +42,7 @@ function CallUpRow({ match: { exhibit, pageNumber }, onPress }: CallUpRowProps) 
   return (
     <Row
       variant="flat"
-      leading={<Tile text={exhibit.label} tone={isConfidential(exhibit) ? 'confidential' : 'teal'} />}
+      leading={<ExhibitTile exhibit={exhibit} />}
       title={getPublicTitle(exhibit) ?? neutralTitle}
       facts={pageNumber > 1 ? `Page ${pageNumber}` : undefined}
       onPress={onPress}

@@ -1,11 +1,10 @@
 import { Badge } from '../../../components/Badge';
 import { ConfidentialityBadge } from '../../../components/ConfidentialityBadge';
+import { ExhibitTile } from '../../../components/ExhibitTile';
 import { IconButton } from '../../../components/IconButton';
 import { Inline } from '../../../components/Inline';
 import { Row } from '../../../components/Row';
-import { Tile } from '../../../components/Tile';
 import { EXHIBIT_STATUS_LABELS } from '../../../constants/labels';
-import { isConfidential } from '../../../rules/confidentiality';
 import { isActiveExhibit } from '../../../rules/exhibits/exhibitStatus';
 import { getMarksForFile } from '../../../rules/presenting/markup';
 import type { BoardItem } from '../../../types/boardItem';
@@ -37,7 +36,7 @@ export function BoardItemRow({ item, exhibit, isFirst, isLast, onPress, onMove }
     <Row
       title={exhibit.title}
       facts={joinFacts([describeFile(exhibit), describeMarkup(item, exhibit)])}
-      leading={<Tile text={label} tone={isConfidential(exhibit) ? 'confidential' : 'teal'} />}
+      leading={<ExhibitTile exhibit={exhibit} />}
       onPress={onPress}
       actions={
         <>
