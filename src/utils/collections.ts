@@ -13,3 +13,18 @@ export function countOccurrences<Value>(values: readonly Value[]): Map<Value, nu
   for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
   return counts;
 }
+
+/** Binary search. Returns the first index for which `isBefore` is false, or `sortedItems.length`. */
+export function findLowerBound<Item>(
+  sortedItems: readonly Item[],
+  isBefore: (item: Item) => boolean,
+): number {
+  let low = 0;
+  let high = sortedItems.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (isBefore(sortedItems[middle] as Item)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

@@ -1,5 +1,6 @@
 import type { CitedLine, CitePosition, CiteRange, LineRole } from '../../types/cite';
 import type { TranscriptPage } from '../../types/transcript';
+import { findLowerBound } from '../../utils/collections';
 import { memoizeByReference } from '../../utils/memoize';
 import {
   comparePositions,
@@ -48,15 +49,7 @@ export const listCitedLines = memoizeByReference((pages: readonly TranscriptPage
 
 /** Returns the index of the first line at or after `position`, or `lines.length` when there is none. */
 export function findLineIndex(lines: readonly CitePosition[], position: CitePosition): number {
-  let low = 0;
-  let high = lines.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    const middleLine = lines[middle];
-    if (middleLine && comparePositions(middleLine, position) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return findLowerBound(lines, (line) => comparePositions(line, position) < 0);
 }
 
 /** Returns the bounds of `range` in `lines`. `endIndex` is exclusive. */

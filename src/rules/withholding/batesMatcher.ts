@@ -1,4 +1,5 @@
 import type { Exhibit } from '../../types/exhibit';
+import { findLowerBound } from '../../utils/collections';
 import { getBatesRange } from '../exhibits/bates';
 import { listFoldedWords } from './words';
 
@@ -34,14 +35,7 @@ function indexSpansByPrefix(exhibits: readonly Exhibit[]): Map<string, BatesSpan
 }
 
 function findSpan(spans: readonly BatesSpan[], number: number): BatesSpan | undefined {
-  let low = 0;
-  let high = spans.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((spans[middle]?.last ?? 0) < number) low = middle + 1;
-    else high = middle;
-  }
-  const span = spans[low];
+  const span = spans[findLowerBound(spans, ({ last }) => last < number)];
   return span && span.first <= number ? span : undefined;
 }
 
