@@ -1,6 +1,5 @@
-import { isExists } from 'date-fns/isExists';
 import type { TranscriptCover } from '../../types/transcript';
-import { toCalendarDate } from '../../utils/calendarDates';
+import { createCalendarDate, MONTH_ABBREVIATIONS } from '../../utils/calendarDates';
 import { getTextAfterNumber, type BlockLayout } from './lines/blocks';
 import type { Row } from './lines/rows';
 import { findWitnessName } from './witnessName';
@@ -9,7 +8,7 @@ const COVER_PAGE_COUNT = 2;
 const MAX_COVER_ROW_COUNT = 200;
 const FIRST_QUESTION = /^Q[.: ]/;
 
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const MONTHS = MONTH_ABBREVIATIONS.map((name) => name.toLowerCase());
 const MONTH = String.raw`(${MONTHS.join('|')})[a-z]{0,6}\.?`;
 const DAY = String.raw`(\d\d?)(?:st|nd|rd|th)?`;
 // "May 9, 2018", "9 May 2018", "9th day of May, 2018"
@@ -34,10 +33,6 @@ const PROCEEDING_PATTERNS = [
   ['hearing', /\b(?:hearing|argument)\b/i],
 ] as const;
 
-function toExistingCalendarDate(year: number, monthIndex: number, day: number): string | null {
-  return isExists(year, monthIndex, day) ? toCalendarDate(new Date(year, monthIndex, day)) : null;
-}
-
 function findDate(coverText: string): string | null {
   const findMatch = (pattern: RegExp) =>
     [...coverText.matchAll(pattern)].find(
@@ -47,10 +42,10 @@ function findDate(coverText: string): string | null {
   if (spelledMatch) {
     const [, leadingMonth, trailingDay, leadingDay, trailingMonth = '', year] = spelledMatch;
     const monthIndex = MONTHS.indexOf((leadingMonth ?? trailingMonth).toLowerCase());
-    return toExistingCalendarDate(Number(year), monthIndex, Number(trailingDay ?? leadingDay));
+    return createCalendarDate(Number(year), monthIndex + 1, Number(trailingDay ?? leadingDay));
   }
   const [, month, day, year] = findMatch(NUMERIC_DATE) ?? [];
-  return year ? toExistingCalendarDate(Number(year), Number(month) - 1, Number(day)) : null;
+  return year ? createCalendarDate(Number(year), Number(month), Number(day)) : null;
 }
 
 function findConfidentiality(text: string): TranscriptCover['confidentiality'] {

@@ -1,13 +1,11 @@
 import { addDays } from 'date-fns/addDays';
-import { isExists } from 'date-fns/isExists';
 import type { DateOrder } from '../../types/exhibitList';
-import { toCalendarDate } from '../../utils/calendarDates';
+import { createCalendarDate, MONTH_NAMES, toCalendarDate } from '../../utils/calendarDates';
 import { foldText } from '../../utils/foldText';
 
 const MAX_DATE_LENGTH = 60;
 const YEAR_RANGE = { first: 1600, last: 2200 };
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(' ');
+const FOLDED_MONTH_NAMES = MONTH_NAMES.map(foldText);
 /** Excel's day numbers for 1954 to 2064, which a date cell shows after it loses its format. */
 const SERIAL_PATTERN = /^([2-5]\d{4})(\.\d+)?$/;
 const SERIAL_EPOCH = new Date(1899, 11, 30);
@@ -31,7 +29,7 @@ function splitTypedDate(text: string): [string, string, string] | null {
 }
 
 function parseMonthName(text: string): number {
-  return text.length < 3 ? 0 : MONTH_NAMES.findIndex((name) => name.startsWith(text)) + 1;
+  return text.length < 3 ? 0 : FOLDED_MONTH_NAMES.findIndex((name) => name.startsWith(text)) + 1;
 }
 
 /** A document is not from the future, so a two-digit year beyond next year is in the last century. */
@@ -58,8 +56,8 @@ export function parseListDate(text: string, order: DateOrder, currentYear: numbe
   const year = parseYear(parts.year, currentYear);
   const month = parseMonthName(parts.month) || Number(parts.month);
   const day = Number(parts.day);
-  if (year < YEAR_RANGE.first || year > YEAR_RANGE.last || !isExists(year, month - 1, day)) return null;
-  return [year, month, day].map((part) => String(part).padStart(2, '0')).join('-');
+  if (year < YEAR_RANGE.first || year > YEAR_RANGE.last) return null;
+  return createCalendarDate(year, month, day);
 }
 
 /** Returns the order that a column's dates prove, `ambiguous` when they prove none or both, or null when it is moot. */

@@ -6,9 +6,9 @@ import { TextField } from '../../components/inputs/TextField';
 import { SPACE } from '../../constants/scales';
 import { splitDate, type DateParts } from '../../rules/timeline/eventForm';
 import type { TimelineEvent } from '../../types/timelineEvent';
+import { MONTH_ABBREVIATIONS } from '../../utils/calendarDates';
 
-const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
-const MONTH_LABELS = Object.fromEntries(MONTH_NAMES.map((name, index) => [String(index + 1), name]));
+const MONTH_LABELS = Object.fromEntries(MONTH_ABBREVIATIONS.map((name, index) => [String(index + 1), name]));
 
 interface EventDateFieldProps extends Omit<FieldProps<DateParts>, 'label'> {
   precision: TimelineEvent['precision'];
