@@ -1,3 +1,4 @@
+import { CONFIDENTIALITY_LABELS } from '../constants/labels';
 import { confidentialitySchema, type Confidentiality } from '../types/fields';
 
 /** "Confidential" in a filter or an export means every level above None. */
@@ -18,4 +19,9 @@ export function getHighestConfidentiality(
 
 export function isLowerConfidentiality(level: Confidentiality, otherLevel: Confidentiality): boolean {
   return getHigherConfidentiality(level, otherLevel) !== level;
+}
+
+/** Returns null for None, which a line of facts leaves out. */
+export function getConfidentialityLabel(item: { confidentiality: Confidentiality }): string | null {
+  return isConfidential(item) ? CONFIDENTIALITY_LABELS[item.confidentiality] : null;
 }

@@ -5,9 +5,8 @@ import { ExhibitTile } from '../../components/ExhibitTile';
 import { ListNotice } from '../../components/ListNotice';
 import { Row } from '../../components/Row';
 import { TruncatedList } from '../../components/TruncatedList';
-import { CONFIDENTIALITY_LABELS } from '../../constants/labels';
 import { countExhibitPages, getPrintableFile, splitIntoVolumes } from '../../rules/binder/binderContents';
-import { isConfidential } from '../../rules/confidentiality';
+import { getConfidentialityLabel } from '../../rules/confidentiality';
 import type { BinderSettings } from '../../types/binder';
 import type { CourtExhibit } from '../../types/courtCase';
 import { formatCount, joinFacts } from '../../utils/text';
@@ -58,10 +57,7 @@ export const BinderContentsCard = memo(function BinderContentsCard({
             key={exhibit.id}
             variant="flat"
             title={exhibit.description}
-            facts={joinFacts([
-              describePages(exhibit),
-              isConfidential(exhibit) && CONFIDENTIALITY_LABELS[exhibit.confidentiality],
-            ])}
+            facts={joinFacts([describePages(exhibit), getConfidentialityLabel(exhibit)])}
             leading={<ExhibitTile exhibit={exhibit} />}
           />
         )}

@@ -1,8 +1,8 @@
 import type { PickerSource } from '../../components/inputs/PickerSheet';
-import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS, WITNESS_SIDE_LABELS } from '../../constants/labels';
+import { EXHIBIT_STATUS_LABELS, WITNESS_SIDE_LABELS } from '../../constants/labels';
 import { formatCite } from '../../rules/cites/cites';
 import { searchClips } from '../../rules/clips/clips';
-import { isConfidential } from '../../rules/confidentiality';
+import { getConfidentialityLabel, isConfidential } from '../../rules/confidentiality';
 import { formatBatesRange } from '../../rules/exhibits/bates';
 import { searchExhibits } from '../../rules/exhibits/exhibitSearch';
 import { formatPageSpan, searchTranscripts } from '../../rules/transcripts/transcriptLookup';
@@ -20,7 +20,7 @@ export const EXHIBIT_SOURCE: Omit<PickerSource<Exhibit>, 'items'> = {
     title: exhibit.title,
     facts: joinFacts([
       EXHIBIT_STATUS_LABELS[exhibit.status],
-      isConfidential(exhibit) && CONFIDENTIALITY_LABELS[exhibit.confidentiality],
+      getConfidentialityLabel(exhibit),
       formatBatesRange(exhibit),
     ]),
     tile: { text: exhibit.label, tone: isConfidential(exhibit) ? 'confidential' : 'teal' },

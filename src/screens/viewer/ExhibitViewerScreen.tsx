@@ -3,9 +3,8 @@ import { DetailHeader } from '../../components/DetailHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { CONFIDENTIALITY_LABELS } from '../../constants/labels';
+import { getConfidentialityLabel } from '../../rules/confidentiality';
 import { formatBatesRange } from '../../rules/exhibits/bates';
-import { isConfidential } from '../../rules/confidentiality';
 import { getDisplayFile, parsePageParam } from '../../rules/presenting/pages';
 import { findRecord } from '../../rules/records';
 import { useCaseData } from '../../stores/StoreProvider';
@@ -38,10 +37,7 @@ export function ExhibitViewerScreen({ navigation, route }: ScreenProps<'ExhibitV
     <Screen>
       <DetailHeader
         title={joinFacts([exhibit.label, exhibit.title])}
-        subtitle={joinFacts([
-          isConfidential(exhibit) && CONFIDENTIALITY_LABELS[exhibit.confidentiality],
-          formatBatesRange(exhibit),
-        ])}
+        subtitle={joinFacts([getConfidentialityLabel(exhibit), formatBatesRange(exhibit)])}
         onBack={navigation.goBack}
         actions={<IconButton icon="share-outline" label="Share file" onPress={shareFile} />}
       />

@@ -1,12 +1,11 @@
 import {
-  CONFIDENTIALITY_LABELS,
   EXAM_TYPE_LABELS,
   PREP_STATUS_LABELS,
   STEP_TYPE_LABELS,
   WITNESS_SIDE_LABELS,
 } from '../../constants/labels';
 import { formatCite } from '../../rules/cites/cites';
-import { isConfidential } from '../../rules/confidentiality';
+import { getConfidentialityLabel } from '../../rules/confidentiality';
 import {
   formatClipCites,
   formatExhibitLabels,
@@ -54,7 +53,7 @@ function renderClip(caseData: CaseData, clip: Clip): Markup {
   const facts = joinFacts([
     getWitnessName(caseData, clip.witnessId),
     formatOptionalDate(clip.date),
-    isConfidential(clip) && CONFIDENTIALITY_LABELS[clip.confidentiality],
+    getConfidentialityLabel(clip),
   ]);
   return renderHtml`<figure>${[
     renderHtml`<figcaption><b>${formatCite(clip.source, clip)}</b>${facts && ` · ${facts}`}</figcaption>`,

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { DetailHeader } from '../../../components/DetailHeader';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
-import { CONFIDENTIALITY_LABELS } from '../../../constants/labels';
-import { isConfidential } from '../../../rules/confidentiality';
+import { getConfidentialityLabel } from '../../../rules/confidentiality';
 import { formatPageSpan } from '../../../rules/transcripts/transcriptLookup';
 import type { AppNavigation } from '../../../types/routes/navigation';
 import type { Transcript } from '../../../types/transcript';
@@ -18,7 +17,7 @@ interface ReaderHeaderProps {
 export function ReaderHeader({ transcript }: ReaderHeaderProps) {
   const navigation = useNavigation<AppNavigation>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { id: transcriptId, name, date, confidentiality } = transcript;
+  const { id: transcriptId, name, date } = transcript;
   const menuItems: MenuItem[] = [
     { label: 'Find', icon: 'search-outline', onPress: () => navigation.navigate('Find') },
     {
@@ -43,7 +42,7 @@ export function ReaderHeader({ transcript }: ReaderHeaderProps) {
       <DetailHeader
         title={name}
         subtitle={joinFacts([
-          isConfidential(transcript) && CONFIDENTIALITY_LABELS[confidentiality],
+          getConfidentialityLabel(transcript),
           date && formatCalendarDate(date),
           formatPageSpan(transcript),
         ])}
