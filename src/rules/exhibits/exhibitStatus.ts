@@ -1,5 +1,9 @@
-import type { Exhibit } from '../../types/exhibit';
+import type { Exhibit, ExhibitStatus } from '../../types/exhibit';
 
 export function isActiveExhibit({ status }: Pick<Exhibit, 'status'>): boolean {
   return status !== 'excluded' && status !== 'withdrawn';
+}
+
+export function isRuledStatus(status: ExhibitStatus | undefined) {
+  return status === 'admitted' || status === 'excluded' || status === 'withdrawn';
 }

@@ -2,6 +2,7 @@ import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
 import type { ExhibitStatus } from '../../types/exhibit';
 import type { CourtDay, RecordEntry } from '../../types/trialRecord';
+import { isRuledStatus } from '../exhibits/exhibitStatus';
 import { findRecord, updateRecord } from '../records';
 import { getExhibitRecord } from './exhibitRecord';
 import { getCurrentStep } from './steps';
@@ -14,10 +15,6 @@ const STATUS_BY_ENTRY_KIND: Partial<Record<RecordEntry['kind'], ExhibitStatus>> 
   excluded: 'excluded',
   withdrawn: 'withdrawn',
 };
-
-function isRuledStatus(status: ExhibitStatus | undefined) {
-  return status === 'admitted' || status === 'excluded' || status === 'withdrawn';
-}
 
 export function getOpenCourtDay({ courtDays }: Pick<CaseData, 'courtDays'>): CourtDay | undefined {
   return courtDays.find(({ endedAt }) => endedAt === null);

@@ -3,6 +3,7 @@ import type { CourtExhibit, CourtFile, CourtRuling } from '../../types/courtCase
 import type { Attachment, Exhibit, OfferingParty } from '../../types/exhibit';
 import { isBlank } from '../../utils/text';
 import { isConfidential } from '../confidentiality';
+import { isRuledStatus } from '../exhibits/exhibitStatus';
 import { getPrefixParty } from '../numbering/series';
 import { findRecord } from '../records';
 import { getExhibitRecord } from '../trial/exhibitRecord';
@@ -22,7 +23,7 @@ function getCourtRuling({ recordEntries }: CaseData, { id, status }: Exhibit): C
   const trialDay = ruling?.trialDay ?? null;
   if (ruling?.kind === 'admittedLimited' || ruling?.kind === 'reserved')
     return { kind: ruling.kind, date, trialDay };
-  const isRuled = status === 'admitted' || status === 'excluded' || status === 'withdrawn';
+  const isRuled = isRuledStatus(status);
   return isRuled ? { kind: status, date, trialDay } : null;
 }
 
