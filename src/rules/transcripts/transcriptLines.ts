@@ -60,15 +60,10 @@ export function findRangeIndexes(lines: readonly CitePosition[], range: CiteRang
   };
 }
 
-/** Returns the lines of `range`, with up to `contextLineCount` more on each side. */
-export function listRangeLines(
-  pages: readonly TranscriptPage[],
-  range: CiteRange,
-  contextLineCount = 0,
-): CitedLine[] {
+export function listRangeLines(pages: readonly TranscriptPage[], range: CiteRange): CitedLine[] {
   const lines = listCitedLines(pages);
   const { startIndex, endIndex } = findRangeIndexes(lines, range);
-  return lines.slice(Math.max(0, startIndex - contextLineCount), endIndex + contextLineCount);
+  return lines.slice(startIndex, endIndex);
 }
 
 /** Returns why the transcript does not hold all of `range`, or null when it does. */
