@@ -1,17 +1,32 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CENTERED_COLUMN, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { VirtualList } from './VirtualList';
 
-type ListEntry<Item> = { id: string; heading: string } | { id: string; item: Item };
+interface Section<Item> {
+  title: string;
+  items: readonly Item[];
+  /** Shown before the heading. A section with an icon is listed even when it has no items. */
+  icon?: ReactElement;
+}
+
+type ListEntry<Item> = { id: string; heading: string; icon?: ReactElement } | { id: string; item: Item };
 
 interface SectionedListProps<Item> {
-  /** A section with no items is left out. An item can be in several sections. */
-  sections: { title: string; items: readonly Item[] }[];
+  /** An item can be in several sections. */
+  sections: readonly Section<Item>[];
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
   emptyState?: ReactElement;
+}
+
+function listEntries<Item extends { id: string }>({ title, items, icon }: Section<Item>): ListEntry<Item>[] {
+  if (items.length === 0 && !icon) return [];
+  return [
+    { id: title, heading: `${title} (${items.length})`, icon },
+    ...items.map((item) => ({ id: `${title}:${item.id}`, item })),
+  ];
 }
 
 /** A virtualized list under headings that show their item counts. */
@@ -21,12 +36,8 @@ export function SectionedList<Item extends { id: string }>({
   header,
   emptyState,
 }: SectionedListProps<Item>) {
-  const entries = sections
-    .filter(({ items }) => items.length > 0)
-    .flatMap(({ title, items }): ListEntry<Item>[] => [
-      { id: title, heading: `${title} (${items.length})` },
-      ...items.map((item) => ({ id: `${title}:${item.id}`, item })),
-    ]);
+  const entries = useMemo(() => sections.flatMap(listEntries), [sections]);
+
   return (
     <View style={styles.column}>
       <VirtualList
@@ -34,9 +45,12 @@ export function SectionedList<Item extends { id: string }>({
         getItemType={(entry) => ('heading' in entry ? 'heading' : 'item')}
         renderItem={({ item: entry }) =>
           'heading' in entry ? (
-            <AppText role="heading" aria-level={2} variant="cardTitle" style={styles.heading}>
-              {entry.heading}
-            </AppText>
+            <View style={styles.heading}>
+              {entry.icon}
+              <AppText role="heading" aria-level={2} variant="cardTitle" style={styles.headingText}>
+                {entry.heading}
+              </AppText>
+            </View>
           ) : (
             renderItem(entry.item)
           )
@@ -50,5 +64,6 @@ export function SectionedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   column: { flex: 1, ...CENTERED_COLUMN },
-  heading: { paddingTop: SPACE.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.md },
+  headingText: { flex: 1 },
 });
