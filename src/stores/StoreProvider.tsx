@@ -68,6 +68,11 @@ export function useCaseData<Selection>(select: (caseData: CaseData) => Selection
   return useSyncExternalStore(subscribeWhileFocused, () => select(caseStore.getState().caseData));
 }
 
+/** The caller renders after every edit. Prefer `useCaseData` where a part of the case is enough. */
+export function useWholeCase(): CaseData {
+  return useCaseData((caseData) => caseData);
+}
+
 export function useCaseList<Selection>(select: (state: CaseListState) => Selection): Selection {
   return useStore(useRequiredContext(StoreContext, 'StoreProvider').caseListStore, select);
 }

@@ -13,7 +13,7 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { showErrorToast } from '../../components/toast';
 import { getBackupStatus, setLastBackupAt } from '../../rules/case/backupStatus';
 import { backUpCase, type BackupResult } from '../../services/backup/backUpCase';
-import { useCaseState } from '../../stores/StoreProvider';
+import { useCaseState, useWholeCase } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { CaseContentsSummary } from './CaseContentsSummary';
@@ -26,7 +26,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const device = useDevice();
   const runLongTask = useLongTask();
   const { tryEditCase } = useCaseEdits();
-  const caseData = useCaseState((state) => state.caseData);
+  const caseData = useWholeCase();
   const isDamaged = useCaseState((state) => state.status === 'damaged');
   const [finishedBackup, setFinishedBackup] = useState<FinishedBackup | null>(null);
   const { isCurrent, summary } = getBackupStatus(caseData.details);

@@ -11,7 +11,7 @@ import { BATES_SEQUENCE_ERROR, parseBatesSequence } from '../../rules/binder/bat
 import { resolveBinderScope } from '../../rules/binder/binderContents';
 import { isConfidential } from '../../rules/confidentiality';
 import { createBinderFormat } from '../../services/binder/binderFormat';
-import { useCaseState } from '../../stores/StoreProvider';
+import { useWholeCase } from '../../stores/StoreProvider';
 import type { BinderScope, BinderSettings } from '../../types/binder';
 import { formatCount, isBlank } from '../../utils/text';
 import { CaptionNotice } from '../export/CaptionNotice';
@@ -35,7 +35,7 @@ const OUTPUT_HINTS: Record<BinderSettings['output'], string> = {
 
 export function BinderForm() {
   const shareExport = useShareExport();
-  const caseData = useCaseState((state) => state.caseData);
+  const caseData = useWholeCase();
   const { options, changeOptions } = useExportOptions();
   const [scope, setScope] = useState<BinderScope>({
     kind: 'all',

@@ -5,10 +5,10 @@ import { Inline } from '../../components/Inline';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SPACE } from '../../constants/scales';
 import { getReadiness } from '../../rules/readiness/readiness';
-import { useCaseData } from '../../stores/StoreProvider';
+import { useWholeCase } from '../../stores/StoreProvider';
 
 export function ScoreBreakdown() {
-  const { components } = getReadiness(useCaseData((caseData) => caseData));
+  const { components } = getReadiness(useWholeCase());
   return (
     <Card title="Behind the score">
       {components.map(({ label, weight, readyCount, totalCount }) => (

@@ -4,11 +4,12 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { ScrollPage } from '../../components/ScrollPage';
+import { useSearchWarmup } from '../../components/useSearchWarmup';
 import { SPACE } from '../../constants/scales';
 import { findDestinations } from '../../rules/find/destinations';
 import { createPhraseFinder } from '../../rules/find/phrase';
 import { RECORD_SEARCHES, type SearchedCollection } from '../../rules/find/recordSearch';
-import { useCaseData } from '../../stores/StoreProvider';
+import { useWholeCase } from '../../stores/StoreProvider';
 import { listKeys } from '../../utils/collections';
 import { formatCount } from '../../utils/text';
 import { ResultList } from './ResultList';
@@ -20,7 +21,6 @@ import {
   type ResultSection,
 } from './resultSections';
 import { useTestimonySearch } from './useTestimonySearch';
-import { useSearchWarmup } from '../../components/useSearchWarmup';
 
 export type FindScope = 'all' | 'transcripts' | SearchedCollection;
 
@@ -39,7 +39,7 @@ function formatMatchCount(sections: readonly ResultSection[]): string {
 }
 
 export const FindResults = memo(function FindResults({ query, scope }: FindResultsProps) {
-  const caseData = useCaseData((current) => current);
+  const caseData = useWholeCase();
   useSearchWarmup(caseData.exhibits, RECORD_SEARCHES.exhibits.indexRecords);
   useSearchWarmup(caseData.witnesses, RECORD_SEARCHES.witnesses.indexRecords);
   useSearchWarmup(caseData.clips, RECORD_SEARCHES.clips.indexRecords);

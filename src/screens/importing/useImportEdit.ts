@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useLongTask } from '../../components/LongTaskProvider';
-import { useCaseData } from '../../stores/StoreProvider';
+import { useWholeCase } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { CaseData } from '../../types/caseData';
 import type { EditRule } from '../../types/edit';
@@ -10,7 +10,7 @@ import type { EditRule } from '../../types/edit';
  * preview is not planned again. Undo restores the same exhibits, which returns `status` to `idle`.
  */
 export function useImportEdit() {
-  const currentCase = useCaseData((caseData) => caseData);
+  const currentCase = useWholeCase();
   const { tryEditCase } = useCaseEdits();
   const runLongTask = useLongTask();
   const [edit, setEdit] = useState<{ previousCase: CaseData; status: 'saving' | 'saved' } | null>(null);

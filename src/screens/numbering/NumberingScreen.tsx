@@ -10,12 +10,12 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { Tile } from '../../components/Tile';
 import { suggestExhibitNumber } from '../../rules/numbering/exhibitNumbers';
 import { formatSeriesExample, listPrefixes, listSeriesExhibits } from '../../rules/numbering/series';
-import { useCaseData } from '../../stores/StoreProvider';
+import { useWholeCase } from '../../stores/StoreProvider';
 import type { ScreenProps } from '../../types/routes/navigation';
 import { formatCount, joinFacts } from '../../utils/text';
 
 export function NumberingScreen({ navigation }: ScreenProps<'Numbering'>) {
-  const caseData = useCaseData((currentCase) => currentCase);
+  const caseData = useWholeCase();
   const { exhibits, numberSeries, details } = caseData;
   return (
     <Screen>

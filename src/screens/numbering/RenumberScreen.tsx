@@ -13,7 +13,7 @@ import { getSeriesStyle } from '../../rules/numbering/exhibitNumbers';
 import { planRenumbering, type RenumberValues } from '../../rules/numbering/planRenumbering';
 import { renumberExhibits } from '../../rules/numbering/renumberExhibits';
 import { listPrefixes } from '../../rules/numbering/series';
-import { useCaseData } from '../../stores/StoreProvider';
+import { useWholeCase } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { CaseData } from '../../types/caseData';
 import type { ScreenProps } from '../../types/routes/navigation';
@@ -43,7 +43,7 @@ function getInitialValues(caseData: CaseData): RenumberValues {
 }
 
 export function RenumberScreen({ navigation }: ScreenProps<'Renumber'>) {
-  const caseData = useCaseData((currentCase) => currentCase);
+  const caseData = useWholeCase();
   const { tryEditCase } = useCaseEdits();
   const [values, setValues] = useState(() => getInitialValues(caseData));
   const [isSaving, setIsSaving] = useState(false);

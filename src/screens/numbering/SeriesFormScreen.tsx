@@ -11,7 +11,7 @@ import {
   toSeriesFormValues,
   type SeriesFormValues,
 } from '../../rules/numbering/seriesForm';
-import { useCaseData } from '../../stores/StoreProvider';
+import { useWholeCase } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { NumberSeries } from '../../types/numberSeries';
 import type { ScreenProps } from '../../types/routes/navigation';
@@ -31,7 +31,7 @@ const STYLE_LABELS: Record<NumberSeries['style'], string> = {
 
 export function SeriesFormScreen({ navigation, route }: ScreenProps<'SeriesForm'>) {
   const savedPrefix = route.params?.prefix;
-  const caseData = useCaseData((currentCase) => currentCase);
+  const caseData = useWholeCase();
   const { editCase } = useCaseEdits();
   const isSavedDefault = savedPrefix === caseData.details.defaultPrefix;
   const hasExhibits = caseData.exhibits.some(({ prefix }) => prefix === savedPrefix);

@@ -6,7 +6,7 @@ import { defineStyles } from '../../../components/theme';
 import { MIN_TARGET_SIZE, SPACE } from '../../../constants/scales';
 import { getAudienceFrame } from '../../../rules/presenting/publicContent';
 import { useBoardState, useBoardStore } from '../../../stores/board/boardStore';
-import { useCaseData } from '../../../stores/StoreProvider';
+import { useWholeCase } from '../../../stores/StoreProvider';
 import type { AudienceFrame } from '../../../types/board';
 
 function describeFrame({ isBlank, panes }: AudienceFrame): string {
@@ -20,7 +20,7 @@ function describeFrame({ isBlank, panes }: AudienceFrame): string {
 /** Says what the audience window shows, and publishes the preview. */
 export function AudienceBar() {
   const styles = useStyles();
-  const { details, exhibits } = useCaseData((caseData) => caseData);
+  const { details, exhibits } = useWholeCase();
   const { publishPreview, discardPreview } = useBoardStore().getState();
   const hasAudienceWindow = useBoardState((state) => state.hasAudienceWindow);
   const hasPreview = useBoardState((state) => state.preview !== null);

@@ -7,7 +7,7 @@ import { listBoardExhibits } from '../../../rules/presenting/board';
 import { getActivePane } from '../../../rules/presenting/scenes';
 import { useBoardState, useBoardStore } from '../../../stores/board/boardStore';
 import { useMirroring } from '../../../stores/mirrorStore';
-import { useCaseData } from '../../../stores/StoreProvider';
+import { useWholeCase } from '../../../stores/StoreProvider';
 import { joinFacts } from '../../../utils/text';
 import { ViewportButtons } from '../../viewer/page/ViewportButtons';
 import { AudienceWindowButton } from '../audience/AudienceWindowButton';
@@ -26,7 +26,7 @@ export function BoardHeader({ onLeave, onOpenMenu }: BoardHeaderProps) {
   const zoom = useBoardState((state) => getActivePane(state)?.viewport.zoom ?? 1);
   const isCalloutTool = useBoardState((state) => state.tool === 'callout');
   const pane = useActivePaneSummary();
-  const { boardItems, exhibits } = useCaseData((caseData) => caseData);
+  const { boardItems, exhibits } = useWholeCase();
   const boardExhibits = useMemo(() => listBoardExhibits({ boardItems, exhibits }), [boardItems, exhibits]);
   const boardIndex = pane ? boardExhibits.indexOf(pane.exhibit) : -1;
   const status = joinFacts([

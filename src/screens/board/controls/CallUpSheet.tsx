@@ -18,7 +18,7 @@ import {
   type CallUpMatch,
 } from '../../../rules/presenting/callUp';
 import { useBoardStore } from '../../../stores/board/boardStore';
-import { useCaseData } from '../../../stores/StoreProvider';
+import { useWholeCase } from '../../../stores/StoreProvider';
 import { useShowConfirmation } from '../hooks/useShowConfirmation';
 import { PagePreloader } from '../stage/PagePreloader';
 
@@ -51,7 +51,7 @@ function CallUpRow({ match: { exhibit, pageNumber }, onPress }: CallUpRowProps) 
 }
 
 function CallUpList({ query, isSideBySide, onQueryChange, onClose }: CallUpListProps) {
-  const caseData = useCaseData((value) => value);
+  const caseData = useWholeCase();
   const { callUpExhibit } = useBoardStore().getState();
   const confirmShow = useShowConfirmation();
   const [error, setError] = useState<string>();

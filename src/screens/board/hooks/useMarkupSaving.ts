@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { getSavedMarks, hasSameDrawing, saveMarkup } from '../../../rules/presenting/markup';
 import { findRecords } from '../../../rules/records';
 import { useBoardState } from '../../../stores/board/boardStore';
-import { useCaseData } from '../../../stores/StoreProvider';
+import { useWholeCase } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { EditRule } from '../../../types/edit';
 import type { Exhibit } from '../../../types/exhibit';
@@ -10,7 +10,7 @@ import { getUserMessage } from '../../../utils/errors';
 
 export function useMarkupSaving(onError: (message: string) => void) {
   const { editCase } = useCaseEdits();
-  const { exhibits, boardItems } = useCaseData((caseData) => caseData);
+  const { exhibits, boardItems } = useWholeCase();
   const markupHistories = useBoardState((state) => state.markupHistories);
 
   const unsavedExhibits = useMemo(

@@ -4,7 +4,7 @@ import { DetailHeader } from '../../../components/DetailHeader';
 import { Screen } from '../../../components/Screen';
 import { CALL_PLAN_LABELS } from '../../../constants/labels';
 import { buildRestChecklist } from '../../../rules/trial/restChecklist';
-import { useCaseData } from '../../../stores/StoreProvider';
+import { useWholeCase } from '../../../stores/StoreProvider';
 import type { CaseData } from '../../../types/caseData';
 import type { AppNavigation, ScreenProps } from '../../../types/routes/navigation';
 import { joinFacts } from '../../../utils/text';
@@ -40,7 +40,7 @@ function listGroups(caseData: CaseData, navigation: AppNavigation): FindingGroup
 }
 
 export function BeforeYouRestScreen({ navigation }: ScreenProps<'BeforeYouRest'>) {
-  const caseData = useCaseData((wholeCase) => wholeCase);
+  const caseData = useWholeCase();
   const groups = useMemo(() => listGroups(caseData, navigation), [caseData, navigation]);
   return (
     <Screen>

@@ -4,7 +4,7 @@ import { DetailHeader } from '../../../components/DetailHeader';
 import { Screen } from '../../../components/Screen';
 import { findExhibitByNumber } from '../../../rules/numbering/exhibitNumbers';
 import { compareWithClerk } from '../../../rules/trial/clerkComparison';
-import { useCaseData } from '../../../stores/StoreProvider';
+import { useWholeCase } from '../../../stores/StoreProvider';
 import type { CaseData } from '../../../types/caseData';
 import type { ScreenProps } from '../../../types/routes/navigation';
 import { isBlank } from '../../../utils/text';
@@ -45,7 +45,7 @@ function listGroups(caseData: CaseData, clerkList: string): FindingGroup[] {
 }
 
 export function CompareWithClerkScreen({ navigation }: ScreenProps<'CompareWithClerk'>) {
-  const caseData = useCaseData((wholeCase) => wholeCase);
+  const caseData = useWholeCase();
   const form = useForm({ defaultValues: EMPTY_VALUES });
   // The list stays as a draft, so that the next day's numbers can be added to it.
   useDraft(form, { caseId: caseData.details.id, draftKey: 'clerkList', savedValues: EMPTY_VALUES });
