@@ -23,7 +23,7 @@ import { formatCount } from '../../utils/text';
 /** Each action is one edit with one Undo. */
 export function useBulkActions(exhibitIds: readonly string[], onDeleted: () => void) {
   const caseStore = useCaseStore();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { tryEditCase } = useCaseEdits();
   const countText = formatCount(exhibitIds.length, 'exhibit');
 
@@ -45,7 +45,7 @@ export function useBulkActions(exhibitIds: readonly string[], onDeleted: () => v
     ).length;
     const isConfirmed =
       loweredCount === 0 ||
-      (await confirm({
+      (await requestConfirmation({
         title: 'Lower confidentiality?',
         message: `This lowers ${formatCount(loweredCount, 'exhibit')} to ${levelLabel}. An exhibit at None goes into exports and shows on the Courtroom Board without a banner.`,
         confirmLabel: 'Lower',
@@ -55,7 +55,7 @@ export function useBulkActions(exhibitIds: readonly string[], onDeleted: () => v
   }
 
   async function deleteExhibits() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Delete ${countText}?`,
       message: 'Files, notes, rulings and links to witnesses, events, steps and the board are deleted too.',
       confirmLabel: 'Delete',

@@ -22,7 +22,7 @@ interface IssueListEditorProps {
 
 export function IssueListEditor({ form: { control, getValues } }: IssueListEditorProps) {
   const { createId } = useDevice();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const caseStore = useCaseStore();
   const { fields, append, remove } = useFieldArray({ control, name: 'issues' });
   const [focusIndex, setFocusIndex] = useState<number | null>(null);
@@ -38,7 +38,12 @@ export function IssueListEditor({ form: { control, getValues } }: IssueListEdito
     const message = `When you save, it will be removed from ${formatCount(useCount, 'item')}. The items themselves stay.`;
     if (
       useCount === 0 ||
-      (await confirm({ title: `Remove ${code}?`, message, confirmLabel: 'Remove', isDestructive: true }))
+      (await requestConfirmation({
+        title: `Remove ${code}?`,
+        message,
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      }))
     )
       remove(index);
   }

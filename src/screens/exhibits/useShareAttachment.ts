@@ -13,13 +13,13 @@ export function useShareAttachment(): (
   confidentiality: Confidentiality,
 ) => Promise<void> {
   const device = useDevice();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const caseId = useCaseData((caseData) => caseData.details.id);
 
   return async (attachment, confidentiality) => {
     const isConfirmed =
       confidentiality === 'none' ||
-      (await confirm({
+      (await requestConfirmation({
         title: 'Share a confidential file?',
         message: `This exhibit is marked ${CONFIDENTIALITY_LABELS[confidentiality]}. The file is shared as it is, with no legend added.`,
         confirmLabel: 'Share',

@@ -14,7 +14,7 @@ const EXPORT_FAILED_MESSAGE =
 export function useShareExport() {
   const device = useDevice();
   const caseStore = useCaseStore();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const runLongTask = useLongTask();
 
   return async function shareExport(
@@ -38,7 +38,7 @@ export function useShareExport() {
       return;
     }
     if (warnings.length > 0) {
-      await confirm({
+      await requestConfirmation({
         title: 'Check the file',
         message: warnings.join('\n\n'),
         confirmLabel: 'OK',

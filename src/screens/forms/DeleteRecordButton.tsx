@@ -14,12 +14,12 @@ interface DeleteRecordButtonProps {
 }
 
 export function DeleteRecordButton({ recordId, noun, message, onDeleted }: DeleteRecordButtonProps) {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { tryEditCase } = useCaseEdits();
 
   async function confirmAndDelete() {
     if (
-      !(await confirm({
+      !(await requestConfirmation({
         title: `Delete this ${noun}?`,
         message,
         confirmLabel: 'Delete',

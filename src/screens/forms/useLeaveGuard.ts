@@ -18,13 +18,13 @@ export interface LeaveGuard {
 /** Asks before a changed form is left by Back, a gesture, or opening another record beside the list. */
 export function useLeaveGuard({ isChanged, removeDraft }: GuardedWork, onClose: () => void): LeaveGuard {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const setPaneLeaveGuard = use(DetailPaneContext);
   const isClosingRef = useRef(false);
 
   async function confirmLeave() {
     if (!isChanged || isClosingRef.current) return true;
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Discard changes?',
       message: 'Your changes to this form have not been saved.',
       confirmLabel: 'Discard',

@@ -8,7 +8,7 @@ import { SAVE_FAILED_MESSAGE } from '../../stores/useCaseEdits';
 
 export function DamagedCaseNotice() {
   const device = useDevice();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { openCase, recoverCase } = useCaseStore().getState();
   const caseId = useCaseData((caseData) => caseData.details.id);
 
@@ -19,7 +19,7 @@ export function DamagedCaseNotice() {
   }
 
   async function confirmAndRecover() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Carry on from what was read?',
       message:
         'The case becomes editable with what you see now. The damaged data is set aside on this device, not erased. If you have a backup, restoring it may bring back more.',

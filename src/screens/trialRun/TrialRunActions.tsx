@@ -8,12 +8,12 @@ import type { AppNavigation } from '../../types/routes/navigation';
 
 export function TrialRunActions() {
   const navigation = useNavigation<AppNavigation>();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { tryEditCase } = useCaseEdits();
   const canReset = useCaseData((caseData) => hasRunProgress(caseData.steps));
 
   async function confirmAndReset() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Reset the run?',
       message:
         'This clears every done mark, actual time and outline tick, as you would after a rehearsal. The steps, the record and the clock stay.',

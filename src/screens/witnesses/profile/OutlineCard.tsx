@@ -28,7 +28,7 @@ interface OutlineCardProps {
 }
 
 export function OutlineCard({ control, outline, onChange }: OutlineCardProps) {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const issues = useCaseData((caseData) => caseData.issues);
   const exhibits = useCaseData((caseData) => caseData.exhibits);
   const clips = useCaseData((caseData) => caseData.clips);
@@ -45,7 +45,7 @@ export function OutlineCard({ control, outline, onChange }: OutlineCardProps) {
     if (generatedText === '') return;
     const isConfirmed =
       !isEdited ||
-      (await confirm({
+      (await requestConfirmation({
         title: 'Overwrite your edits?',
         message: 'This outline has been edited. Generating it again replaces all of its text.',
         confirmLabel: 'Overwrite',
