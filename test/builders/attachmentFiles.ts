@@ -1,4 +1,5 @@
 import { crc32, deflateSync } from 'node:zlib';
+import { assemblePdf } from './exhibitPdfs';
 
 /** One grey pixel. */
 export const JPEG_BYTES = new Uint8Array(
@@ -37,12 +38,5 @@ export function buildBlankPdf(pageCount) {
     `<< /Type /Pages /Count ${pageCount} /Kids [${pageReferences.join(' ')}] >>`,
     ...pageReferences.map(() => '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 612 792] >>'),
   ];
-  let body = '%PDF-1.4\n';
-  let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
-  for (const [index, object] of objects.entries()) {
-    table += `${String(body.length).padStart(10, '0')} 00000 n \n`;
-    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
-  }
-  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
-  return Buffer.from(body + table + trailer);
+  return assemblePdf(objects);
 }

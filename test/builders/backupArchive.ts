@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { zipSync } from 'fflate';
 import { FORMAT_VERSION } from '../../src/types/caseData';
+import { hashBytes } from '../standIns/sha256';
 
 /** The entries of a backup in the documented format. `files` maps stored names to their content. */
 export function buildBackupEntries(caseData, files = {}, manifestOverrides = {}) {
@@ -13,7 +13,7 @@ export function buildBackupEntries(caseData, files = {}, manifestOverrides = {})
     entries: Object.entries(entries).map(([path, bytes]) => ({
       path,
       byteSize: bytes.length,
-      sha256: createHash('sha256').update(bytes).digest('hex'),
+      sha256: hashBytes(bytes),
     })),
     ...manifestOverrides,
   };

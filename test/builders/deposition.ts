@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { toStoredPage } from '../../src/rules/transcripts/storedPages';
 import { TRANSCRIPT_FILE_VERSION } from '../../src/types/transcript';
+import { hashBytes } from '../standIns/sha256';
 import { createTestId } from './caseRecords';
 
 /** Pages of 25 lines. Odd lines are questions and even lines answers, and each names its own cite. */
@@ -23,7 +23,7 @@ export function buildDeposition({ pages = buildDepositionPages([45, 46, 47]), ..
   const textFile = {
     storedName: `${id}.json`,
     byteSize: bytes.length,
-    sha256: createHash('sha256').update(bytes).digest('hex'),
+    sha256: hashBytes(bytes),
   };
   const transcript = {
     id,

@@ -31,7 +31,11 @@ export function buildExhibitPdf({
       buildPdfStream(content),
     ]),
   ];
+  return new Uint8Array(assemblePdf(bodies));
+}
 
+/** `bodies` are the file's objects, numbered from 1. The first is the catalog. */
+export function assemblePdf(bodies) {
   let text = '%PDF-1.7\n';
   let crossReferences = `xref\n0 ${bodies.length + 1}\n0000000000 65535 f \n`;
   for (const [index, body] of bodies.entries()) {
@@ -39,5 +43,5 @@ export function buildExhibitPdf({
     text += `${index + 1} 0 obj\n${body}\nendobj\n`;
   }
   const trailer = `trailer\n<</Size ${bodies.length + 1}/Root 1 0 R>>\nstartxref\n${text.length}\n%%EOF`;
-  return new Uint8Array(Buffer.from(text + crossReferences + trailer, 'latin1'));
+  return Buffer.from(text + crossReferences + trailer, 'latin1');
 }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hashBytes } from '../standIns/sha256';
 import { buildCase, buildExhibit, createTestId } from './caseRecords';
 
 /** Builds a case from exhibit overrides. An override's `content` becomes its attached file, returned in `files`. */
@@ -14,7 +14,7 @@ export function buildCaseWithFiles(exhibitOverrides, caseOverrides = {}) {
       attachment: {
         storedName,
         byteSize: files[storedName].length,
-        sha256: createHash('sha256').update(files[storedName]).digest('hex'),
+        sha256: hashBytes(files[storedName]),
         originalName: `scan.${extension}`,
         mimeType: 'application/pdf',
         kind: 'pdf',

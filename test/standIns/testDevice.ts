@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createElement } from 'react';
 import { createTestId, TEST_TIMESTAMP } from '../builders/caseRecords';
@@ -6,6 +5,7 @@ import { createTestMedia } from './exhibitMedia';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { createTestPresentation } from './presentation';
+import { hashBytes } from './sha256';
 
 /** An in-memory device. Tests set `filesToPick` and `currentTime`, and read `sharedFiles` and `clipboardText`. */
 export function createTestDevice(overrides = {}) {
@@ -30,7 +30,7 @@ export function createTestDevice(overrides = {}) {
     clearCache: async () => {},
     // Under Jest a font import evaluates to the font's path: see test/setup/fontTransformer.js.
     readAsset: async (assetPath) => new Uint8Array(await readFile(assetPath)),
-    computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+    computeSha256: async (bytes) => hashBytes(bytes),
     copyText: async (text) => void (device.clipboardText = text),
     playHapticFeedback() {},
     getCurrentTime: () => device.currentTime,
