@@ -32,7 +32,7 @@ function getParentId(record: CaseRecord): string | null {
   return 'rulingRanges' in record ? record.transcriptId : null;
 }
 
-function filterCase(caseData: CaseData, isRecordKept: IdPredicate, isLinkKept: IdPredicate): CaseData {
+function pruneCase(caseData: CaseData, isRecordKept: IdPredicate, isLinkKept: IdPredicate): CaseData {
   let result = caseData;
   for (const collectionName of COLLECTION_NAMES) {
     const records: CaseRecord[] = caseData[collectionName];
@@ -57,14 +57,14 @@ export function deleteRecords(caseData: CaseData, ids: readonly string[]): CaseD
   if (ids.length === 0) return caseData;
   const deletedIds = new Set(ids);
   const isKept = (id: string) => !deletedIds.has(id);
-  return filterCase(markDeletedSources(caseData, ids), isKept, isKept);
+  return pruneCase(markDeletedSources(caseData, ids), isKept, isKept);
 }
 
 /** Returns `caseData` itself when every link has a target. A lost source is assumed to be confidential. */
 export function removeDanglingLinks(caseData: CaseData): CaseData {
   const hasTarget = (id: string) => hasLinkTarget(caseData, id);
   const markedCase = markRemovedSources(caseData, ({ ids }) => !ids.every(hasTarget));
-  return filterCase(markedCase, () => true, hasTarget);
+  return pruneCase(markedCase, () => true, hasTarget);
 }
 
 /**
