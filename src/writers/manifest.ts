@@ -11,7 +11,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 const FORMULA_START = /^[=+\-@\t\r]/;
 // Digits that Excel would change: it drops leading zeros, and shows 12 or more as "1.23457E+11".
-const REFORMATTED_DIGITS = /^(0\d{1,99}|\d{12,100})$/;
+const REFORMATTED_DIGITS = /^(0\d[\d.]{0,98}|\d{12,100})$/;
 
 function escapeCell(text: string): string {
   if (REFORMATTED_DIGITS.test(text)) return `="${text}"`;

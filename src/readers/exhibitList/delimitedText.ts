@@ -98,7 +98,7 @@ function chooseDialect(text: string): Dialect {
 /** Concordance writes a line break as ®. For Excel, a CSV holds `'=text` for `=text`, and `="007"` for `007`. */
 function unescapeCell(cell: string, { quoteChar }: Dialect): string {
   if (quoteChar === CONCORDANCE_QUOTE) return cell.replaceAll('®', '\n');
-  return cell.replace(/^="(\d+)"$/, '$1').replace(/^'(?=[=+@\t\n-])/, '');
+  return cell.replace(/^="([\d.]+)"$/, '$1').replace(/^'(?=[=+@\t\n-])/, '');
 }
 
 /** Reads CSV, text with another separator, a Concordance load file, or rows pasted from a spreadsheet. */

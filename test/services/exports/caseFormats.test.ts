@@ -66,6 +66,7 @@ describe('manifest', () => {
   test.each([
     ['000120', '="000120"'],
     ['123456789012', '="123456789012"'],
+    ['000120.010', '="000120.010"'],
     ['120', '120'],
   ])(
     'writes the Bates number %s as %s, which a spreadsheet shows unchanged',
