@@ -26,6 +26,8 @@ export interface PageState {
 
 export interface Pane extends PageState {
   exhibitId: string;
+  /** The level of a confidential exhibit that has the same file, which protects this one too. */
+  fileConfidentiality: Confidentiality;
   isRevealed: boolean;
 }
 

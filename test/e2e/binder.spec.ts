@@ -8,7 +8,7 @@ import { expect, test } from './support/fixtures';
 const ADMITTED = { status: 'admitted', content: buildExhibitPdf() };
 const { caseData, files } = buildCaseWithFiles([
   ADMITTED,
-  { ...ADMITTED, confidentiality: 'confidential' },
+  { ...ADMITTED, content: 'Secret', confidentiality: 'confidential' },
   {},
 ]);
 

@@ -2,6 +2,7 @@ import { getAudienceFrame, listShownExhibits } from '../../src/rules/presenting/
 import { getActivePane } from '../../src/rules/presenting/scenes';
 import { createBoardStore } from '../../src/stores/board/boardStore';
 import { buildBoardCase, buildMark, PRIVATE_MARKER } from '../builders/boardCase';
+import { buildCaseWithFiles } from '../builders/storedAttachments';
 
 const { caseData } = buildBoardCase();
 const [publicExhibit, , confidentialExhibit, offBoardExhibit] = caseData.exhibits;
@@ -55,6 +56,18 @@ describe('sequence', () => {
     board.setIsRevealed(true);
     expect(listShownLabels()).toEqual(['PX-1', 'PX-3']);
   });
+});
+
+test('an exhibit with the file of a confidential one is concealed until Reveal', () => {
+  const { caseData: caseWithCopy } = buildCaseWithFiles([
+    { content: 'Memo' },
+    { content: 'Memo', confidentiality: 'confidential' },
+  ]);
+  const copyStore = createBoardStore(() => caseWithCopy);
+  copyStore.getState().openExhibit(caseWithCopy.exhibits[0], 1);
+  expect(getAudienceFrame('case', caseWithCopy.exhibits, copyStore.getState()).panes).toEqual([
+    { ...CONCEALED_CONTENT, label: 'PX-1' },
+  ]);
 });
 
 describe('mark-up', () => {

@@ -1,11 +1,16 @@
 import type { AudienceFrame, Pane, PaneContent, SceneState } from '../../types/board';
 import type { Exhibit } from '../../types/exhibit';
-import { isConfidential } from '../confidentiality';
+import type { Confidentiality } from '../../types/fields';
+import { getHigherConfidentiality } from '../confidentiality';
 import { findRecord } from '../records';
 import { getDisplayFile } from './pages';
 
+function getPaneConfidentiality(pane: Pane, exhibit: Exhibit): Confidentiality {
+  return getHigherConfidentiality(exhibit.confidentiality, pane.fileConfidentiality);
+}
+
 export function isConcealed(pane: Pane, exhibit: Exhibit): boolean {
-  return isConfidential(exhibit) && !pane.isRevealed;
+  return getPaneConfidentiality(pane, exhibit) !== 'none' && !pane.isRevealed;
 }
 
 /** False when there is nothing to zoom or mark: no PDF or image, or no Reveal yet. */
@@ -15,7 +20,8 @@ export function hasVisiblePages(pane: Pane, exhibit: Exhibit): boolean {
 
 /** An allow-list: a field that is not named here cannot reach the board or the audience window. */
 export function getPaneContent(caseId: string, exhibit: Exhibit, pane: Pane): PaneContent {
-  const { label, confidentiality, title, description, attachment } = exhibit;
+  const { label, title, description, attachment } = exhibit;
+  const confidentiality = getPaneConfidentiality(pane, exhibit);
   if (isConcealed(pane, exhibit)) return { label, confidentiality, body: null };
   const { pageNumber, viewport, pendingMark, pointer } = pane;
   const file = attachment && getDisplayFile(caseId, attachment);

@@ -3,7 +3,7 @@ import { FIT_VIEWPORT, fitViewport } from '../../utils/pageGeometry';
 
 export const EMPTY_SCENE: Scene = { panes: [], activeIndex: 0 };
 
-type PaneTarget = Pick<Pane, 'exhibitId' | 'pageNumber' | 'marks'>;
+type PaneTarget = Pick<Pane, 'exhibitId' | 'fileConfidentiality' | 'pageNumber' | 'marks'>;
 
 /** The scene on the presenter's screen, which the controls act on. */
 export function getWorkingScene({ preview, published }: SceneState): Scene {

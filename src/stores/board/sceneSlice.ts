@@ -5,6 +5,7 @@ import { getPageCount } from '../../rules/presenting/pages';
 import { isConcealed } from '../../rules/presenting/publicContent';
 import * as scenes from '../../rules/presenting/scenes';
 import { findRecord } from '../../rules/records';
+import { findConfidentialCopy } from '../../rules/withholding/confidentialFiles';
 import type { SceneState } from '../../types/board';
 import type { CaseData } from '../../types/caseData';
 import type { Exhibit } from '../../types/exhibit';
@@ -42,8 +43,15 @@ export function createSceneSlice(
   function placeExhibit(exhibit: Exhibit, pageNumber: number, placePane: typeof scenes.replaceActivePane) {
     const state = getState();
     const isInSequence = isActiveExhibit(exhibit) && isOnBoard(getCaseData(), exhibit.id);
+    const fileConfidentiality =
+      findConfidentialCopy(getCaseData().exhibits, exhibit)?.confidentiality ?? 'none';
     return {
-      ...placePane(state, { exhibitId: exhibit.id, pageNumber, marks: state.getMarks(exhibit) }),
+      ...placePane(state, {
+        exhibitId: exhibit.id,
+        fileConfidentiality,
+        pageNumber,
+        marks: state.getMarks(exhibit),
+      }),
       lastBoardExhibitId: isInSequence ? exhibit.id : state.lastBoardExhibitId,
       tool: null,
     };
