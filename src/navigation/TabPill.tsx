@@ -25,6 +25,7 @@ export function TabPill({ state, navigation }: TabBarProps) {
 const useStyles = defineStyles((palette) => ({
   pill: {
     flexDirection: 'row',
+    justifyContent: 'center',
     height: 64,
     marginHorizontal: 6,
     marginTop: SPACE.xs,
