@@ -3,6 +3,7 @@ import { useCallback, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/scales';
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
+import { ListRowFrame } from './ListRowFrame';
 import { useTabBottomInset } from './useTabBottomInset';
 
 /** FlashList keeps the first visible row in view by default, which hides rows that a filter adds above it. */
@@ -42,6 +43,7 @@ export function VirtualList<Item extends { id: string }>({
     <FlashList
       renderItem={renderExistingItem}
       drawDistance={DRAW_DISTANCE}
+      CellRendererComponent={ListRowFrame}
       keyExtractor={getItemId}
       ItemSeparatorComponent={SEPARATORS[spacing]}
       contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -40,7 +40,7 @@ export const SCREENS_BY_AREA = {
   ],
   exhibits: [
     ['exhibits', click('Select'), click('Select all shown'), click('Issues')],
-    ['exhibit-form?exhibitId=exhibit'],
+    ['exhibits', click(/^PX-1 /)],
     ['file-check'],
     ['import-exhibits', upload('Choose a list', 'list.csv', EXHIBIT_LIST)],
     ['attach-files', upload('Choose files or a zip', 'PX-3.jpg', JPEG_BYTES)],
