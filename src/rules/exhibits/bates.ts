@@ -102,3 +102,10 @@ export function findBatesPage(exhibit: Exhibit, batesNumber: BatesNumber | null)
 export function compareBatesNumbers(first: BatesNumber, second: BatesNumber): number {
   return first.number - second.number || first.subNumber - second.subNumber;
 }
+
+/** "05" after HM000100 is HM000105. Any other end is kept as typed. */
+export function expandBatesEnd(batesStart: string, typedEnd: string): string {
+  const [, stem, digits] = /^(.*\D|)(\d+)$/.exec(batesStart) ?? [];
+  if (digits === undefined || !/^\d+$/.test(typedEnd)) return typedEnd;
+  return stem + digits.slice(0, Math.max(0, digits.length - typedEnd.length)) + typedEnd;
+}

@@ -1,15 +1,8 @@
-import { parseBatesNumber, type BatesFields } from '../exhibits/bates';
+import { expandBatesEnd, parseBatesNumber, type BatesFields } from '../exhibits/bates';
 
 const MAX_RANGE_TEXT_LENGTH = 200;
 const RANGE_SEPARATOR_PATTERN = / (?:to|through|thru) | ?[\u2010-\u2015\u2212/-]+ ?| /gi;
 const LIST_SEPARATOR_PATTERN = /;|,(?!\d{3}\b)| and | & |\n/;
-
-/** "05" after HM000100 is HM000105. Any other end is kept as typed. */
-export function expandBatesEnd(batesStart: string, typedEnd: string): string {
-  const [, stem, digits] = /^(.*\D|)(\d+)$/.exec(batesStart) ?? [];
-  if (digits === undefined || !/^\d+$/.test(typedEnd)) return typedEnd;
-  return stem + digits.slice(0, Math.max(0, digits.length - typedEnd.length)) + typedEnd;
-}
 
 /** A plain hyphen also joins the parts of one number, as in "ABC-2024-0100" and "ABC-001-000123". */
 function isShortEnd(start: string, separator: string, end: string): boolean {

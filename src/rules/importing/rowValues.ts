@@ -4,8 +4,9 @@ import type { DateOrder, ListColumn, ListField, ListRow } from '../../types/exhi
 import type { Confidentiality } from '../../types/fields';
 import { MAX_ISSUE_CODE_LENGTH } from '../case/caseDetails';
 import { getHigherConfidentiality } from '../confidentiality';
+import { expandBatesEnd } from '../exhibits/bates';
 import { WITHHELD_TEXT } from '../withholding/notes';
-import { expandBatesEnd, parseBatesCell } from './listBates';
+import { parseBatesCell } from './listBates';
 import {
   isAffirmative,
   isNegative,

@@ -1,6 +1,6 @@
 import type { Exhibit } from '../../types/exhibit';
 import { findLowerBound } from '../../utils/collections';
-import { getBatesRange } from '../exhibits/bates';
+import { expandBatesEnd, getBatesRange } from '../exhibits/bates';
 import { listFoldedWords } from './words';
 
 interface BatesSpan {
@@ -48,8 +48,7 @@ function hasStampedWidth(digits: string, { batesStart }: Exhibit): boolean {
 export function appendBatesRangeEnds(text: string): string {
   const rangeEnds = [...text.matchAll(ABBREVIATED_END_PATTERN)].map(({ index, 1: endDigits = '' }) => {
     const rangeStart = text.slice(Math.max(0, index - MAX_RANGE_START_LENGTH), index + 1);
-    const [, prefix = '', startDigits = ''] = RANGE_START_PATTERN.exec(rangeStart) ?? [];
-    return prefix + startDigits.slice(0, -endDigits.length) + endDigits;
+    return expandBatesEnd(RANGE_START_PATTERN.exec(rangeStart)?.[0] ?? '', endDigits);
   });
   return [text, ...rangeEnds].join(' ');
 }
