@@ -1,10 +1,10 @@
-import { buildFileReport } from '../../src/rules/exhibits/fileReport';
-import { storeAttachment } from '../../src/services/attachments/attachments';
-import { verifyCaseFiles } from '../../src/services/attachments/fileChecks';
-import { CancelledError } from '../../src/utils/errors';
-import { buildCase, buildExhibit } from '../builders/caseRecords';
-import { createPickedFile } from '../standIns/memoryFiles';
-import { createTestDevice, ignoreProgress } from '../standIns/testDevice';
+import { buildFileReport } from '../../../src/rules/exhibits/fileReport';
+import { storeAttachment } from '../../../src/services/attachments/attachments';
+import { verifyCaseFiles } from '../../../src/services/attachments/fileChecks';
+import { CancelledError } from '../../../src/utils/errors';
+import { buildCase, buildExhibit } from '../../builders/caseRecords';
+import { createPickedFile } from '../../standIns/memoryFiles';
+import { createTestDevice, ignoreProgress } from '../../standIns/testDevice';
 
 const CASE_ID = 'case-1';
 

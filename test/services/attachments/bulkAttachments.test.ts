@@ -1,9 +1,9 @@
 import { zipSync } from 'fflate';
-import { expandZips, storeAttachments } from '../../src/services/attachments/bulkAttachments';
-import { CancelledError } from '../../src/utils/errors';
-import { JPEG_BYTES } from '../builders/attachmentFiles';
-import { createPickedFile } from '../standIns/memoryFiles';
-import { createTestDevice, ignoreProgress } from '../standIns/testDevice';
+import { expandZips, storeAttachments } from '../../../src/services/attachments/bulkAttachments';
+import { CancelledError } from '../../../src/utils/errors';
+import { JPEG_BYTES } from '../../builders/attachmentFiles';
+import { createPickedFile } from '../../standIns/memoryFiles';
+import { createTestDevice, ignoreProgress } from '../../standIns/testDevice';
 
 const buildJob = (name, content = JPEG_BYTES) => ({
   file: createPickedFile(name, content),

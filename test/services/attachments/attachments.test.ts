@@ -1,12 +1,12 @@
 import { PDF } from '@libpdf/core';
 import { createHash } from 'node:crypto';
-import { MAX_ATTACHMENT_BYTES } from '../../src/constants/attachments';
-import { shareAttachment, storeAttachment } from '../../src/services/attachments/attachments';
-import { buildBlankPdf, buildPng, JPEG_BYTES } from '../builders/attachmentFiles';
-import { buildExhibitPdf } from '../builders/exhibitPdfs';
-import { createTestMedia } from '../standIns/exhibitMedia';
-import { createPickedFile } from '../standIns/memoryFiles';
-import { createTestDevice } from '../standIns/testDevice';
+import { MAX_ATTACHMENT_BYTES } from '../../../src/constants/attachments';
+import { shareAttachment, storeAttachment } from '../../../src/services/attachments/attachments';
+import { buildBlankPdf, buildPng, JPEG_BYTES } from '../../builders/attachmentFiles';
+import { buildExhibitPdf } from '../../builders/exhibitPdfs';
+import { createTestMedia } from '../../standIns/exhibitMedia';
+import { createPickedFile } from '../../standIns/memoryFiles';
+import { createTestDevice } from '../../standIns/testDevice';
 
 const CASE_ID = 'case-1';
 const HEIC_BYTES = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
