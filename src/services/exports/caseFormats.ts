@@ -1,4 +1,5 @@
-import { formatExportFileName, listTeamLegends } from '../../rules/papers/legends';
+import { formatExportFileName } from '../../rules/papers/exportFileName';
+import { listTeamLegends } from '../../rules/papers/legends';
 import type { ExportFormat } from '../../types/exportFormat';
 import { toCalendarDate } from '../../utils/calendarDates';
 import { writeAndShareFile } from '../sharing';

@@ -1,4 +1,4 @@
-import { formatExportFileName } from '../../rules/papers/legends';
+import { formatExportFileName } from '../../rules/papers/exportFileName';
 import type { ExportContext, ExportFormat } from '../../types/exportFormat';
 import type { Paper, PaperFileType } from '../../types/paper';
 import type { PaperDefinition, SourcePaperDefinition } from '../../types/paperDefinition';

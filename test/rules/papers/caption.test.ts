@@ -1,5 +1,5 @@
 import { formatCaption } from '../../../src/rules/papers/caption';
-import { formatExportFileName } from '../../../src/rules/papers/legends';
+import { formatExportFileName } from '../../../src/rules/papers/exportFileName';
 import { buildCase } from '../../builders/caseRecords';
 
 const formatDetails = (details) => formatCaption(buildCase({ details }).details);
