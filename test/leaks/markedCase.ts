@@ -129,13 +129,13 @@ async function buildTranscript(device, name, confidentiality, text) {
 }
 
 function buildWitnesses(exhibitIds, clipIds) {
-  const withOutline = (name, fields) =>
+  const buildWitnessWithOutline = (name, fields) =>
     buildWitness({ outline: markConfidential(name), outlineEdited: true, ...fields });
   return [
-    withOutline('editedOutline', { exhibitIds, clipIds, outlineSourceIds: exhibitIds }),
-    withOutline('unlinkedSourceOutline', { outlineSourceIds: clipIds }),
-    withOutline('deletedSourceOutline', { outlineHasDeletedConfidentialSource: true }),
-    withOutline('staleOutline', { outlineEdited: false }),
+    buildWitnessWithOutline('editedOutline', { exhibitIds, clipIds, outlineSourceIds: exhibitIds }),
+    buildWitnessWithOutline('unlinkedSourceOutline', { outlineSourceIds: clipIds }),
+    buildWitnessWithOutline('deletedSourceOutline', { outlineHasDeletedConfidentialSource: true }),
+    buildWitnessWithOutline('staleOutline', { outlineEdited: false }),
     buildWitness({
       ...fillTextFields(WITNESS_DEFAULTS, markMention, ['name']),
       outlineEdited: true,

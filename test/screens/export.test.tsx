@@ -52,9 +52,9 @@ test('shows what is withheld and why', async () => {
 });
 
 test('a failed share shows a toast', async () => {
-  const share = () => Promise.reject(new Error('Sharing is unavailable.'));
+  const rejectShare = () => Promise.reject(new Error('Sharing is unavailable.'));
   await renderExportTab(
-    createTestDevice({ createExportFile: async () => ({ writeChunk: async () => {}, share }) }),
+    createTestDevice({ createExportFile: async () => ({ writeChunk: async () => {}, share: rejectShare }) }),
   );
   await pressControl('Export CSV manifest');
   expect(await screen.findByText(/Couldn’t share the file/)).toBeOnTheScreen();

@@ -53,12 +53,12 @@ test('redo cannot overwrite an edit made after the undo', async () => {
 
 test('undo skips a bookkeeping edit and keeps its result', async () => {
   const { store } = await openStoredCase();
-  const rule = (caseData) => ({
+  const applyChange = (caseData) => ({
     ...caseData,
     details: { ...caseData.details, lastBackupAt: TEST_TIMESTAMP },
   });
   await store.getState().editCase(DELETE_FIRST_EXHIBIT);
-  await store.getState().editCase({ label: 'Backed up', rule, isBookkeeping: true });
+  await store.getState().editCase({ label: 'Backed up', rule: applyChange, isBookkeeping: true });
   expect(await store.getState().undoEdit()).toBe('Deleted exhibit');
   expect(store.getState().caseData.details.lastBackupAt).toBe(TEST_TIMESTAMP);
 });

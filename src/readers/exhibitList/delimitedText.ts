@@ -69,7 +69,7 @@ function parseRows(text: string, { delimiter, quoteChar, insertTabs }: Dialect, 
   return { rows, misquotedRowNumber };
 }
 
-/** The share of rows that have the most common cell count, not counting rows of one cell. */
+/** The fraction of rows that have the most common cell count, not counting rows of one cell. */
 function measureRegularity(rows: readonly SourceRow[]): number {
   const rowCountsByWidth = new Map<number, number>();
   for (const { cells } of rows) {
