@@ -4,12 +4,12 @@ import { saveEventForm, toEventFormValues } from '../../rules/timeline/eventForm
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import { DeleteRecordButton } from '../forms/DeleteRecordButton';
+import { EvidenceCard } from '../forms/EvidenceCard';
 import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormField } from '../forms/FormField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { IssueField } from '../forms/IssueField';
-import { ClipLinksField, ExhibitLinksField } from '../forms/linkFields';
 import { useEditedRecord, type RecordEditorProps } from '../forms/useEditedRecord';
 import { useRecordForm } from '../forms/useRecordForm';
 import { EventDateField } from './EventDateField';
@@ -53,14 +53,7 @@ export function EventEditor({ recordId, onClose }: RecordEditorProps) {
           {(field) => <IssueField {...field} />}
         </FormField>
       </Card>
-      <Card title="Evidence">
-        <FormField control={control} name="exhibitIds">
-          {(field) => <ExhibitLinksField label="Linked exhibits" {...field} />}
-        </FormField>
-        <FormField control={control} name="clipIds">
-          {(field) => <ClipLinksField label="Linked clips" {...field} />}
-        </FormField>
-      </Card>
+      <EvidenceCard control={control} />
       {event && (
         <DeleteRecordButton
           recordId={event.id}

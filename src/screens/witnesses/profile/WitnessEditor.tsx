@@ -14,12 +14,12 @@ import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { WITNESS_DEFAULTS } from '../../../types/witness';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
+import { EvidenceCard } from '../../forms/EvidenceCard';
 import { FlagCard } from '../../forms/FlagCard';
 import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
-import { ClipLinksField, ExhibitLinksField } from '../../forms/linkFields';
 import { useEditedRecord, type RecordEditorProps } from '../../forms/useEditedRecord';
 import { useRecordForm } from '../../forms/useRecordForm';
 import { UsedByCard } from '../../links/UsedByCard';
@@ -65,14 +65,7 @@ export function WitnessEditor({ recordId, onClose }: RecordEditorProps) {
         />
         <FormTextField control={control} name="notes" label="Notes" multiline />
       </Card>
-      <Card title="Evidence">
-        <FormField control={control} name="exhibitIds">
-          {(field) => <ExhibitLinksField label="Linked exhibits" {...field} />}
-        </FormField>
-        <FormField control={control} name="clipIds">
-          {(field) => <ClipLinksField label="Linked clips" {...field} />}
-        </FormField>
-      </Card>
+      <EvidenceCard control={control} />
       <FormField control={control} name="outline">
         {({ value, onChange }) => <OutlineCard control={control} outline={value} onChange={onChange} />}
       </FormField>
