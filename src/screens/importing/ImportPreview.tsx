@@ -1,24 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { ActionBar } from '../../components/ActionBar';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useDevice } from '../../components/DeviceContext';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
-import { ListNotice } from '../../components/ListNotice';
 import { Notice } from '../../components/Notice';
-import { ScrollPage } from '../../components/ScrollPage';
-import { Tile } from '../../components/Tile';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { applyImport } from '../../rules/importing/applyImport';
 import { getDefaultImportOptions, getMappingError, planImport } from '../../rules/importing/planImport';
 import { createEditContext } from '../../services/editContext';
 import type { ListTable } from '../../types/exhibitList';
-import type { AppNavigation } from '../../types/routes/navigation';
 import { formatCount } from '../../utils/text';
 import { ColumnsCard } from './ColumnsCard';
 import { ImportOptionsCard } from './ImportOptionsCard';
+import { ImportResult } from './ImportResult';
 import { PlannedRowItem } from './PlannedRowItem';
 import { PreviewLayout } from './PreviewLayout';
 import { summarizePlan } from './summarizePlan';
@@ -32,7 +27,6 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ tables, onChooseAnother, onImported }: ImportPreviewProps) {
-  const navigation = useNavigation<AppNavigation>();
   const device = useDevice();
   const isDesktop = useLayoutSize() === 'desktop';
   const { caseData, status, runEdit, resetEdit } = useImportEdit();
@@ -57,27 +51,11 @@ export function ImportPreview({ tables, onChooseAnother, onImported }: ImportPre
 
   if (status === 'saved') {
     return (
-      <>
-        <ScrollPage>
-          <Card
-            title={`${countText} imported`}
-            action={<Tile variant="round" tone="success" icon="checkmark" />}
-          >
-            <AppText variant="detail" color="secondary">
-              Next, add their PDFs and photos. Files are matched by the exhibit or Bates number in their
-              names.
-            </AppText>
-            {tables.length > 1 && (
-              <Button label="Import another sheet" variant="outline" onPress={resetEdit} />
-            )}
-          </Card>
-          <ListNotice tone="danger" message="These rows were not imported:" items={summary.rejections} />
-        </ScrollPage>
-        <ActionBar>
-          <Button label="Attach files" icon="attach" onPress={() => navigation.replace('AttachFiles')} />
-          <Button label="Done" variant="ghost" onPress={navigation.goBack} />
-        </ActionBar>
-      </>
+      <ImportResult
+        countText={countText}
+        rejections={summary.rejections}
+        onImportAnotherSheet={tables.length > 1 ? resetEdit : undefined}
+      />
     );
   }
 
