@@ -39,7 +39,7 @@ function describeExhibits(exhibits: readonly CourtExhibit[]): string {
 /** Inserts the cover as the first page. */
 export function insertCover({ pdf, fonts }: OutputDocument, binder: Binder, volume: Volume): PdfRef {
   const page = pdf.addPage({ ...LETTER_PORTRAIT, insertAt: 0 });
-  const canvas = createPageCanvas(page);
+  const canvas = createPageCanvas(pdf, page);
   const confidentiality = getHighestConfidentiality(volume.exhibits);
   const blocks = [
     { text: binder.title.toUpperCase(), font: fonts.bold, fontSize: 24 },
@@ -53,6 +53,6 @@ export function insertCover({ pdf, fonts }: OutputDocument, binder: Binder, volu
   for (const { text, ...style } of blocks.filter((block) => block.text !== '')) {
     box.top = canvas.drawLines(wrapText(text, style, box.width), style, box, 'center') + BLOCK_GAP;
   }
-  canvas.flushContent();
+  canvas.finishPage();
   return page.ref;
 }

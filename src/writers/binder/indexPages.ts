@@ -93,7 +93,7 @@ function drawRow(canvas: PageCanvas, { cells, style, height }: TableRow, top: nu
 
 function startIndexPage({ pdf, fonts }: OutputDocument, header: TableRow, pageIndex: number) {
   const page = pdf.addPage({ ...LETTER_PORTRAIT, insertAt: pageIndex });
-  const canvas = createPageCanvas(page);
+  const canvas = createPageCanvas(pdf, page);
   const links = new PdfArray();
   page.dict.set('Annots', links);
 
@@ -129,7 +129,7 @@ export async function insertIndex(
       getText(entry),
     );
     if (page.top + row.height > LETTER_PORTRAIT.height - MARGIN) {
-      page.canvas.flushContent();
+      page.canvas.finishPage();
       await beforePage();
       page = startIndexPage(document, header, page.pageIndex + 1);
     }
@@ -143,6 +143,6 @@ export async function insertIndex(
     };
     page.links.push(createPageLink(pdf, bounds, entry.page));
   }
-  page.canvas.flushContent();
+  page.canvas.finishPage();
   return firstPage.reference;
 }

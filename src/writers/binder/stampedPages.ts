@@ -39,9 +39,9 @@ export function addStampedPage(
   const page = addPageForSource(pdf, source, pageSize);
 
   // The stamps are drawn first, so that no graphics state left by the source can move or hide them.
-  const canvas = createPageCanvas(page);
+  const canvas = createPageCanvas(pdf, page);
   drawStamps(canvas, fonts, stamps, pageSize);
-  canvas.flushContent();
+  canvas.finishPage();
 
   appendSourceContent(pdf, page, source, matrix);
   return page.ref;
@@ -54,7 +54,7 @@ export function addSlipSheet(
   stamps: PageStamps,
 ): PdfRef {
   const page = pdf.addPage(LETTER_PORTRAIT);
-  const canvas = createPageCanvas(page);
+  const canvas = createPageCanvas(pdf, page);
   const explanation =
     exhibit.file?.kind === 'other'
       ? 'This exhibit is an electronic file and is not reproduced here.'
@@ -76,6 +76,6 @@ export function addSlipSheet(
     box.top = canvas.drawLines(lines, style, box, 'center') + SLIP_SHEET.blockGap;
   }
   drawStamps(canvas, fonts, stamps, LETTER_PORTRAIT);
-  canvas.flushContent();
+  canvas.finishPage();
   return page.ref;
 }

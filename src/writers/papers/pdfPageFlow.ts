@@ -18,7 +18,6 @@ export class PdfPageFlow {
   }
 
   startPage(): void {
-    this.canvas.flushContent();
     this.canvas = this.addCanvas();
     this.top = PAGE_MARGIN;
   }
@@ -34,6 +33,7 @@ export class PdfPageFlow {
 
   private addCanvas(): PageCanvas {
     const canvas = createPageCanvas(
+      this.pdf,
       this.pdf.addPage({ width: this.layout.pageWidth, height: this.layout.pageHeight }),
     );
     this.canvases.push(canvas);

@@ -82,7 +82,7 @@ async function drawMargins(
     canvas.drawLines(legendLines, legendStyle, { left: PAGE_MARGIN, top: PAGE_MARGIN / 2, width }, 'center');
     canvas.drawLines(titleLines, footerStyle, footerBox);
     canvas.drawLines([`Page ${index + 1} of ${canvases.length}`], footerStyle, footerBox, 'right');
-    canvas.flushContent();
+    canvas.finishPage();
     await reportProgress(index, canvases.length);
   }
 }

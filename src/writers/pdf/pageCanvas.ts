@@ -1,11 +1,12 @@
-import '../../utils/polyfills';
-import { ops, PdfString, type PDFPage } from '@libpdf/core';
+import type { PDF, PDFPage } from '@libpdf/core';
 import type { PdfFont } from './pdfFonts';
 import type { TextStyle } from './textLayout';
 
 export const LINE_HEIGHT_RATIO = 1.2;
 const BASELINE_RATIO = 0.92;
 const RULE_WIDTH = 0.5;
+
+const textEncoder = new TextEncoder();
 
 /** In points from the top left corner of the page. */
 export interface TextBox {
@@ -32,58 +33,48 @@ export interface PageCanvas {
   strokeBox: (box: Box) => void;
   /** `grayLevel` runs from 0 (black) to 1 (white). */
   fillBox: (box: Box, grayLevel: number) => void;
-  /** Writes everything drawn since the last call to the page. */
-  flushContent: () => void;
+  /** Makes everything drawn the content of the page. */
+  finishPage: () => void;
 }
 
-function encodeGlyphs({ embeddedFont }: PdfFont, text: string): PdfString {
-  const glyphIds = embeddedFont.encodeTextToGids(text);
-  const view = new DataView(new ArrayBuffer(glyphIds.length * 2));
-  glyphIds.forEach((glyphId, index) => view.setUint16(index * 2, glyphId));
-  return PdfString.fromBytes(new Uint8Array(view.buffer));
+/** Rounding also avoids exponent notation, which PDF syntax lacks. */
+function roundOperand(value: number): number {
+  return Math.round(value * 1000) / 1000;
 }
 
-/** Batches drawing on a new, unrotated page, because each `page.drawText` call adds a content stream. */
-export function createPageCanvas(page: PDFPage): PageCanvas {
+/**
+ * Draws on a new, unrotated page. It writes the operators as text, because each `page.drawText` call adds a
+ * content stream, and the library's operator objects are several times slower without a JIT.
+ */
+export function createPageCanvas(pdf: PDF, page: PDFPage): PageCanvas {
   const pageHeight = page.height;
   const resourceNames = new Map<PdfFont, string>();
-  const operators: Parameters<PDFPage['drawOperators']>[0] = [];
-  const toRectangle = ({ left, top, width, height }: Box) =>
-    ops.rectangle(left, pageHeight - top - height, width, height);
+  const operators = [`${RULE_WIDTH} w`];
+  const formatRectangle = ({ left, top, width, height }: Box) =>
+    `${[left, pageHeight - top - height, width, height].map(roundOperand).join(' ')} re`;
 
   return {
     drawLines(lines, { font, fontSize }, { left, top, width }, alignment = 'left') {
       const resourceName = resourceNames.get(font) ?? page.registerFont(font.embeddedFont);
       resourceNames.set(font, resourceName);
-      operators.push(ops.beginText(), ops.setFont(resourceName, fontSize));
-      lines.forEach((line, index) => {
-        if (line === '') return;
+      const lineOperators = lines.map((line, index) => {
+        if (line === '') return '';
         const freeWidth = alignment === 'left' ? 0 : width - font.measureText(line, fontSize);
         const x = left + freeWidth * ALIGNMENT_FACTORS[alignment];
         const y = pageHeight - top - fontSize * (BASELINE_RATIO + index * LINE_HEIGHT_RATIO);
-        operators.push(ops.setTextMatrix(1, 0, 0, 1, x, y), ops.showText(encodeGlyphs(font, line)));
+        return `1 0 0 1 ${roundOperand(x)} ${roundOperand(y)} Tm <${font.encodeText(line)}> Tj\n`;
       });
-      operators.push(ops.endText());
+      operators.push(`BT /${resourceName} ${roundOperand(fontSize)} Tf\n${lineOperators.join('')}ET`);
       return top + lines.length * fontSize * LINE_HEIGHT_RATIO;
     },
     strokeBox(box) {
-      operators.push(toRectangle(box), ops.stroke());
+      operators.push(`${formatRectangle(box)} S`);
     },
     fillBox(box, grayLevel) {
-      operators.push(
-        ops.setNonStrokingGray(grayLevel),
-        toRectangle(box),
-        ops.fill(),
-        ops.setNonStrokingGray(0),
-      );
+      operators.push(`${grayLevel} g ${formatRectangle(box)} f 0 g`);
     },
-    flushContent() {
-      page.drawOperators([
-        ops.pushGraphicsState(),
-        ops.setLineWidth(RULE_WIDTH),
-        ...operators.splice(0),
-        ops.popGraphicsState(),
-      ]);
+    finishPage() {
+      page.dict.set('Contents', pdf.createStream({}, textEncoder.encode(`q\n${operators.join('\n')}\nQ`)));
     },
   };
 }

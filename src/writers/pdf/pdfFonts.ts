@@ -8,6 +8,8 @@ export interface PdfFont {
   toPrintableText: (text: string) => string;
   /** Returns the width in points of text that `toPrintableText` returned. */
   measureText: (text: string, fontSize: number) => number;
+  /** Returns the glyph ids of such text in hexadecimal, and adds those glyphs to the font's subset. */
+  encodeText: (text: string) => string;
 }
 
 export interface PdfFonts extends Record<keyof PdfFontFiles, PdfFont> {
@@ -28,6 +30,7 @@ function formatCodePoint(character: string): string {
 
 function createPdfFont(embeddedFont: EmbeddedFont, missingCharacters: Set<string>): PdfFont {
   const widthByCharacter = new Map<string, number>();
+  const hexByCharacter = new Map<string, string>();
 
   function toPrintableCharacter(character: string): string {
     if (INVISIBLE_CHARACTER.test(character)) return '';
@@ -50,10 +53,25 @@ function createPdfFont(embeddedFont: EmbeddedFont, missingCharacters: Set<string
     return (totalWidth * fontSize) / GLYPH_UNITS_PER_EM;
   }
 
+  function encodeText(text: string): string {
+    let encodedText = '';
+    for (const character of text) {
+      let hex = hexByCharacter.get(character);
+      if (hex === undefined) {
+        const [glyphId = 0] = embeddedFont.encodeTextToGids(character);
+        hex = glyphId.toString(16).padStart(4, '0');
+        hexByCharacter.set(character, hex);
+      }
+      encodedText += hex;
+    }
+    return encodedText;
+  }
+
   return {
     embeddedFont,
     toPrintableText: (text) => text.normalize('NFC').replace(NON_ASCII_CHARACTER, toPrintableCharacter),
     measureText,
+    encodeText,
   };
 }
 
