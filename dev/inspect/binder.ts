@@ -98,11 +98,11 @@ export async function runCommand(commandArguments: string[]) {
   const { dir, name, ext } = path.parse(outputPath);
   const volumes: string[] = [];
   const writer = createBinderWriter(binder, DEFAULT_BINDER_SETTINGS.output, context);
-  await writer.writeFiles(async (_fileName, bytes) => {
+  await writer.writeFiles(async (_fileName, parts) => {
     const volumePath =
       volumes.length === 0 ? outputPath : path.join(dir, `${name}-${volumes.length + 1}${ext}`);
     volumes.push(volumePath);
-    writeFileSync(volumePath, bytes);
+    writeFileSync(volumePath, Buffer.concat(parts));
   });
   const { pageCount, unreadableLabels } = writer.result;
   return { volumes, exhibitCount: binder.exhibits.length, pageCount, unreadableLabels };

@@ -3,12 +3,7 @@ import './polyfills';
 import { configure, Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
 import type { PickedFile } from '../types/files';
 
-export {
-  Uint8ArrayReader,
-  Uint8ArrayWriter,
-  ZipReader,
-  ZipWriter,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+export { Uint8ArrayWriter, ZipReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 const READ_AHEAD_BYTES = 512 * 1024;
 

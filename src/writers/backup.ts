@@ -65,7 +65,7 @@ export async function writeBackup(caseData: CaseData, context: BackupContext): P
   await writeZip(writeChunk, async (addEntry) => {
     async function addListedEntry(path: string, bytes: Uint8Array) {
       manifest.entries.push({ path, byteSize: bytes.length, sha256: await context.computeSha256(bytes) });
-      await addEntry(path, bytes);
+      await addEntry(path, [bytes]);
     }
 
     await addListedEntry(RECORDS_PATH, recordBytes);
@@ -74,7 +74,7 @@ export async function writeBackup(caseData: CaseData, context: BackupContext): P
       if (bytes) await addListedEntry(FILES_DIRECTORY + storedName, bytes);
       else missingStoredNames.push(storedName);
     }
-    await addEntry(MANIFEST_PATH, textEncoder.encode(JSON.stringify(manifest)));
+    await addEntry(MANIFEST_PATH, [textEncoder.encode(JSON.stringify(manifest))]);
   });
   return missingStoredNames;
 }

@@ -1,5 +1,6 @@
 import '../utils/polyfills';
 import { Matrix, PDF, type PdfDict } from '@libpdf/core';
+import { concatenateBytes } from '../utils/bytes';
 import {
   formatOperands,
   getContentStream,
@@ -38,5 +39,7 @@ export async function flattenPdf(bytes: Uint8Array, fontFile: Uint8Array): Promi
     const boxOperators = source.annotations.map((annotation) => formatOpaqueBox(pdf, annotation)).join('');
     if (boxOperators !== '') page.dict.getArray('Contents')?.push(getContentStream(pdf, boxOperators));
   }
-  return serializePdf(pdf, { title: '', compressesStreams: false, reportProgress: ignoreProgress });
+  return concatenateBytes(
+    await serializePdf(pdf, { title: '', compressesStreams: false, reportProgress: ignoreProgress }),
+  );
 }

@@ -16,7 +16,7 @@ async function writeEntries(bytesByPath) {
   await writeZip(
     async (chunk) => void chunks.push(chunk),
     async (addEntry) => {
-      for (const [path, bytes] of Object.entries(bytesByPath)) await addEntry(path, bytes);
+      for (const [path, bytes] of Object.entries(bytesByPath)) await addEntry(path, [bytes]);
     },
   );
   return Buffer.concat(chunks);
@@ -75,7 +75,7 @@ test('an error from writeChunk rejects the write unchanged', async () => {
     chunkCount += 1;
     if (chunkCount === 3) throw new CancelledError();
   };
-  await expect(writeZip(writeChunk, (addEntry) => addEntry('PX-1.txt', CONTENT))).rejects.toThrow(
+  await expect(writeZip(writeChunk, (addEntry) => addEntry('PX-1.txt', [CONTENT]))).rejects.toThrow(
     CancelledError,
   );
 });

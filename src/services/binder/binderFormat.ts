@@ -3,6 +3,7 @@ import type { BinderSettings } from '../../types/binder';
 import type { CourtCase } from '../../types/courtCase';
 import type { ExportContext, ExportFormat } from '../../types/exportFormat';
 import type { WriteChunk } from '../../types/files';
+import { iterateChunks } from '../../utils/bytes';
 import { UserError } from '../../utils/errors';
 import type { StampingResult } from '../../writers/binder/exhibitStamper';
 import { formatMissingCharacterWarning } from '../../writers/pdf/pdfFonts';
@@ -40,8 +41,11 @@ async function exportBinder(
   const isOnePdf = settings.output === 'binder' && splitIntoVolumes(binder.exhibits).length === 1;
 
   function writeContent(writeChunk: WriteChunk): Promise<void> {
-    if (isOnePdf) return writer.writeFiles((_fileName, bytes) => writeChunk(bytes));
-    return writeZip((chunk) => writer.reportProgress().then(() => writeChunk(chunk)), writer.writeFiles);
+    const reportAndWriteChunk: WriteChunk = (chunk) => writer.reportProgress().then(() => writeChunk(chunk));
+    if (!isOnePdf) return writeZip(reportAndWriteChunk, writer.writeFiles);
+    return writer.writeFiles(async (_fileName, parts) => {
+      for (const chunk of iterateChunks(parts)) await reportAndWriteChunk(chunk);
+    });
   }
 
   await writeAndShareFile(context.device, {

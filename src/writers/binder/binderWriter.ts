@@ -21,9 +21,9 @@ interface BinderWriter {
   writeFiles: (writeFile: WriteFile) => Promise<void>;
 }
 
-type WriteFile = (fileName: string, bytes: Uint8Array) => Promise<void>;
+type WriteFile = (fileName: string, parts: readonly Uint8Array[]) => Promise<void>;
 
-async function writeVolume(stamper: ExhibitStamper, binder: Binder, volume: Volume): Promise<Uint8Array> {
+async function writeVolume(stamper: ExhibitStamper, binder: Binder, volume: Volume): Promise<Uint8Array[]> {
   const document = stamper.createDocument();
   const { pdf } = document;
   const entries: IndexEntry[] = [];
@@ -50,8 +50,8 @@ async function writeVolumes(stamper: ExhibitStamper, binder: Binder, writeFile: 
   const volumes = splitIntoVolumes(binder.exhibits);
   for (const [index, exhibits] of volumes.entries()) {
     const name = `Volume ${index + 1} of ${volumes.length}`;
-    const bytes = await writeVolume(stamper, binder, { exhibits, name: volumes.length > 1 ? name : '' });
-    await writeFile(`${toSafeFileName(binder.title)} - ${name}.pdf`, bytes);
+    const parts = await writeVolume(stamper, binder, { exhibits, name: volumes.length > 1 ? name : '' });
+    await writeFile(`${toSafeFileName(binder.title)} - ${name}.pdf`, parts);
   }
 }
 

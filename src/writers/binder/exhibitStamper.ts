@@ -41,7 +41,7 @@ export interface ExhibitStamper {
     exhibit: CourtExhibit,
     firstPageNumber: number | null,
   ) => Promise<PdfRef[]>;
-  saveDocument: (document: OutputDocument, title: string) => Promise<Uint8Array>;
+  saveDocument: (document: OutputDocument, title: string) => Promise<Uint8Array[]>;
 }
 
 /** Stamps a binder's exhibits into any number of documents. Bates numbers continue from one to the next. */
@@ -125,7 +125,7 @@ export function createExhibitStamper(
 export async function writeStampedExhibit(
   stamper: ExhibitStamper,
   exhibit: CourtExhibit,
-): Promise<Uint8Array> {
+): Promise<Uint8Array[]> {
   const document = stamper.createDocument();
   await stamper.addExhibit(document, exhibit, null);
   return stamper.saveDocument(document, exhibit.label);

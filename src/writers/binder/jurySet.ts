@@ -26,10 +26,11 @@ export function writeJurySet(
   );
   const { unreadableLabels } = stamper.result;
 
-  async function getExhibitBytes(exhibit: CourtExhibit): Promise<Uint8Array | null> {
+  async function getExhibitParts(exhibit: CourtExhibit): Promise<Uint8Array[] | null> {
     if (addsStickers && getPrintableFile(exhibit)) return writeStampedExhibit(stamper, exhibit);
     const file = getJuryFile(exhibit);
-    return file && context.readFile(file);
+    const bytes = file && (await context.readFile(file));
+    return bytes && [bytes];
   }
 
   async function reportAndWriteChunk(chunk: Uint8Array) {
@@ -40,10 +41,10 @@ export function writeJurySet(
   return writeZip(reportAndWriteChunk, async (addEntry) => {
     for (const { exhibit, directory, fileName } of listJurySetEntries(exhibits, addsStickers)) {
       await reportProgress();
-      const bytes = await getExhibitBytes(exhibit);
-      if (!bytes) unreadableLabels.push(exhibit.label);
+      const parts = await getExhibitParts(exhibit);
+      if (!parts) unreadableLabels.push(exhibit.label);
       // After a failure the remaining files are only read, so that the error names all of them.
-      else if (unreadableLabels.length === 0) await addEntry(`${directory}/${fileName}`, bytes);
+      else if (unreadableLabels.length === 0) await addEntry(`${directory}/${fileName}`, parts);
       completedCount += 1;
     }
     if (unreadableLabels.length > 0) {

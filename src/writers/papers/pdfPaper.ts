@@ -3,6 +3,7 @@ import { PDF } from '@libpdf/core';
 import { formatLegends } from '../../rules/papers/legends';
 import type { Paper, PaperText } from '../../types/paper';
 import type { ReportProgress } from '../../types/progress';
+import { concatenateBytes } from '../../utils/bytes';
 import { UserError } from '../../utils/errors';
 import { scaleProgress } from '../../utils/scaleProgress';
 import { drawCaption } from '../pdf/pdfCaption';
@@ -118,10 +119,10 @@ export async function encodePdfPaper(
     scaleProgress(reportProgress, STAGE_ENDS.body, STAGE_ENDS.margins),
   );
 
-  const bytes = await serializePdf(pdf, {
+  const parts = await serializePdf(pdf, {
     title: paper.title,
     compressesStreams: true,
     reportProgress: scaleProgress(reportProgress, STAGE_ENDS.margins, 1),
   });
-  return { bytes, missingCharacters: resources.fonts.missingCharacters };
+  return { bytes: concatenateBytes(parts), missingCharacters: resources.fonts.missingCharacters };
 }

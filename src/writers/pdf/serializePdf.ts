@@ -11,7 +11,6 @@ import {
 } from '@libpdf/core';
 import { zlibSync } from 'fflate';
 import type { ReportProgress } from '../../types/progress';
-import { concatenateBytes } from '../../utils/bytes';
 import { memoizeByReference } from '../../utils/memoize';
 
 /** The non-ASCII comment marks the file as binary. */
@@ -96,11 +95,12 @@ function formatTrailer(objectOffsets: readonly number[], trailerOffset: number):
 /**
  * Writes a document made with `PDF.create`, with its fonts subset. The library's `save` is one
  * synchronous call, which for a long document would freeze the progress bar and Cancel for seconds.
+ * Resolves to the parts of the file, which share the memory of the document's streams.
  */
 export async function serializePdf(
   pdf: PDF,
   { title, compressesStreams, reportProgress }: SerializeOptions,
-): Promise<Uint8Array> {
+): Promise<Uint8Array[]> {
   pdf.fonts.finalize(true);
   const information = PdfDict.of({
     Title: PdfString.fromString(title),
@@ -111,11 +111,11 @@ export async function serializePdf(
   const objects: PdfObject[] = [pdf.getCatalog(), information];
   const objectNumbers = new Map<PdfRef, number>();
   const objectOffsets: number[] = [];
-  const chunks: Uint8Array[] = [];
+  const parts: Uint8Array[] = [];
   let byteCount = 0;
 
   function appendBytes(bytes: Uint8Array) {
-    chunks.push(bytes);
+    parts.push(bytes);
     byteCount += bytes.length;
   }
 
@@ -143,5 +143,5 @@ export async function serializePdf(
     pendingText += 'endobj\n';
   }
   appendBytes(textEncoder.encode(pendingText + formatTrailer(objectOffsets, byteCount + pendingText.length)));
-  return concatenateBytes(chunks);
+  return parts;
 }
