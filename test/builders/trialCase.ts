@@ -1,6 +1,6 @@
 import { buildIssue, buildStep, buildWitness } from './caseRecords';
 import { buildDeposition } from './deposition';
-import { buildExhibitPdf } from './exhibitPdfs';
+import { buildExhibitPdf, buildTextOperators } from './exhibitPdfs';
 import { buildCaseWithFiles } from './storedAttachments';
 
 /** Every note, cue and confidential title of the trial case holds this word, so that a leak is easy to find. */
@@ -46,7 +46,12 @@ export function buildTrialCase() {
         objectionResponses: [{ objection: 'Hearsay', response: `${PRIVATE_MARKER}: a verbal act.` }],
       },
       { title: 'Notice of breach', status: 'ready', content },
-      { title: `${PRIVATE_MARKER} margins`, status: 'ready', content, confidentiality: 'confidential' },
+      {
+        title: `${PRIVATE_MARKER} margins`,
+        status: 'ready',
+        content: buildExhibitPdf({ contents: [buildTextOperators('Margins')] }),
+        confidentiality: 'confidential',
+      },
     ],
     {
       issues,

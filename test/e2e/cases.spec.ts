@@ -1,4 +1,12 @@
-import { confirmDialog, createCase, getButton, getField, getText, openTab } from './support/actions';
+import {
+  confirmDialog,
+  createCase,
+  getButton,
+  getField,
+  getText,
+  openTab,
+  saveForm,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function chooseCaseAction(page, action) {
