@@ -1,16 +1,19 @@
-import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subBusinessDays } from 'date-fns/subBusinessDays';
 import { addBoardItems } from '../../src/rules/presenting/board';
 import { createEmptyCase } from '../../src/rules/case/emptyCase';
 import { upsertExhibits } from '../../src/rules/exhibits/exhibitEdits';
 import { parseExhibitNumber } from '../../src/rules/numbering/exhibitNumbers';
 import { upsertRecord, upsertRecords } from '../../src/rules/links';
 import { generateOutline } from '../../src/rules/witnesses/outline';
-import { logRecordEntry } from '../../src/rules/trial/recordEntries';
+import { findRecord } from '../../src/rules/records';
 import { joinLineText, listRangeLines } from '../../src/rules/transcripts/transcriptLines';
 import { storeAttachment } from '../../src/services/attachments/attachments';
 import { addCase } from '../../src/services/caseStorage/caseLifecycle';
 import { createEditContext } from '../../src/services/editContext';
 import { storeTranscriptPages } from '../../src/services/transcripts/transcriptFiles';
+import type { BoardItem } from '../../src/types/boardItem';
 import type { CaseData, CaseDetails } from '../../src/types/caseData';
 import { CLIP_DEFAULTS } from '../../src/types/clip';
 import { DESIGNATION_DEFAULTS } from '../../src/types/designation';
@@ -22,11 +25,18 @@ import { WITNESS_DEFAULTS, type Witness } from '../../src/types/witness';
 import { toCalendarDate } from '../../src/utils/calendarDates';
 import { createExhibitFile } from './exhibitFiles';
 import { SAMPLE_EXHIBITS, type SampleExhibit } from './exhibits';
+import { runFirstCourtDay } from './firstCourtDay';
 import { layOutDeposition } from './layOutDeposition';
 import { SAMPLE_DEPOSITIONS, type SampleDeposition } from './testimony';
-import { SAMPLE_EVENTS, SAMPLE_ISSUES, SAMPLE_STEPS, SAMPLE_WITNESSES } from './trialPlan';
+import {
+  SAMPLE_EVENTS,
+  SAMPLE_ISSUES,
+  SAMPLE_MARKS_BY_EXHIBIT_ID,
+  SAMPLE_STEPS,
+  SAMPLE_WITNESSES,
+} from './trialPlan';
 
-const DAYS_TO_TRIAL = 24;
+const COURT_START_HOUR = 9;
 
 /** Every party, person and document in the sample is fictional. */
 const SAMPLE_DETAILS: Partial<CaseDetails> = {
@@ -102,10 +112,18 @@ function addOutline(caseData: CaseData, witness: Witness): Witness {
   };
 }
 
+function addMarkup(caseData: CaseData, item: BoardItem): BoardItem {
+  const marks = SAMPLE_MARKS_BY_EXHIBIT_ID[item.exhibitId];
+  const attachment = findRecord(caseData.exhibits, item.exhibitId)?.attachment;
+  return marks && attachment ? { ...item, markup: { sha256: attachment.sha256, marks } } : item;
+}
+
+/** Adds a case whose trial began on the previous business day. */
 export async function addSampleCase(device: Device): Promise<void> {
-  const context = createEditContext(device);
+  const trialStart = setHours(startOfDay(subBusinessDays(device.getCurrentTime(), 1)), COURT_START_HOUR);
+  const context = createEditContext({ ...device, getCurrentTime: () => subBusinessDays(trialStart, 1) });
   const emptyCase = createEmptyCase(device.createId(), context.now);
-  const trialDate = toCalendarDate(addDays(device.getCurrentTime(), DAYS_TO_TRIAL));
+  const trialDate = toCalendarDate(trialStart);
   let caseData: CaseData = {
     ...emptyCase,
     details: { ...emptyCase.details, ...SAMPLE_DETAILS, trialDate },
@@ -126,9 +144,10 @@ export async function addSampleCase(device: Device): Promise<void> {
   caseData = upsertExhibits(caseData, exhibits, context);
   for (const deposition of SAMPLE_DEPOSITIONS) caseData = await addDeposition(device, caseData, deposition);
   caseData = addBoardItems(caseData, ['px-1', 'px-3', 'px-4', 'px-5', 'px-7'], context);
-  caseData = logRecordEntry(caseData, { exhibitId: 'px-6', kind: 'shown' }, context);
+  caseData = runFirstCourtDay(caseData, trialStart, device.createId);
   await addCase(device, {
     ...caseData,
     witnesses: caseData.witnesses.map((witness) => addOutline(caseData, witness)),
+    boardItems: caseData.boardItems.map((item) => addMarkup(caseData, item)),
   });
 }

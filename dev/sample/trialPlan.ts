@@ -1,3 +1,4 @@
+import type { Mark } from '../../src/types/boardItem';
 import type { Issue } from '../../src/types/issue';
 import type { TimelineEvent } from '../../src/types/timelineEvent';
 import type { TrialStep } from '../../src/types/trialStep';
@@ -113,44 +114,62 @@ export const SAMPLE_STEPS: Partial<TrialStep>[] = [
     type: 'opening',
     plannedMin: 25,
     actualMin: 28,
-    done: true,
     trialDay: 1,
     hotCue: 'They knew, and they kept it rolling.',
   },
   {
+    title: 'Penrose’s opening',
+    type: 'opening',
+    chargedSide: 'them',
+    plannedMin: 25,
+    actualMin: 31,
+    trialDay: 1,
+  },
+  {
+    id: 'pena-direct',
     title: 'Direct of Inés Peña',
     plannedMin: 60,
     actualMin: 72,
-    done: true,
     trialDay: 1,
     witnessId: 'pena',
     exhibitIds: ['px-1', 'px-2', 'px-6'],
   },
   {
+    id: 'pena-cross',
+    title: 'Penrose’s cross of Inés Peña',
+    chargedSide: 'them',
+    plannedMin: 45,
+    actualMin: 49,
+    trialDay: 1,
+    witnessId: 'pena',
+  },
+  { title: 'Lunch recess', type: 'break', chargedSide: 'notCharged', plannedMin: 60, trialDay: 1 },
+  {
+    id: 'nguyen-direct',
+    title: 'Direct of Dr. Nguyễn',
+    plannedMin: 50,
+    actualMin: 46,
+    trialDay: 1,
+    witnessId: 'nguyen',
+    hotCue: 'Thirty-eight hours.',
+    exhibitIds: ['px-4'],
+  },
+  {
     title: 'Cross of Dana Lee',
     plannedMin: 75,
-    trialDay: 1,
+    trialDay: 2,
     witnessId: 'lee',
     hotCue: 'Commit her to June 27 before showing PX-3.',
     exhibitIds: ['px-3'],
     clipIds: ['lee-knew'],
   },
-  { title: 'Lunch recess', type: 'break', chargedSide: 'notCharged', plannedMin: 60, trialDay: 1 },
   {
     title: 'Read in Marcus Webb',
     plannedMin: 15,
-    trialDay: 1,
+    trialDay: 2,
     witnessId: 'webb',
     hotCue: 'Leave PX-5 on the board.',
     exhibitIds: ['px-5', 'px-5a'],
-  },
-  {
-    title: 'Direct of Dr. Nguyễn',
-    plannedMin: 50,
-    trialDay: 2,
-    witnessId: 'nguyen',
-    hotCue: 'Thirty-eight hours.',
-    exhibitIds: ['px-4'],
   },
   {
     title: 'Direct of Łukasz Nowak',
@@ -160,5 +179,28 @@ export const SAMPLE_STEPS: Partial<TrialStep>[] = [
     hotCue: 'Ask to clear the gallery first.',
     exhibitIds: ['px-7'],
   },
+  { title: 'Penrose’s case', type: 'other', chargedSide: 'them', plannedMin: 240, trialDay: 3 },
   { title: 'Closing argument', type: 'argument', plannedMin: 40, trialDay: 3 },
 ];
+
+/** Highlights and calls out the second paragraph of PX-3. */
+export const SAMPLE_MARKS_BY_EXHIBIT_ID: Record<string, Mark[]> = {
+  'px-3': [
+    {
+      kind: 'highlight',
+      pageNumber: 1,
+      points: [
+        { x: 0.535, y: 0.228 },
+        { x: 0.865, y: 0.25 },
+      ],
+    },
+    {
+      kind: 'callout',
+      pageNumber: 1,
+      points: [
+        { x: 0.1, y: 0.215 },
+        { x: 0.9, y: 0.28 },
+      ],
+    },
+  ],
+};
