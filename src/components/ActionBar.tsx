@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CENTERED_COLUMN, SPACE } from '../constants/scales';
 import { defineStyles } from './theme';
+import { ToastClearance } from './ToastClearance';
 
 /** Holds a pushed screen's main action at the bottom, above the home bar and the keyboard. */
 export function ActionBar({ children }: PropsWithChildren) {
@@ -11,7 +12,10 @@ export function ActionBar({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.bar, { paddingBottom: bottom }]}>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <ToastClearance />
+        {children}
+      </View>
     </KeyboardStickyView>
   );
 }

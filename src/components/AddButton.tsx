@@ -1,7 +1,9 @@
 import { ELEVATION, RADIUS, SPACE } from '../constants/scales';
 import { Icon } from './Icon';
 import { defineStyles } from './theme';
+import { ToastClearance } from './ToastClearance';
 import { Touchable } from './Touchable';
+import { useLayoutSize } from './useLayoutSize';
 import { useTabBottomInset } from './useTabBottomInset';
 
 const DIAMETER = 56;
@@ -16,8 +18,10 @@ interface AddButtonProps {
 
 export function AddButton({ label, onPress }: AddButtonProps) {
   const marginBottom = useTabBottomInset();
+  const isPhone = useLayoutSize() === 'phone';
   return (
     <Touchable label={label} onPress={() => onPress()} style={[useStyles().button, { marginBottom }]}>
+      {isPhone && <ToastClearance marginBottom={SPACE.lg} />}
       <Icon name="add" size={28} color="onBand" />
     </Touchable>
   );

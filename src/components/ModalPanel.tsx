@@ -105,7 +105,7 @@ export function ModalPanel({
           {!!footer && !isFooterScrolled && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-      {isOpen && <ToastHost />}
+      {isOpen && <ToastHost edge="top" />}
     </Modal>
   );
 }

@@ -12,14 +12,17 @@ import { Touchable } from './Touchable';
 const MESSAGE_DURATION_MS = 4_000;
 const ERROR_OR_ACTION_DURATION_MS = 10_000;
 
-/** Clears the tab bar with its add button, and a form's Save bar. */
-const BOTTOM_OFFSET = 160;
+interface ToastHostProps {
+  /** `top` keeps the toast off a sheet's buttons. */
+  edge?: 'top' | 'bottom';
+}
 
 /** A native modal covers the root host, so each modal has its own. The most recently mounted one draws. */
-export function ToastHost() {
+export function ToastHost({ edge = 'bottom' }: ToastHostProps) {
   const styles = useStyles();
   const hostId = useId();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const clearance = useToastState((state) => state.clearance);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const toast = useToastState((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
 
@@ -39,10 +42,9 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
+  const offset = edge === 'top' ? insets.top : Math.max(insets.bottom, keyboardHeight) + clearance;
   return (
-    <View
-      style={[styles.host, { bottom: Math.max(bottom + BOTTOM_OFFSET, keyboardHeight + BOTTOM_OFFSET / 2) }]}
-    >
+    <View style={[styles.host, { [edge]: offset + SPACE.md }]}>
       <View role="alert" style={[styles.toast, toast.isError && styles.error]}>
         <AppText variant="detail" color="onBand" style={styles.message}>
           {toast.message}

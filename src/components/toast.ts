@@ -17,9 +17,10 @@ interface Toast {
  * One state for every `ToastHost`, so that a toast shown in a sheet outlives that sheet. A hidden toast is
  * unmounted, so that its text is not left in the Courtroom Board's accessibility tree.
  */
-export const useToastState = create<{ toast: Toast | null; hostIds: string[] }>(() => ({
+export const useToastState = create<{ toast: Toast | null; hostIds: string[]; clearance: number }>(() => ({
   toast: null,
   hostIds: [],
+  clearance: 0,
 }));
 
 function presentToast(toast: Toast) {
@@ -39,4 +40,10 @@ export function showErrorToast(error: unknown, fallbackMessage: string): void {
 
 export function hideToast({ onlyWithAction = false } = {}): void {
   if (!onlyWithAction || useToastState.getState().toast?.action) useToastState.setState({ toast: null });
+}
+
+/** Raises toasts by `height` until the returned function is called. */
+export function addToastClearance(height: number): () => void {
+  useToastState.setState(({ clearance }) => ({ clearance: clearance + height }));
+  return () => useToastState.setState(({ clearance }) => ({ clearance: clearance - height }));
 }

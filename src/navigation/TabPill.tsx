@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { defineStyles } from '../components/theme';
+import { ToastClearance } from '../components/ToastClearance';
 import { ELEVATION, RADIUS, SPACE } from '../constants/scales';
 import { TabButtons, type TabBarProps } from './TabButtons';
 
@@ -17,6 +18,7 @@ export function TabPill({ state, navigation }: TabBarProps) {
       aria-label="Case sections"
       style={[styles.pill, { marginBottom: Math.max(insets.bottom, SPACE.sm) }]}
     >
+      <ToastClearance marginBottom={SPACE.sm} />
       <TabButtons state={state} navigation={navigation} variant="pill" />
     </View>
   );

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { PickerSheet } from '../../components/inputs/PickerSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { defineStyles } from '../../components/theme';
+import { ToastClearance } from '../../components/ToastClearance';
 import { Touchable } from '../../components/Touchable';
 import { useTabBottomInset } from '../../components/useTabBottomInset';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
@@ -73,6 +74,7 @@ export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
 
   return (
     <View role="toolbar" aria-label="Selected exhibits" style={[styles.bar, { marginBottom }]}>
+      <ToastClearance marginBottom={SPACE.sm} />
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
