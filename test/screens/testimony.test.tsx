@@ -138,4 +138,19 @@ describe('designations', () => {
     await pressControl('Read-in script of Lee Dep.');
     expect(await screen.findByText(/Draft: 1 ruling is pending/)).toBeOnTheScreen();
   });
+
+  test('the script’s export button preselects that script’s transcript', async () => {
+    const other = buildDeposition({ name: 'Adams Dep.' });
+    await renderSection(
+      'Designations',
+      {
+        transcripts: [other.transcript, transcript],
+        designations: [buildDesignation({ transcriptId: other.transcript.id }), ...designations],
+      },
+      { ...other.files, ...files },
+    );
+    await pressControl('Read-in script of Lee Dep.');
+    await pressControl('Export read-in script');
+    expect(await screen.findByRole('radio', { name: 'Lee Dep.' })).toBeChecked();
+  });
 });

@@ -31,10 +31,11 @@ const AUDIENCE_LABELS = { team: 'For the team · Attorney work product', court: 
 
 interface PaperDetailProps {
   definition: PaperDefinition;
+  initialSubjectId?: string;
   onClose: () => void;
 }
 
-export function PaperDetail({ definition, onClose }: PaperDetailProps) {
+export function PaperDetail({ definition, initialSubjectId, onClose }: PaperDetailProps) {
   const { key: paperKey, name, audience, fileTypes, optionNames } = definition;
   const navigation = useNavigation<AppNavigation>();
   const shareExport = useShareExport();
@@ -42,7 +43,7 @@ export function PaperDetail({ definition, onClose }: PaperDetailProps) {
   const transcripts = useCaseData((caseData) => caseData.transcripts);
   const clips = useCaseData((caseData) => caseData.clips);
   const [fileType, setFileType] = useState(fileTypes[0]);
-  const [chosenSubjectId, setChosenSubjectId] = useState<string>();
+  const [chosenSubjectId, setChosenSubjectId] = useState(initialSubjectId);
   const { options, changeOptions } = useExportOptions();
   const withholding = useWithholding(options.includesConfidential);
   const preview = usePaperPreview(withholding, { definition, options, subjectId: chosenSubjectId });
@@ -71,7 +72,7 @@ export function PaperDetail({ definition, onClose }: PaperDetailProps) {
       <ScrollPage>
         {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
         {paper && !hasRows && <Notice message={definition.emptyMessage} />}
-        {audience === 'court' && <CaptionNotice />}
+        {audience === 'court' && (hasRows || !paper) && <CaptionNotice />}
         <Card>
           {definition.subjects && (
             <SubjectField

@@ -56,7 +56,8 @@ export type CaseStackParams = {
   CompareWithClerk: undefined;
   BeforeYouRest: undefined;
 
-  ExportPaper: { paperKey: string };
+  /** `subjectId` preselects the party, witness or transcript. */
+  ExportPaper: { paperKey: string; subjectId?: string };
   PaperColumns: { paperKey: string };
 
   Binder: undefined;

@@ -52,7 +52,10 @@ function ReadInScriptView({ transcript, pages }: LoadedTranscript) {
           <IconButton
             icon="share-outline"
             label="Export read-in script"
-            onPress={() => navigation.navigate('ExportPaper', { paperKey: 'readInScript' })}
+            disabled={rows.length === 0}
+            onPress={() =>
+              navigation.navigate('ExportPaper', { paperKey: 'readInScript', subjectId: transcript.id })
+            }
           />
         }
       />
