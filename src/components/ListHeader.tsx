@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_HEADER_FONT_SCALE, SPACE } from '../constants/scales';
+import { CENTERED_COLUMN, MAX_HEADER_FONT_SCALE, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { IconButton } from './IconButton';
@@ -17,46 +17,46 @@ interface ListHeaderProps extends PropsWithChildren {
   /** Buttons with `variant="onBand"`. */
   actions?: ReactNode;
   onBack?: () => void;
+  /** Aligns the content with a centered column under the band. */
+  isCentered?: boolean;
 }
 
 /** The teal band. `children` are its search box, tab strip and filter chips. */
-export function ListHeader({ title, subtitle, actions, onBack, children }: ListHeaderProps) {
+export function ListHeader({ title, subtitle, actions, onBack, isCentered, children }: ListHeaderProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.band, { paddingTop: top + SPACE.md }]}>
       <FocusedStatusBar style="light" />
-      <View style={styles.titleRow}>
-        {onBack && <IconButton icon="arrow-back" label="Back" variant="onBand" onPress={onBack} />}
-        <View style={styles.titles}>
-          <AppText
-            role="heading"
-            variant="title"
-            color="onBand"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {title}
-          </AppText>
-          {!!subtitle && (
-            <AppText variant="detail" color="onBandSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-              {subtitle}
+      <View style={[styles.content, isCentered && CENTERED_COLUMN]}>
+        <View style={styles.titleRow}>
+          {onBack && <IconButton icon="arrow-back" label="Back" variant="onBand" onPress={onBack} />}
+          <View style={styles.titles}>
+            <AppText
+              role="heading"
+              variant="title"
+              color="onBand"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {title}
             </AppText>
-          )}
+            {!!subtitle && (
+              <AppText variant="detail" color="onBandSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {!!actions && <Inline style={styles.actions}>{actions}</Inline>}
         </View>
-        {!!actions && <Inline style={styles.actions}>{actions}</Inline>}
+        {children}
       </View>
-      {children}
     </View>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
-  band: {
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.gutter,
-    paddingBottom: SPACE.md,
-    backgroundColor: palette.band,
-  },
+  band: { paddingBottom: SPACE.md, backgroundColor: palette.band },
+  content: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { useItemSheet } from '../../components/useItemSheet';
 import { VirtualList } from '../../components/VirtualList';
+import { CENTERED_COLUMN } from '../../constants/scales';
 import type { CaseSummary } from '../../services/caseStorage/caseIndex';
 import { useCaseList } from '../../stores/StoreProvider';
 import type { ScreenProps } from '../../types/routes/navigation';
@@ -53,6 +55,7 @@ export function CaseListScreen({ navigation }: ScreenProps<'CaseList'>) {
   return (
     <Screen>
       <ListHeader
+        isCentered
         title="Casebound"
         subtitle={hasCases ? formatCount(summaries.length, 'case') : 'Offline trial binder'}
         actions={
@@ -73,23 +76,27 @@ export function CaseListScreen({ navigation }: ScreenProps<'CaseList'>) {
           </>
         }
       >
-        <SearchBox label="Search cases" value={query} onChange={setQuery} />
+        {hasCases && <SearchBox label="Search cases" value={query} onChange={setQuery} />}
       </ListHeader>
-      <VirtualList
-        spacing="cards"
-        data={searchCases(summaries, query)}
-        renderItem={({ item }) => (
-          <CaseSummaryItem
-            summary={item}
-            onOpen={() => navigation.navigate('Case', { caseId: item.id })}
-            onOpenMenu={() => menu.openSheet(item)}
-          />
-        )}
-        ListEmptyComponent={renderEmptyState()}
-        ListFooterComponent={hasCases ? <EvictionNotice /> : null}
-      />
+      <View style={styles.column}>
+        <VirtualList
+          spacing="cards"
+          data={searchCases(summaries, query)}
+          renderItem={({ item }) => (
+            <CaseSummaryItem
+              summary={item}
+              onOpen={() => navigation.navigate('Case', { caseId: item.id })}
+              onOpenMenu={() => menu.openSheet(item)}
+            />
+          )}
+          ListEmptyComponent={renderEmptyState()}
+          ListFooterComponent={<EvictionNotice hasCases={hasCases} />}
+        />
+      </View>
       {hasCases && <ActionBar>{newCaseButton}</ActionBar>}
       {menu.item && <CaseMenu summary={menu.item} isOpen={menu.isOpen} onClose={menu.closeSheet} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ column: { ...CENTERED_COLUMN, flex: 1 } });

@@ -4,8 +4,12 @@ import { useDevice } from '../../components/DeviceContext';
 import { Notice } from '../../components/Notice';
 import { SPACE } from '../../constants/scales';
 
+interface EvictionNoticeProps {
+  hasCases: boolean;
+}
+
 /** Asks the browser for persistent storage, and says so when it refuses. */
-export function EvictionNotice() {
+export function EvictionNotice({ hasCases }: EvictionNoticeProps) {
   const { requestPersistentStorage } = useDevice();
   const [isPersistent, setIsPersistent] = useState(true);
 
@@ -13,10 +17,10 @@ export function EvictionNotice() {
     requestPersistentStorage().then(setIsPersistent, () => setIsPersistent(false));
   }, [requestPersistentStorage]);
 
-  if (isPersistent) return null;
+  if (isPersistent || !hasCases) return null;
   return (
     <View style={styles.container}>
-      <Notice message="This browser refused to keep Casebound’s data permanently, so it may erase your cases if the disk runs low. Install the app from the browser’s menu, and back up each case from its Export tab." />
+      <Notice message="This browser refused permanent storage and could erase your cases. Install the app and keep backups." />
     </View>
   );
 }

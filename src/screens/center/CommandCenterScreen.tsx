@@ -9,7 +9,6 @@ import { useTabBottomInset } from '../../components/useTabBottomInset';
 import { DISCLAIMER } from '../../constants/labels';
 import { SPACE } from '../../constants/scales';
 import { BackupStatusRow } from '../backup/BackupStatusRow';
-import { EvictionNotice } from '../cases/EvictionNotice';
 import { CaseHero } from './CaseHero';
 import { CountTiles } from './CountTiles';
 import { CoverageTable } from './CoverageTable';
@@ -41,10 +40,7 @@ export function CommandCenterScreen() {
               <ScoreBreakdown />
             </View>
           </View>
-          <View>
-            <BackupStatusRow />
-            <EvictionNotice />
-          </View>
+          <BackupStatusRow />
         </View>
       </ScrollView>
       <AppText variant="caption" color="muted" style={[styles.footer, { marginBottom }]}>
