@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../App';
 import { Button } from '../src/components/Button';
+import { LIGHT_PALETTE } from '../src/constants/palette';
+import { SPACE } from '../src/constants/scales';
 import { parseCaseId } from '../src/services/caseStorage/keys';
 import type { Device } from '../src/types/device';
 
@@ -12,7 +14,7 @@ interface DevAppProps {
   device: Device;
 }
 
-/** The real app, with a "Load sample case" button over it while the device holds no case. */
+/** The real app, with a "Load sample case" button under it while the device holds no case. */
 export function DevApp({ device }: DevAppProps) {
   const [isEmpty, setIsEmpty] = useState(false);
   const [isLoading, setIsLoading] = useState(false);
@@ -36,24 +38,24 @@ export function DevApp({ device }: DevAppProps) {
   }
 
   return (
-    <>
+    <View style={styles.container}>
       <App key={launchCount} device={device} />
       {(isEmpty || isLoading) && (
-        <View style={styles.overlay}>
+        <View style={styles.bar}>
           <Button label="Load sample case" variant="amber" disabled={isLoading} onPress={loadSampleCase} />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 120,
+  container: { flex: 1 },
+  // In normal flow, so that the button covers no field of the Case Form.
+  bar: {
     alignItems: 'center',
-    pointerEvents: 'box-none',
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.xl,
+    backgroundColor: LIGHT_PALETTE.band,
   },
 });

@@ -190,7 +190,7 @@ export const SAMPLE_MARKS_BY_EXHIBIT_ID: Record<string, Mark[]> = {
       kind: 'highlight',
       pageNumber: 1,
       points: [
-        { x: 0.535, y: 0.228 },
+        { x: 0.562, y: 0.228 },
         { x: 0.865, y: 0.25 },
       ],
     },
