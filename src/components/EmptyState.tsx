@@ -23,7 +23,7 @@ export function EmptyState({ icon, message, detail, children }: EmptyStateProps)
           {detail}
         </AppText>
       )}
-      {children}
+      {!!children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -35,5 +35,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.xxl,
   },
+  actions: { gap: SPACE.sm, maxWidth: '100%', marginTop: SPACE.sm },
   text: { maxWidth: 420, textAlign: 'center' },
 });

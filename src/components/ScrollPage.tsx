@@ -10,10 +10,12 @@ const KEYBOARD_CLEARANCE = 104;
 interface ScrollPageProps extends PropsWithChildren {
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   contentRef?: Ref<View>;
+  /** Fills the width, for children that form columns. */
+  isFullWidth?: boolean;
 }
 
 /** A scrolling column of cards, at most 720 wide, that keeps the focused field above the keyboard. */
-export function ScrollPage({ scrollRef, contentRef, children }: ScrollPageProps) {
+export function ScrollPage({ scrollRef, contentRef, isFullWidth, children }: ScrollPageProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
@@ -21,7 +23,11 @@ export function ScrollPage({ scrollRef, contentRef, children }: ScrollPageProps)
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
     >
-      <View ref={contentRef} collapsable={false} style={[styles.content, { marginBottom: bottom }]}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, !isFullWidth && CENTERED_COLUMN, { marginBottom: bottom }]}
+      >
         {children}
       </View>
     </KeyboardAwareScrollView>
@@ -30,7 +36,6 @@ export function ScrollPage({ scrollRef, contentRef, children }: ScrollPageProps)
 
 const styles = StyleSheet.create({
   content: {
-    ...CENTERED_COLUMN,
     gap: SPACE.md,
     padding: SPACE.gutter,
   },

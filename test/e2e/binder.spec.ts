@@ -21,9 +21,14 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('makes a binder offline, without the confidential exhibit', async ({ page }) => {
-  await page.getByRole('button', { name: /Exhibit binder/ }).click();
+  await page.getByRole('button', { name: /Stamped binder/ }).click();
   const { buffer } = await downloadFile(page, getButton(page, 'Export binder'));
-  expect(buffer.toString('latin1').match(/(?<=\/Title \()PX-\d/g).sort()).toEqual(['PX-1', 'PX-3']);
+  expect(
+    buffer
+      .toString('latin1')
+      .match(/(?<=\/Title \()PX-\d/g)
+      .sort(),
+  ).toEqual(['PX-1', 'PX-3']);
 });
 
 test('makes a jury set offline', async ({ page }) => {

@@ -22,7 +22,7 @@ async function listSharedPaths(device) {
 }
 
 test('exports a typed selection as stamped files', async () => {
-  const device = await openExport(/Exhibit binder/, [ADMITTED, ADMITTED, ADMITTED]);
+  const device = await openExport(/Stamped binder/, [ADMITTED, ADMITTED, ADMITTED]);
   await pressControl('Selection', 'radio');
   await fillField('Exhibit numbers', '2-3');
   await pressControl('Add numbers');
@@ -32,7 +32,7 @@ test('exports a typed selection as stamped files', async () => {
 });
 
 test('a first Bates number with no digits blocks the binder', async () => {
-  await openExport(/Exhibit binder/, [ADMITTED]);
+  await openExport(/Stamped binder/, [ADMITTED]);
   await fillField('First Bates number', 'ABC');
   await pressControl('Export binder');
   expect(await screen.findByText(/Type the whole first number/)).toBeOnTheScreen();

@@ -83,7 +83,7 @@ describe('Run mode', () => {
 
   test('takes a step out of order', async () => {
     const { readStoredCase } = await renderExamination();
-    await pressControl('More actions');
+    await pressControl('Run actions');
     await pressControl(/Take a step out of order/);
     await pressControl(/Direct of Sam Ortiz/, 'checkbox');
     expect((await readStoredCase()).steps[0].title).toBe('Direct of Sam Ortiz');

@@ -63,7 +63,7 @@ export function LinkField<Item extends { id: string }>({
       />
       <Inline>
         <Button
-          label={pickLabel}
+          label={isSingle && value.length > 0 ? `Change ${labelProps.label.toLowerCase()}` : pickLabel}
           icon="link-outline"
           variant="outline"
           size="small"

@@ -46,7 +46,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
             {DISCLAIMER} Check every cite and paper against the record and the court’s own rules.
           </AppText>
         </Card>
-        <FoldedCard title="Licences" summary="The open-source software and fonts in this app.">
+        <FoldedCard title="Licenses" summary="The open-source software and fonts in this app.">
           {Object.entries(LICENCES).map(([licence, projects]) => (
             <View key={licence}>
               <AppText variant="label">{licence}</AppText>

@@ -28,7 +28,7 @@ export function AttachResult({ plan, result, onChooseMore, onDone, children }: A
           action={<Tile variant="round" tone="success" icon="checkmark" />}
         />
         {result.isCancelled && (
-          <Notice message="You cancelled the rest. Choose the same files again to carry on." />
+          <Notice message="You canceled the rest. Choose the same files again to continue." />
         )}
         {children}
         <ListNotice

@@ -61,40 +61,28 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
       <DetailHeader title="Backup" subtitle={caseData.details.name} onBack={navigation.goBack} />
       <ScrollPage>
         <Notice
-          message={summary}
+          message={finishedBackup ? `${summary} Check that the file arrived where you saved it.` : summary}
           tone={isCurrent ? 'success' : 'warning'}
           icon={isCurrent ? 'checkmark-circle-outline' : 'time-outline'}
+          actions={
+            finishedBackup
+              ? [{ label: 'I didn’t save it', onPress: () => revertBackupTime(finishedBackup) }]
+              : []
+          }
         />
-        {finishedBackup && (
-          <>
-            <ListNotice
-              tone="danger"
-              message="These files are missing from this device, so the backup holds everything but them. Add them again, then make a new backup."
-              items={finishedBackup.missingFileDescriptions}
-            />
-            <Notice
-              tone="info"
-              icon="archive-outline"
-              message={`Check that “${finishedBackup.fileName}” arrived where you saved it.`}
-              actions={[{ label: 'I didn’t save it', onPress: () => revertBackupTime(finishedBackup) }]}
-            />
-          </>
-        )}
+        <ListNotice
+          tone="danger"
+          message="These files are missing from this device, so the backup holds everything but them. Add them again, then make a new backup."
+          items={finishedBackup?.missingFileDescriptions ?? []}
+        />
         <Card title="One file with the whole case">
           <CaseContentsSummary caseData={caseData} />
-          <Notice
-            tone="confidential"
-            icon="lock-open-outline"
-            message="A backup holds everything, confidential items and work product too. It isn’t encrypted, so anyone who has the file can read it."
-          />
-        </Card>
-        <Card title="Keep it off this device">
-          <AppText variant="detail" color="secondary">
-            Casebound keeps no other copy of this case. Save the backup where your firm keeps confidential
-            files.
+          <AppText variant="label">
+            A backup holds everything, confidential items too, and it isn’t encrypted.
           </AppText>
           <AppText variant="detail" color="secondary">
-            To move the case to another device, send the backup there and choose Restore on the case list.
+            Keep it off this device, with your firm’s confidential files. To move the case, choose Restore on
+            another device’s case list.
           </AppText>
         </Card>
       </ScrollPage>

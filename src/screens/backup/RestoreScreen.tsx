@@ -60,7 +60,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
           <EmptyState
             icon="archive-outline"
             message="Bring a case onto this device."
-            detail="Choose a zip made with Backup in Casebound. All of it is checked first, and you see what it holds before anything changes."
+            detail="Choose a Casebound backup. You see what it holds before anything changes."
           >
             <Button label="Choose backup file" icon="folder-open-outline" onPress={chooseFile} />
           </EmptyState>

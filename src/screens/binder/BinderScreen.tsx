@@ -12,7 +12,7 @@ export function BinderScreen({ navigation }: ScreenProps<'Binder'>) {
   return (
     <Screen>
       <DetailHeader
-        title="Exhibit binder"
+        title="Stamped binder"
         subtitle="Your original files aren’t changed"
         onBack={navigation.goBack}
       />

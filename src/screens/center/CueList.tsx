@@ -21,7 +21,7 @@ export function CueList() {
         {nextSteps.length === 0 && (
           <CardEmptyState
             message={steps.length === 0 ? 'No steps yet.' : 'Every step is done.'}
-            actionLabel="Plan a step"
+            actionLabel="New step"
             onPress={() => navigation.navigate('StepForm')}
           />
         )}

@@ -14,7 +14,7 @@ export function WitnessReadinessList() {
       {witnesses.length === 0 && (
         <CardEmptyState
           message="No witnesses yet."
-          actionLabel="Add a witness"
+          actionLabel="New witness"
           onPress={() => navigation.navigate('WitnessProfile')}
         />
       )}

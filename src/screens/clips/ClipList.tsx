@@ -40,11 +40,11 @@ export function ClipList({ pane }: ClipListProps) {
   const emptyState = (
     <EmptyState
       icon="chatbox-ellipses-outline"
-      message="No clips yet."
+      message="No clips. Add one."
       detail="Type a passage of testimony, or import a transcript and tap the lines that matter."
     >
-      <Button label="Type a clip" onPress={pane.openDetail} />
-      <ImportTranscriptButton variant="ghost" />
+      <Button label="New clip" icon="add" onPress={pane.openDetail} />
+      <ImportTranscriptButton variant="outline" />
     </EmptyState>
   );
 

@@ -24,6 +24,7 @@ import type { Exhibit } from '../../types/exhibit';
 import type { AppNavigation } from '../../types/routes/navigation';
 import { formatCount } from '../../utils/text';
 import { BulkActionBar } from '../bulk/BulkActionBar';
+import { NoMatches } from '../filters/NoMatches';
 import { useImportDroppedFiles } from '../importing/droppedFiles';
 import { BinderActions } from './BinderActions';
 import { BinderFilters } from './BinderFilters';
@@ -61,13 +62,7 @@ export function BinderList({ pane }: BinderListProps) {
   }
 
   const emptyState = hasExhibits ? (
-    <EmptyState icon="search-outline" message="No exhibits match.">
-      <Button
-        label="Clear search and filters"
-        variant="outline"
-        onPress={() => changeFilter(EMPTY_EXHIBIT_FILTER)}
-      />
-    </EmptyState>
+    <NoMatches pluralNoun="exhibits" onClearFilters={() => changeFilter(EMPTY_EXHIBIT_FILTER)} />
   ) : (
     <EmptyState
       icon="documents-outline"
@@ -75,8 +70,18 @@ export function BinderList({ pane }: BinderListProps) {
       detail="You can also start from a spreadsheet or a folder of PDFs."
     >
       <Button label="New exhibit" icon="add" onPress={pane.openDetail} />
-      <Button label="Import list" variant="outline" onPress={() => navigation.navigate('ImportExhibits')} />
-      <Button label="Attach files" variant="ghost" onPress={() => navigation.navigate('AttachFiles')} />
+      <Button
+        label="Import list"
+        icon="grid-outline"
+        variant="outline"
+        onPress={() => navigation.navigate('ImportExhibits')}
+      />
+      <Button
+        label="Attach files"
+        icon="attach-outline"
+        variant="outline"
+        onPress={() => navigation.navigate('AttachFiles')}
+      />
     </EmptyState>
   );
 
@@ -84,7 +89,7 @@ export function BinderList({ pane }: BinderListProps) {
     <>
       <ListHeader
         title={selection.isSelecting ? `${selection.selectedIds.length} selected` : 'Exhibit Binder'}
-        subtitle={hasExhibits ? formatShownCount(shownExhibits.length, exhibits.length) : undefined}
+        subtitle={formatShownCount(shownExhibits.length, exhibits.length)}
         actions={<BinderActions selection={selection} hasExhibits={hasExhibits} isWide={isWide} />}
       >
         {hasExhibits && <BinderFilters filter={filter} onChange={changeFilter} />}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
@@ -9,6 +10,7 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { SplitView } from '../../components/SplitView';
 import { Tile } from '../../components/Tile';
 import { useDetailPane } from '../../components/useDetailPane';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import { SPACE } from '../../constants/scales';
 import { PAPERS } from '../../rules/papers/papers';
 import type { PaperDefinition } from '../../types/paperDefinition';
@@ -34,8 +36,8 @@ const BINDER_LINKS = [
   {
     routeName: 'Binder',
     icon: 'book-outline',
-    title: 'Exhibit binder',
-    facts: 'The exhibits themselves, stamped, with an index',
+    title: 'Stamped binder',
+    facts: 'The exhibits themselves, with an index',
   },
   {
     routeName: 'JurySet',
@@ -45,21 +47,23 @@ const BINDER_LINKS = [
   },
 ] as const;
 
-interface GroupHeadingProps {
+interface ExportGroupProps extends PropsWithChildren {
   title: string;
   detail: string;
-  isFirst?: boolean;
 }
 
-function GroupHeading({ title, detail, isFirst }: GroupHeadingProps) {
+function ExportGroup({ title, detail, children }: ExportGroupProps) {
   return (
-    <View style={!isFirst && styles.laterGroup}>
-      <AppText role="heading" aria-level={2} variant="heading">
-        {title}
-      </AppText>
-      <AppText variant="detail" color="secondary">
-        {detail}
-      </AppText>
+    <View style={styles.group}>
+      <View>
+        <AppText role="heading" aria-level={2} variant="heading">
+          {title}
+        </AppText>
+        <AppText variant="detail" color="secondary">
+          {detail}
+        </AppText>
+      </View>
+      {children}
     </View>
   );
 }
@@ -67,6 +71,8 @@ function GroupHeading({ title, detail, isFirst }: GroupHeadingProps) {
 export function ExportScreen() {
   const navigation = useNavigation<AppNavigation>();
   const pane = useDetailPane((paperKey = '') => navigation.navigate('ExportPaper', { paperKey }));
+  const hasTwoColumns = useLayoutSize() === 'desktop' && pane.detail === null;
+  const columnStyle = [styles.stack, hasTwoColumns && styles.column];
 
   function renderPapers(audience: PaperDefinition['audience']) {
     return PAPERS.filter((paper) => paper.audience === audience).map(({ key, name, summary }) => (
@@ -89,35 +95,45 @@ export function ExportScreen() {
     >
       <Screen>
         <ListHeader title="Export" subtitle="Nothing leaves this device until you share it" />
-        <ScrollPage>
-          <GroupHeading
-            isFirst
-            title="For the team"
-            detail="Attorney work product. Not for filing or service."
-          />
-          <CaseExports />
-          {renderPapers('team')}
-          <GroupHeading
-            title="For the court"
-            detail="No notes, flags, issue codes or preparation status. Check each paper against your court’s rules."
-          />
-          {renderPapers('court')}
-          {BINDER_LINKS.map(({ routeName, icon, title, facts }) => (
-            <Row
-              key={routeName}
-              title={title}
-              facts={facts}
-              leading={<Tile icon={icon} />}
-              trailing={<Icon name="chevron-forward" />}
-              onPress={() => navigation.navigate(routeName)}
-            />
-          ))}
-          <GroupHeading title="Backup" detail="The whole case, confidential items too, unencrypted." />
-          <BackupStatusRow />
+        <ScrollPage isFullWidth>
+          <View style={[styles.stack, hasTwoColumns && styles.columns]}>
+            <View style={columnStyle}>
+              <ExportGroup title="For the team" detail="Attorney work product. Not for filing or service.">
+                <CaseExports />
+                {renderPapers('team')}
+              </ExportGroup>
+            </View>
+            <View style={columnStyle}>
+              <ExportGroup
+                title="For the court"
+                detail="No work product. Check each against your court’s rules."
+              >
+                {renderPapers('court')}
+                {BINDER_LINKS.map(({ routeName, icon, title, facts }) => (
+                  <Row
+                    key={routeName}
+                    title={title}
+                    facts={facts}
+                    leading={<Tile icon={icon} />}
+                    trailing={<Icon name="chevron-forward" />}
+                    onPress={() => navigation.navigate(routeName)}
+                  />
+                ))}
+              </ExportGroup>
+              <ExportGroup title="Backup" detail="The whole case, confidential items too, unencrypted.">
+                <BackupStatusRow />
+              </ExportGroup>
+            </View>
+          </View>
         </ScrollPage>
       </Screen>
     </SplitView>
   );
 }
 
-const styles = StyleSheet.create({ laterGroup: { marginTop: SPACE.md } });
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.section },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  group: { gap: SPACE.md },
+});

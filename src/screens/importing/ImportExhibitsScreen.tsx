@@ -60,7 +60,7 @@ export function ImportExhibitsScreen({ navigation }: ScreenProps<'ImportExhibits
 
   return (
     <Screen>
-      <DetailHeader title="Import a list" subtitle={list?.name} onBack={requestClose} />
+      <DetailHeader title="Import list" subtitle={list?.name} onBack={requestClose} />
       {list ? (
         <ImportPreview
           key={list.id}

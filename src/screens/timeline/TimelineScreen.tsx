@@ -36,10 +36,10 @@ export function TimelineScreen({ navigation }: TimelineScreenProps) {
   const emptyState = (
     <EmptyState
       icon="time-outline"
-      message="No events yet."
+      message="No events. Add one."
       detail="Put the facts in order, and link each to the exhibits and clips that prove it."
     >
-      <Button label="Start the timeline" onPress={pane.openDetail} />
+      <Button label="New event" icon="add" onPress={pane.openDetail} />
     </EmptyState>
   );
 

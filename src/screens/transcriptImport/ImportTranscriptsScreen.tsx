@@ -2,7 +2,6 @@ import { useEffect, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { DetailHeader } from '../../components/DetailHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
@@ -61,15 +60,13 @@ export function ImportTranscriptsScreen({ navigation }: ScreenProps<'ImportTrans
         {hasImports ? (
           <Button label="Add more files" icon="add" variant="outline" onPress={chooseFiles} />
         ) : (
-          <Card>
-            <EmptyState
-              icon="book-outline"
-              message="Import what the reporter sent"
-              detail="Text (ASCII) files, .ptf files and PDFs, full-size or condensed. Choose as many as you like. Cites use the page and line numbers printed in each one."
-            >
-              <Button label="Choose files" icon="folder-open-outline" onPress={chooseFiles} />
-            </EmptyState>
-          </Card>
+          <EmptyState
+            icon="book-outline"
+            message="Import what the reporter sent."
+            detail="Text, .ptf or PDF, full-size or condensed, several at once. Cites use the printed page and line numbers."
+          >
+            <Button label="Choose files" icon="folder-open-outline" onPress={chooseFiles} />
+          </EmptyState>
         )}
       </ScrollPage>
       {hasImports && (

@@ -40,7 +40,7 @@ export function PrepMatrixScreen() {
           subtitle={
             hasWitnesses
               ? `${readyCount} of ${formatCount(witnesses.length, 'witness', 'witnesses')} ready`
-              : undefined
+              : '0 witnesses'
           }
         >
           {(witnesses.length >= MIN_WITNESS_COUNT_FOR_SEARCH || query !== '') && (

@@ -7,7 +7,6 @@ import { createEditContext } from '../editContext';
 import { writeAndShareFile } from '../sharing';
 
 export interface BackupResult {
-  fileName: string;
   backedUpAt: string;
   missingFileDescriptions: string[];
 }
@@ -36,7 +35,6 @@ export async function backUpCase(
     },
   });
   return {
-    fileName,
     backedUpAt: now,
     missingFileDescriptions: describeStoredFiles(caseData, missingStoredNames),
   };

@@ -73,7 +73,7 @@ export function DesignationList({ pane }: DesignationListProps) {
       detail="Mark lines in an imported transcript, or paste either side’s list."
     >
       {transcripts.length > 0 ? (
-        <Button label="Paste a list" onPress={openAddForm} />
+        <Button label="Paste a list" icon="add" onPress={openAddForm} />
       ) : (
         <ImportTranscriptButton />
       )}

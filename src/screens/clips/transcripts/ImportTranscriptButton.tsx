@@ -3,14 +3,15 @@ import { Button } from '../../../components/Button';
 import type { AppNavigation } from '../../../types/routes/navigation';
 
 interface ImportTranscriptButtonProps {
-  variant?: 'teal' | 'ghost';
+  variant?: 'teal' | 'outline';
 }
 
 export function ImportTranscriptButton({ variant }: ImportTranscriptButtonProps) {
   const navigation = useNavigation<AppNavigation>();
   return (
     <Button
-      label="Import a transcript"
+      label="Import transcripts"
+      icon="book-outline"
       variant={variant}
       onPress={() => navigation.navigate('ImportTranscripts')}
     />

@@ -44,7 +44,7 @@ export function ClockEntryRow({ entry, onCorrect }: ClockEntryRowProps) {
       facts={joinFacts([formatTimestamp(isInterval ? entry.startedAt : entry.loggedAt), stepTitle])}
       leading={<Tile icon={ICONS[entry.kind]} tone={entry.kind === 'adjustment' ? 'warning' : 'teal'} />}
       actions={
-        <IconButton icon="ellipsis-vertical" label={`Correct ${title}`} onPress={() => onCorrect(entry)} />
+        <IconButton icon="ellipsis-horizontal" label={`Correct ${title}`} onPress={() => onCorrect(entry)} />
       }
     />
   );

@@ -26,9 +26,7 @@ export function CourtDayRow({ isHiddenInCourt }: CourtDayRowProps) {
       {!(courtDay && isHiddenInCourt) && (
         <Row
           title={courtDay ? `In court: day ${courtDay.trialDay}` : 'Court day not started'}
-          facts={
-            courtDay ? `Since ${formatTimestamp(courtDay.startedAt)}` : 'Until then the board logs nothing.'
-          }
+          facts={courtDay ? `Since ${formatTimestamp(courtDay.startedAt)}` : 'The board isn’t logging yet.'}
           actions={
             <Button
               label={label}

@@ -44,12 +44,12 @@ export function StartCourtDaySheet({ onHidden }: StartCourtDaySheetProps) {
         </>
       }
     >
+      <TextField label="Trial day" inputMode="numeric" {...getFieldProps('trialDay')} />
       <AppText variant="cardTitle">Is this screen mirrored?</AppText>
       <AppText color="secondary">
         A cable shows the courtroom everything on this screen. While it is mirrored, Casebound shows only the
         board and a neutral cover.
       </AppText>
-      <TextField label="Trial day" inputMode="numeric" {...getFieldProps('trialDay')} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { DetailHeader } from '../../../components/DetailHeader';
+import { ListHeader } from '../../../components/ListHeader';
 import { Screen } from '../../../components/Screen';
 import type { ScreenProps } from '../../../types/routes/navigation';
 import { RecordView } from './RecordView';
@@ -7,7 +7,7 @@ import { RecordView } from './RecordView';
 export function RecordScreen({ navigation }: ScreenProps<'Record'>) {
   return (
     <Screen>
-      <DetailHeader title="Record" onBack={navigation.goBack} />
+      <ListHeader title="Record" onBack={navigation.goBack} />
       <RecordView />
     </Screen>
   );

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Inline } from '../../../components/Inline';
 import { SearchBox } from '../../../components/SearchBox';
+import { defineStyles } from '../../../components/theme';
 import { useSearchWarmup } from '../../../components/useSearchWarmup';
 import { VirtualList } from '../../../components/VirtualList';
 import { SPACE } from '../../../constants/scales';
@@ -14,6 +15,7 @@ import { useCaseData } from '../../../stores/StoreProvider';
 import type { Exhibit } from '../../../types/exhibit';
 import type { AppNavigation } from '../../../types/routes/navigation';
 import { isBlank } from '../../../utils/text';
+import { NoMatches } from '../../filters/NoMatches';
 import { CourtDayRow } from '../courtDay/CourtDayRow';
 import { ExhibitSheet } from './ExhibitSheet';
 import { RecordExhibitRow } from './RecordExhibitRow';
@@ -26,6 +28,7 @@ const TOOLS = [
 
 /** Every exhibit with its standing in court. One tap opens an exhibit and a second logs an entry. */
 export function RecordView() {
+  const styles = useStyles();
   const navigation = useNavigation<AppNavigation>();
   const exhibits = useCaseData((caseData) => caseData.exhibits);
   const [query, setQuery] = useState('');
@@ -74,13 +77,17 @@ export function RecordView() {
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="reader-outline"
-            message={exhibits.length === 0 ? 'No exhibits to log yet.' : 'No exhibits match.'}
-            detail="The record keeps which exhibits of the binder were shown, offered and ruled on."
-          >
-            <Button label="Add an exhibit" onPress={() => navigation.navigate('ExhibitForm')} />
-          </EmptyState>
+          exhibits.length > 0 ? (
+            <NoMatches pluralNoun="exhibits" onClearFilters={() => changeQuery('')} />
+          ) : (
+            <EmptyState
+              icon="reader-outline"
+              message="No exhibits to log yet."
+              detail="The record keeps which exhibits were shown, offered and ruled on."
+            >
+              <Button label="New exhibit" icon="add" onPress={() => navigation.navigate('ExhibitForm')} />
+            </EmptyState>
+          )
         }
       />
       {openExhibitId !== null && (
@@ -90,8 +97,8 @@ export function RecordView() {
   );
 }
 
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+const useStyles = defineStyles((palette) => ({
+  search: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.md, backgroundColor: palette.band },
   header: { gap: SPACE.md, paddingBottom: SPACE.lg },
   tool: { flexGrow: 1 },
-});
+}));

@@ -37,7 +37,8 @@ export function CiteSheet({ link, onHidden }: CiteSheetProps) {
           <Inline>
             {transcript && (
               <Button
-                label="Open transcript"
+                label="Open in transcript"
+                icon="book-outline"
                 variant="outline"
                 size="small"
                 onPress={() => openReader(transcript.id)}

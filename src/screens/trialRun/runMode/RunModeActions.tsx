@@ -68,13 +68,13 @@ export function RunModeActions() {
         onPress={() => navigation.navigate('Record')}
       />
       <IconButton
-        icon="ellipsis-vertical"
-        label="More actions"
+        icon="ellipsis-horizontal"
+        label="Run actions"
         variant="well"
         onPress={() => setOpenSheet('menu')}
       />
       <MenuSheet
-        title="More actions"
+        title="Run actions"
         isOpen={openSheet === 'menu'}
         onClose={() => setOpenSheet(null)}
         items={items}

@@ -43,7 +43,7 @@ export function RunModeScreen({ navigation }: ScreenProps<'RunMode'>) {
           message={steps.length === 0 ? 'No steps yet.' : 'Every step is done.'}
         >
           <Button label="Before you rest" onPress={() => navigation.navigate('BeforeYouRest')} />
-          <Button label="Plan a step" variant="outline" onPress={() => navigation.navigate('StepForm')} />
+          <Button label="New step" variant="outline" onPress={() => navigation.navigate('StepForm')} />
         </MessageScreen>
       )}
     </Screen>

@@ -57,7 +57,7 @@ export function StepEditor({ recordId, onClose }: RecordEditorProps) {
           {(field) => <SwitchField label="Done" {...field} />}
         </FormField>
       </Card>
-      <Card title="Links">
+      <Card title="Evidence">
         <FormField control={control} name="witnessId">
           {(field) => (
             <WitnessLinkField label="Witness" hint="Run mode shows this witness’s outline." {...field} />

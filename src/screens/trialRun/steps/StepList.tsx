@@ -73,7 +73,7 @@ export function StepList({ activeStepId, onOpenStep }: StepListProps) {
             message="No steps. Add one."
             detail="Script the trial in order: opening, witnesses, exhibits, argument and breaks."
           >
-            <Button label="Plan the first step" onPress={onOpenStep} />
+            <Button label="New step" icon="add" onPress={onOpenStep} />
           </EmptyState>
         }
       />
