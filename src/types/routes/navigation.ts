@@ -14,7 +14,7 @@ export interface BoardParams {
 }
 
 /** Params appear in the browser's address and history, so they are strings and hold no case text. */
-export type CaseStackParams = {
+type CaseStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   EditCase: { section?: 'caption' } | undefined;
   Flags: undefined;
