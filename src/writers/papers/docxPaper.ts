@@ -19,7 +19,8 @@ import { formatLegends } from '../../rules/papers/legends';
 import type { Paper, PaperText } from '../../types/paper';
 import type { ReportProgress } from '../../types/progress';
 import { createBodyTable, createCaption, createParagraph, toTwips } from './docxParts';
-import { appendTableRows } from './docxRows';
+import { createDocxRowWriter } from './docxRowWriter';
+import { insertTableRows } from './officeFile';
 import {
   BODY_FONT_SIZE,
   computePageLayout,
@@ -119,5 +120,11 @@ export async function encodeDocxPaper(paper: Paper, reportProgress: ReportProgre
     ],
   });
   const bytes = await Packer.pack(document, 'uint8array');
-  return body.kind === 'table' ? appendTableRows(bytes, body, reportProgress) : bytes;
+  if (body.kind !== 'table') return bytes;
+  return insertTableRows(
+    bytes,
+    body,
+    (readPart) => createDocxRowWriter(readPart, body.columns.length),
+    reportProgress,
+  );
 }

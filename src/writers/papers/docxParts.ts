@@ -80,7 +80,7 @@ export function createCaption({ caption }: Paper, layout: PageLayout): (Paragrap
   ];
 }
 
-/** Returns the table with only its header row. `appendTableRows` adds the others. */
+/** Returns the table with only its header row. `insertTableRows` adds the others. */
 export function createBodyTable({ columns }: PaperTable, layout: PageLayout): Table {
   const headerCells = columns.map(
     ({ heading }) =>

@@ -11,8 +11,10 @@ import { formatLegends } from '../../rules/papers/legends';
 import type { Paper, PaperTable } from '../../types/paper';
 import type { ReportProgress } from '../../types/progress';
 import { toSafeFileName } from '../../utils/fileNames';
+import { insertTableRows } from './officeFile';
 import { computePageLayout, OFFICE_FONT_FAMILY, type PageLayout } from './pageLayout';
-import { createBodyRows, createCaptionRows, getCharacterCapacity } from './xlsxRows';
+import { createCaptionRows, createStyleSampleRow, getCharacterCapacity } from './xlsxRows';
+import { createXlsxRowWriter } from './xlsxRowWriter';
 
 const MAX_SHEET_NAME_LENGTH = 31;
 const SHEET_FILE = 'xl/worksheets/sheet{id}.xml';
@@ -72,9 +74,8 @@ export async function encodeXlsxPaper(
   const layout = computePageLayout(paper);
   const sheetName = toSafeFileName(paper.title.replace(/['&[\]]/g, ' '), MAX_SHEET_NAME_LENGTH);
   const captionRows = createCaptionRows(paper, layout);
-  const rows = captionRows.concat(await createBodyRows(paper.body, layout, reportProgress));
   const workbook = writeExcelFile(
-    rows,
+    [...captionRows, createStyleSampleRow()],
     {
       sheet: sheetName,
       showGridLines: false,
@@ -90,5 +91,12 @@ export async function encodeXlsxPaper(
       features: [printedPageHeaderFooter, createPrintSetup(sheetName, captionRows.length + 1, layout)],
     },
   );
-  return new Uint8Array(await workbook.toArrayBuffer());
+  const template = new Uint8Array(await workbook.toArrayBuffer());
+  const headings = paper.body.columns.map(({ heading }) => heading);
+  return insertTableRows(
+    template,
+    paper.body,
+    (readPart) => createXlsxRowWriter(readPart, headings, layout),
+    reportProgress,
+  );
 }

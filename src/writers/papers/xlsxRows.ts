@@ -1,10 +1,18 @@
 import type { CellObject, Row } from 'write-excel-file/universal-single-thread';
 import { formatCaption } from '../../rules/papers/caption';
-import type { Paper, PaperTable } from '../../types/paper';
-import type { ReportProgress } from '../../types/progress';
+import type { Paper } from '../../types/paper';
 import { BODY_FONT_SIZE, sumWidths, type PageLayout } from './pageLayout';
 
 type CellStyle = Omit<CellObject, 'value' | 'type' | 'format'>;
+
+const ROW_KINDS = ['header', 'section', 'body'] as const;
+type RowKind = (typeof ROW_KINDS)[number];
+
+export interface SheetRow {
+  kind: RowKind;
+  texts: string[];
+  height: number;
+}
 
 /** Excel's column unit is the width of a digit, which in Times New Roman is half the font size. */
 const DIGIT_WIDTH_RATIO = 0.5;
@@ -14,10 +22,16 @@ const LINE_HEIGHT_RATIO = 1.28;
 const ROW_PADDING = 6;
 /** Excel cannot split a row across pages. Two rows of this many lines fill a landscape page. */
 const MAX_ROW_LINE_COUNT = 16;
+/** Some versions of Excel display a longer cell in the Text format as "####". */
+const MAX_TEXT_FORMAT_LENGTH = 255;
 
 const BODY_STYLE: CellStyle = { borderStyle: 'thin', alignVertical: 'top' };
 const HEADER_STYLE: CellStyle = { ...BODY_STYLE, fontWeight: 'bold', backgroundColor: '#D9D9D9' };
-const SECTION_STYLE: CellStyle = { ...HEADER_STYLE, alignVertical: 'center', backgroundColor: '#F2F2F2' };
+const ROW_STYLES: Record<RowKind, CellStyle> = {
+  header: HEADER_STYLE,
+  section: { ...HEADER_STYLE, alignVertical: 'center', backgroundColor: '#F2F2F2' },
+  body: BODY_STYLE,
+};
 
 export function getCharacterCapacity(width: number, fontSize: number): number {
   return Math.round(width / (fontSize * DIGIT_WIDTH_RATIO));
@@ -35,8 +49,13 @@ function estimateLines(text: string, width: number, fontSize: number): string[] 
 
 /** A string cell is never a formula. The Text format keeps it so, and keeps leading zeros, when it is edited. */
 function createCell(value: string, style: CellStyle): CellObject {
-  // Some versions of Excel display a Text-format cell of over 255 characters as "####".
-  return { ...style, value, type: String, format: value.length <= 255 ? '@' : undefined, wrap: true };
+  return {
+    ...style,
+    value,
+    type: String,
+    format: value.length <= MAX_TEXT_FORMAT_LENGTH ? '@' : undefined,
+    wrap: true,
+  };
 }
 
 /** Every row needs a height, because some viewers do not fit a row to wrapped text, and none to a merged cell. */
@@ -92,45 +111,41 @@ export function createCaptionRows({ caption, title, notes }: Paper, layout: Page
   ];
 }
 
+/** One cell in each style of the table, so that the library defines those styles in the template. */
+export function createStyleSampleRow(): Row {
+  const sampleTexts = ['', ' '.repeat(MAX_TEXT_FORMAT_LENGTH + 1)];
+  return ROW_KINDS.flatMap((kind) => sampleTexts.map((text) => createCell(text, ROW_STYLES[kind])));
+}
+
+/** Returns the index in the sample row of the cell whose style `text` takes. */
+export function getStyleSampleIndex(kind: RowKind, text: string): number {
+  return 2 * ROW_KINDS.indexOf(kind) + Number(text.length > MAX_TEXT_FORMAT_LENGTH);
+}
+
+export function createSectionRow(heading: string, { columnWidths, tableFontSize }: PageLayout): SheetRow {
+  const lineCount = estimateLines(heading, sumWidths(columnWidths), tableFontSize).length;
+  const texts = columnWidths.map((_, index) => (index === 0 ? heading : ''));
+  return { kind: 'section', texts, height: getRowHeight(lineCount, tableFontSize) };
+}
+
 /** Returns one row, or several when a cell is too long for one. */
-function createTableRows(
+export function createTableRows(
+  kind: RowKind,
   texts: readonly string[],
   { columnWidths, tableFontSize }: PageLayout,
-  style: CellStyle,
-): Row[] {
+): SheetRow[] {
   const linesByCell = columnWidths.map((width, index) =>
     estimateLines(texts[index] ?? '', width, tableFontSize),
   );
   const lineCount = Math.max(...linesByCell.map((lines) => lines.length));
-  const rows: Row[] = [];
+  const rows: SheetRow[] = [];
   for (let startIndex = 0; startIndex < lineCount; startIndex += MAX_ROW_LINE_COUNT) {
     const endIndex = Math.min(lineCount, startIndex + MAX_ROW_LINE_COUNT);
-    const rowStyle = { ...style, height: getRowHeight(endIndex - startIndex, tableFontSize) };
-    rows.push(
-      linesByCell.map((lines) => createCell(lines.slice(startIndex, endIndex).join('').trimEnd(), rowStyle)),
-    );
+    rows.push({
+      kind,
+      texts: linesByCell.map((lines) => lines.slice(startIndex, endIndex).join('').trimEnd()),
+      height: getRowHeight(endIndex - startIndex, tableFontSize),
+    });
   }
   return rows;
-}
-
-/** The first row is the header row. */
-export async function createBodyRows(
-  { columns, sections }: PaperTable,
-  layout: PageLayout,
-  reportProgress: ReportProgress,
-): Promise<Row[]> {
-  const sheetRows = createTableRows(
-    columns.map(({ heading }) => heading),
-    layout,
-    HEADER_STYLE,
-  );
-  for (const [sectionIndex, { heading, rows }] of sections.entries()) {
-    if (heading !== '')
-      sheetRows.push(createMergedCells(heading, layout.columnWidths, layout.tableFontSize, SECTION_STYLE));
-    for (const [rowIndex, texts] of rows.entries()) {
-      sheetRows.push(...createTableRows(texts, layout, BODY_STYLE));
-      await reportProgress(sectionIndex + rowIndex / rows.length, sections.length);
-    }
-  }
-  return sheetRows;
 }

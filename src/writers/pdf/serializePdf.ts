@@ -82,7 +82,7 @@ function formatObject(object: PdfObject, numberReference: NumberReference): stri
 
 function compressStream(stream: PdfStream) {
   if (stream.has('Filter') || stream.data.length < MIN_COMPRESSED_BYTE_COUNT) return;
-  stream.setData(zlibSync(stream.data));
+  stream.setData(zlibSync(stream.data, { level: 1 }));
   stream.set('Filter', PdfName.of('FlateDecode'));
 }
 

@@ -99,9 +99,20 @@ describe('XLSX', () => {
     );
   });
 
-  test.each(['=1+1', '000123'])('keeps %s as text', async (title) => {
+  test.each(['=1+1', '000123', '<b>R&D</b>', '$& and $1'])('keeps %s as text', async (title) => {
     const { file } = await exportExhibitList('xlsx', [title]);
     expect(Object.values(readSheet(file))).toContainEqual(expect.objectContaining({ t: 's', v: title }));
+  });
+
+  test('a section heading spans the table', async () => {
+    const { file } = await exportCase('testimonyByIssue.xlsx', buildCase({ clips: [buildClip()] }));
+    const sheet = readSheet(file);
+    const { r: lastRowIndex, c: lastColumnIndex } = sheetUtils.decode_range(sheet['!ref']).e;
+    const rowIndex = lastRowIndex - 1;
+    expect(sheet['!merges']).toContainEqual({
+      s: { r: rowIndex, c: 0 },
+      e: { r: rowIndex, c: lastColumnIndex },
+    });
   });
 
   test('text too long for one cell continues in the next rows', async () => {
