@@ -23,8 +23,8 @@ import { parseJson } from '../utils/json';
 import { scaleProgress } from '../utils/scaleProgress';
 import { assertEntrySize, readZipEntries, type ZipEntry } from './zip';
 
-/** The part of the progress bar that validating the records takes. */
-const RECORDS_FRACTION = 0.1;
+/** The fraction of the progress bar at which each stage ends. Verifying the files takes the rest. */
+const STAGE_ENDS = { directory: 0.1, records: 0.25 };
 
 // "../x", "a/../x", "/x", "C:/x"
 const ESCAPING_PATH_PATTERN = /(^|\/)\.\.(\/|$)|^\/|^[a-z]:/i;
@@ -52,8 +52,8 @@ function decodeJson(bytes: Uint8Array): unknown {
   return parseJson(new TextDecoder().decode(bytes));
 }
 
-async function openArchive(file: PickedFile): Promise<Archive> {
-  const entries = await readZipEntries(file, { skipsCrcCheck: true });
+async function openArchive(file: PickedFile, reportProgress: ReportProgress): Promise<Archive> {
+  const entries = await readZipEntries(file, { skipsCrcCheck: true, reportProgress });
   for (const entry of entries) {
     if (ESCAPING_PATH_PATTERN.test(entry.path)) {
       throw new UserError(`“${file.name}” holds “${entry.path}”, which points outside the case.`);
@@ -103,7 +103,7 @@ async function parseCase(json: unknown, reportProgress: ReportProgress): Promise
 
 /** Checks every byte of a backup against its manifest. Throws a `UserError` that names the file and the fault. */
 export async function readBackup(file: PickedFile, context: BackupReadContext): Promise<VerifiedBackup> {
-  const archive = await openArchive(file);
+  const archive = await openArchive(file, scaleProgress(context.reportProgress, 0, STAGE_ENDS.directory));
   const manifestEntries = new Map<string, ManifestEntry>();
   for (const entry of (await readManifest(archive)).entries) manifestEntries.set(entry.path, entry);
 
@@ -119,8 +119,14 @@ export async function readBackup(file: PickedFile, context: BackupReadContext): 
     return bytes;
   }
 
-  const recordJson = decodeJson(await readVerifiedEntry(RECORDS_PATH));
-  const caseData = await parseCase(recordJson, scaleProgress(context.reportProgress, 0, RECORDS_FRACTION));
+  const reportRecordProgress = scaleProgress(
+    context.reportProgress,
+    STAGE_ENDS.directory,
+    STAGE_ENDS.records,
+  );
+  const recordBytes = await readVerifiedEntry(RECORDS_PATH);
+  await reportRecordProgress(0, 1);
+  const caseData = await parseCase(decodeJson(recordBytes), reportRecordProgress);
   if (!caseData) throw createAlteredError(archive, RECORDS_PATH, 'can’t be read');
 
   const files = listCaseFiles(caseData).flatMap(({ storedName }) => {
@@ -139,6 +145,10 @@ export async function readBackup(file: PickedFile, context: BackupReadContext): 
       await consumeFile(storedFile, await readVerifiedEntry(FILES_DIRECTORY + storedFile.storedName));
     }
   };
-  await readFiles(files, () => Promise.resolve(), scaleProgress(context.reportProgress, RECORDS_FRACTION, 1));
+  await readFiles(
+    files,
+    () => Promise.resolve(),
+    scaleProgress(context.reportProgress, STAGE_ENDS.records, 1),
+  );
   return { caseData, files, readFiles };
 }

@@ -1,6 +1,7 @@
-import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
+import type { Entry, FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { ensureString } from 'ensure-string';
 import type { PickedFile } from '../types/files';
+import type { ReportProgress } from '../types/progress';
 import { CancelledError, UserError } from '../utils/errors';
 import type { PickedFileReader } from '../utils/zipLibrary';
 
@@ -20,6 +21,7 @@ export interface ZipEntry extends PickedFile {
 interface ZipReadOptions {
   /** For a caller that verifies each entry with its own hash. CRC-32 runs in JavaScript and is slow on Hermes. */
   skipsCrcCheck?: boolean;
+  reportProgress?: ReportProgress;
 }
 
 function replaceError(message: string) {
@@ -68,7 +70,7 @@ function toZipEntry(
 /** Reads only the zip's directory. Each `readBytes` call decompresses its whole entry. */
 export async function readZipEntries(
   zipFile: PickedFile,
-  { skipsCrcCheck = false }: ZipReadOptions = {},
+  { skipsCrcCheck = false, reportProgress }: ZipReadOptions = {},
 ): Promise<ZipEntry[]> {
   const { PickedFileReader, Uint8ArrayWriter, ZipReader } = await import('../utils/zipLibrary');
   const reader = new PickedFileReader(zipFile);
@@ -77,9 +79,20 @@ export async function readZipEntries(
     // macOS writes UTF-8 names without the zip format's UTF-8 flag.
     decodeText: (bytes) => ensureString(bytes),
   });
-  const entries = await zipReader
-    .getEntries()
-    .catch(replaceError(`“${zipFile.name}” isn’t a zip file, or only part of it was copied.`));
+
+  async function readDirectory(): Promise<Entry[]> {
+    const entries: Entry[] = [];
+    for await (const entry of zipReader.getEntriesGenerator()) {
+      await reportProgress?.(entry.offset, zipFile.byteSize);
+      entries.push(entry);
+      if (entries.length > MAX_ENTRY_COUNT) break;
+    }
+    return entries;
+  }
+
+  const entries = await readDirectory().catch(
+    replaceError(`“${zipFile.name}” isn’t a zip file, or only part of it was copied.`),
+  );
 
   if (entries.length > MAX_ENTRY_COUNT) {
     throw new UserError(

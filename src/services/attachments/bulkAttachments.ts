@@ -3,6 +3,7 @@ import type { Device } from '../../types/device';
 import type { PickedFile } from '../../types/files';
 import type { ReportProgress } from '../../types/progress';
 import { CancelledError, getUserMessage } from '../../utils/errors';
+import { scaleProgress } from '../../utils/scaleProgress';
 import { compareText } from '../../utils/text';
 import { storeAttachment } from './attachments';
 
@@ -30,10 +31,18 @@ export async function expandZips(
     await reportProgress(index, pickedFiles.length);
     try {
       const isZip = /\.zip$/i.test(file.name);
-      const files = isZip ? await (await import('../../readers/zip')).readZipEntries(file) : [file];
+      const options = {
+        reportProgress: scaleProgress(
+          reportProgress,
+          index / pickedFiles.length,
+          (index + 1) / pickedFiles.length,
+        ),
+      };
+      const files = isZip ? await (await import('../../readers/zip')).readZipEntries(file, options) : [file];
       if (files.length === 0) failures.push(`${file.name} holds no files.`);
       fileGroups.push(files);
     } catch (error) {
+      if (error instanceof CancelledError) throw error;
       failures.push(getUserMessage(error, `${file.name} couldn’t be read.`));
     }
   }

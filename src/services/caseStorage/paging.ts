@@ -10,66 +10,66 @@ interface NewPage {
   serializedRecords: string[];
 }
 
-interface PagePlan {
-  pages: Page[];
-  newPages: NewPage[];
+interface PageWriter {
+  createId: () => string;
+  writePage: (page: NewPage) => Promise<void>;
 }
 
-function appendNewPages(
-  plan: PagePlan,
+async function writeNewPages(
   records: readonly CaseRecord[],
   offset: number,
-  createId: () => string,
+  { createId, writePage }: PageWriter,
 ) {
+  const pages: Page[] = [];
   let serializedRecords: string[] = [];
   let characterCount = 0;
-  records.forEach((record, index) => {
+  for (const [index, record] of records.entries()) {
     const serializedRecord = JSON.stringify(record);
     serializedRecords.push(serializedRecord);
     characterCount += serializedRecord.length;
-    if (characterCount < PAGE_CHARACTER_TARGET && index < records.length - 1) return;
+    if (characterCount < PAGE_CHARACTER_TARGET && index < records.length - 1) continue;
 
     const id = createId();
     const startIndex = index + 1 - serializedRecords.length;
-    plan.pages.push({ id, records: records.slice(startIndex, index + 1), characterCount });
-    plan.newPages.push({ id, offset: offset + startIndex, serializedRecords });
+    pages.push({ id, records: records.slice(startIndex, index + 1), characterCount });
+    await writePage({ id, offset: offset + startIndex, serializedRecords });
     serializedRecords = [];
     characterCount = 0;
-  });
+  }
+  return pages;
 }
 
-/** Splits a collection into pages, reusing each previous page whose records are unchanged and still adjacent. */
-export function planPages(
+/** Writes a collection as pages, reusing each previous page whose records are unchanged and still adjacent. */
+export async function writePages(
   previousPages: readonly Page[],
   records: readonly CaseRecord[],
-  createId: () => string,
-): PagePlan {
+  pageWriter: PageWriter,
+): Promise<Page[]> {
   const pagesByFirstRecord = new Map(previousPages.map((page) => [page.records[0], page]));
-  const plan: PagePlan = { pages: [], newPages: [] };
+  const pages: Page[] = [];
 
-  const appendChangedRange = (startIndex: number, endIndex: number) => {
-    if (startIndex === endIndex) return;
+  async function writeChangedRange(startIndex: number, endIndex: number) {
     // Rewriting a small preceding page too keeps each added record from getting a page of its own.
-    const precedingPage = plan.pages.at(-1);
+    const precedingPage = pages.at(-1);
     const isMerged = precedingPage !== undefined && precedingPage.characterCount < PAGE_CHARACTER_TARGET / 2;
-    if (isMerged) plan.pages.pop();
+    if (isMerged) pages.pop();
     const offset = isMerged ? startIndex - precedingPage.records.length : startIndex;
-    appendNewPages(plan, records.slice(offset, endIndex), offset, createId);
-  };
+    pages.push(...(await writeNewPages(records.slice(offset, endIndex), offset, pageWriter)));
+  }
 
   let changedStartIndex = 0;
   let index = 0;
   while (index < records.length) {
     const page = pagesByFirstRecord.get(records[index]);
     if (page?.records.every((record, pageIndex) => record === records[index + pageIndex])) {
-      appendChangedRange(changedStartIndex, index);
-      plan.pages.push(page);
+      if (changedStartIndex < index) await writeChangedRange(changedStartIndex, index);
+      pages.push(page);
       index += page.records.length;
       changedStartIndex = index;
     } else {
       index += 1;
     }
   }
-  appendChangedRange(changedStartIndex, records.length);
-  return plan;
+  if (changedStartIndex < records.length) await writeChangedRange(changedStartIndex, records.length);
+  return pages;
 }

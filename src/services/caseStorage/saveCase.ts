@@ -3,7 +3,7 @@ import { COLLECTION_NAMES, FORMAT_VERSION, type CaseData } from '../../types/cas
 import type { Device } from '../../types/device';
 import type { ReportProgress } from '../../types/progress';
 import { getHeadKey, getPageKey } from './keys';
-import { planPages } from './paging';
+import { writePages } from './paging';
 import type { StoredCase } from './storedCase';
 import { writeJsonText } from './values';
 
@@ -42,12 +42,14 @@ export async function saveCase(
 
   for (const name of changedNames) {
     const previousPages = previous.pages[name] ?? [];
-    const { pages, newPages } = planPages(previousPages, caseData[name], device.createId);
-    for (const { id, offset, serializedRecords } of newPages) {
-      await reportProgress?.(completedCount + offset, totalCount);
-      const pageText = `{"collection":"${name}","revision":${next.revision},"offset":${offset},"records":[${serializedRecords.join(',')}]}`;
-      await writeJsonText(device.storage, getPageKey(caseId, id), pageText);
-    }
+    const pages = await writePages(previousPages, caseData[name], {
+      createId: device.createId,
+      async writePage({ id, offset, serializedRecords }) {
+        await reportProgress?.(completedCount + offset, totalCount);
+        const pageText = `{"collection":"${name}","revision":${next.revision},"offset":${offset},"records":[${serializedRecords.join(',')}]}`;
+        await writeJsonText(device.storage, getPageKey(caseId, id), pageText);
+      },
+    });
     const keptPages = new Set(pages);
     for (const page of previousPages) if (!keptPages.has(page)) replacedPageIds.push(page.id);
     next.pages[name] = pages;
