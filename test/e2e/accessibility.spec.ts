@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { MIN_TARGET_SIZE } from '../../src/constants/scales';
 import { buildFullCase } from '../builders/fullCase';
+import { getButton, openTab } from './support/actions';
 import { restoreCase } from './support/backup';
 import { expect, test } from './support/fixtures';
 import { SCREENS_BY_AREA, visitScreenStates } from './support/screenStates';
@@ -50,3 +51,14 @@ for (const [displayName, display] of Object.entries(DISPLAYS)) {
     }
   });
 }
+
+test('selecting exhibits at 200% browser zoom leaves room for a whole row', async ({ page }) => {
+  await page.setViewportSize({ width: 640, height: 400 });
+  const { caseData, files } = buildFullCase();
+  await restoreCase(page, caseData, files);
+  await openTab(page, 'Exhibits');
+  await getButton(page, 'Select').click();
+  const row = page.getByRole('checkbox', { name: /^PX-2 / });
+  await row.scrollIntoViewIfNeeded();
+  await expect(row).toBeInViewport({ ratio: 1 });
+});

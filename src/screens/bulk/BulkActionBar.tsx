@@ -7,6 +7,7 @@ import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { defineStyles } from '../../components/theme';
 import { ToastClearance } from '../../components/ToastClearance';
 import { Touchable } from '../../components/Touchable';
+import { useIsShortWindow } from '../../components/useLayoutSize';
 import { useTabBottomInset } from '../../components/useTabBottomInset';
 import { CONFIDENTIALITY_LABELS, EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
@@ -43,7 +44,7 @@ interface BulkActionBarProps {
 export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const fitsInTwoRows = width / fontScale >= MIN_WIDTH_FOR_TWO_ROWS;
+  const fitsInTwoRows = !useIsShortWindow() && width / fontScale >= MIN_WIDTH_FOR_TWO_ROWS;
   const marginBottom = useTabBottomInset() + SPACE.sm;
 
   const witnesses = useCaseData((caseData) => caseData.witnesses);
@@ -78,7 +79,7 @@ export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={fitsInTwoRows && styles.wrappedButtons}
+        contentContainerStyle={fitsInTwoRows ? styles.wrappedButtons : styles.buttonRow}
       >
         {buttons.map(({ label, icon, onPress, isDestructive }) => (
           <Touchable
@@ -134,6 +135,7 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: ELEVATION.floating,
   },
+  buttonRow: { flexGrow: 1 },
   wrappedButtons: { flexWrap: 'wrap', width: '100%' },
   button: {
     flexGrow: 1,

@@ -9,7 +9,7 @@ import { ListHeader } from '../../components/ListHeader';
 import { Notice } from '../../components/Notice';
 import type { DetailPane } from '../../components/useDetailPane';
 import { useFileDrop } from '../../components/useFileDrop';
-import { useLayoutSize } from '../../components/useLayoutSize';
+import { useIsShortWindow, useLayoutSize } from '../../components/useLayoutSize';
 import { VirtualList } from '../../components/VirtualList';
 import { SPACE } from '../../constants/scales';
 import {
@@ -54,6 +54,7 @@ export function BinderList({ pane }: BinderListProps) {
   const selection = useExhibitSelection(exhibits);
   const hasExhibits = exhibits.length > 0;
   const isWide = useLayoutSize() !== 'phone' && pane.detail === null;
+  const isShortWindow = useIsShortWindow();
   useFileDrop(useImportDroppedFiles());
 
   function changeFilter(nextFilter: ExhibitFilter) {
@@ -84,6 +85,17 @@ export function BinderList({ pane }: BinderListProps) {
       />
     </EmptyState>
   );
+  const warningNotice =
+    warningsById.size > 0 && shownExhibits.length === exhibits.length ? (
+      <View style={styles.notice}>
+        <Notice
+          message={`File or Bates warnings on ${formatCount(warningsById.size, 'exhibit')}.`}
+          actions={[{ label: 'Review warnings', onPress: () => navigation.navigate('FileCheck') }]}
+        />
+      </View>
+    ) : null;
+  const selectionControls = <SelectionControls selection={selection} shownExhibits={shownExhibits} />;
+  const scrolledSelectionControls = isShortWindow ? selectionControls : null;
 
   return (
     <>
@@ -94,7 +106,7 @@ export function BinderList({ pane }: BinderListProps) {
       >
         {hasExhibits && <BinderFilters filter={filter} onChange={changeFilter} />}
       </ListHeader>
-      {selection.isSelecting && <SelectionControls selection={selection} shownExhibits={shownExhibits} />}
+      {selection.isSelecting && !isShortWindow && selectionControls}
       <VirtualList
         ref={listRef}
         data={shownExhibits}
@@ -111,16 +123,7 @@ export function BinderList({ pane }: BinderListProps) {
             onLongPress={() => selection.toggleExhibit(item.id)}
           />
         )}
-        ListHeaderComponent={
-          warningsById.size > 0 && !selection.isSelecting && shownExhibits.length === exhibits.length ? (
-            <View style={styles.notice}>
-              <Notice
-                message={`File or Bates warnings on ${formatCount(warningsById.size, 'exhibit')}.`}
-                actions={[{ label: 'Review warnings', onPress: () => navigation.navigate('FileCheck') }]}
-              />
-            </View>
-          ) : null
-        }
+        ListHeaderComponent={selection.isSelecting ? scrolledSelectionControls : warningNotice}
         ListEmptyComponent={emptyState}
       />
       {selection.isSelecting ? (
