@@ -1,6 +1,7 @@
 import '../../utils/polyfills';
-import { PDF, PdfDict, type PdfRef } from '@libpdf/core';
+import { PDF, type PdfRef } from '@libpdf/core';
 import { toBinaryString } from '../../utils/bytes';
+import { listAnnotations } from '../pdfAnnotations';
 
 /** PDF readers look for the end-of-file marker in this many trailing bytes. */
 const TRAILER_LENGTH = 1024;
@@ -26,12 +27,9 @@ function hasAnnotations(pdf: PDF): boolean {
   const resolve = (reference: PdfRef) => pdf.getObject(reference);
   return pdf
     .getPages()
-    .flatMap((page) => page.dict.getArray('Annots', resolve)?.toArray() ?? [])
-    .some((item) => {
-      const annotation = item.type === 'ref' ? resolve(item) : item;
-      if (!(annotation instanceof PdfDict)) return false;
-      return !INVISIBLE_ANNOTATION_SUBTYPES.includes(annotation.getName('Subtype', resolve)?.value ?? '');
-    });
+    .flatMap((page) => listAnnotations(pdf, page))
+    .map((annotation) => annotation.getName('Subtype', resolve)?.value ?? '')
+    .some((subtype) => !INVISIBLE_ANNOTATION_SUBTYPES.includes(subtype));
 }
 
 /** Reads the page tree and no page content. A file with only an owner password is readable. */

@@ -1,5 +1,6 @@
 import '../../../utils/polyfills';
-import { PDF, PdfArray, PdfDict, PdfName, PdfRef } from '@libpdf/core';
+import { PDF, PdfArray, PdfDict, PdfName } from '@libpdf/core';
+import { listAnnotationEntries, listAnnotations } from '../../pdfAnnotations';
 
 /** A page with more annotations is a word index made of links, which is slow to parse and is never cited. */
 const MAX_ANNOTATION_COUNT = 150;
@@ -10,15 +11,12 @@ const MAX_ANNOTATION_COUNT = 150;
  */
 export async function flattenWatermarks(bytes: Uint8Array): Promise<Uint8Array> {
   const pdf = await PDF.load(bytes);
-  const resolveReference = (reference: PdfRef) => pdf.getObject(reference);
 
   for (const page of pdf.getPages()) {
-    const annotations = page.dict.getArray('Annots', resolveReference)?.toArray() ?? [];
-    if (annotations.length > MAX_ANNOTATION_COUNT) continue;
-    const watermarks = annotations
-      .map((annotation) => (annotation instanceof PdfRef ? resolveReference(annotation) : annotation))
-      .filter((annotation) => annotation instanceof PdfDict)
-      .filter((annotation) => annotation.getName('Subtype')?.value === 'Watermark');
+    if (listAnnotationEntries(pdf, page).length > MAX_ANNOTATION_COUNT) continue;
+    const watermarks = listAnnotations(pdf, page).filter(
+      (annotation) => annotation.getName('Subtype')?.value === 'Watermark',
+    );
     // The library flattens a Stamp but not a Watermark. Pages can share one, so each gets a copy.
     const stamps = watermarks.map(
       (watermark) => new PdfDict([...watermark, ['Subtype', PdfName.of('Stamp')]]),

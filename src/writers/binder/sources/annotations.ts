@@ -1,5 +1,6 @@
 import '../../../utils/polyfills';
 import { Matrix, PdfArray, PdfDict, PdfName, PdfStream, type PDFPage, type PdfRef } from '@libpdf/core';
+import { listAnnotations } from '../../../readers/pdfAnnotations';
 import {
   createNumberArray,
   createRectangleArray,
@@ -82,8 +83,8 @@ function importAppearance(importer: ObjectImporter, annotation: PdfDict, appeara
 export function importAnnotations(importer: ObjectImporter, page: PDFPage): ImportedAnnotations {
   const { resolve } = importer;
   const imported: ImportedAnnotations = { appearances: [], viewerDrawnAnnotations: [] };
-  for (const annotation of resolveItems(page.dict.getArray('Annots', resolve), resolve)) {
-    if (!(annotation instanceof PdfDict) || !isVisible(annotation, resolve)) continue;
+  for (const annotation of listAnnotations(importer.source, page)) {
+    if (!isVisible(annotation, resolve)) continue;
     const subtype = annotation.getName('Subtype', resolve)?.value ?? '';
     const appearance = subtype === 'Popup' ? null : findAppearance(annotation, resolve);
     const placement = appearance && getPlacement(annotation, appearance, resolve);
