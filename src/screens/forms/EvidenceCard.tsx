@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import type { Control } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { FormField } from './FormField';
@@ -8,7 +9,7 @@ interface EvidenceValues {
   clipIds: string[];
 }
 
-interface EvidenceCardProps<Values extends EvidenceValues> {
+interface EvidenceCardProps<Values extends EvidenceValues> extends PropsWithChildren {
   control: Control<Values>;
 }
 
@@ -17,6 +18,7 @@ export function EvidenceCard<Values extends EvidenceValues>(props: EvidenceCardP
   const control = props.control as unknown as Control<EvidenceValues>;
   return (
     <Card title="Evidence">
+      {props.children}
       <FormField control={control} name="exhibitIds">
         {(field) => <ExhibitLinksField label="Linked exhibits" {...field} />}
       </FormField>

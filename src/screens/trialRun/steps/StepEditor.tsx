@@ -7,11 +7,12 @@ import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { TRIAL_STEP_DEFAULTS } from '../../../types/trialStep';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
+import { EvidenceCard } from '../../forms/EvidenceCard';
 import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormField } from '../../forms/FormField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
-import { ClipLinksField, ExhibitLinksField, WitnessLinkField } from '../../forms/linkFields';
+import { WitnessLinkField } from '../../forms/linkFields';
 import { useEditedRecord, type RecordEditorProps } from '../../forms/useEditedRecord';
 import { useRecordForm } from '../../forms/useRecordForm';
 
@@ -57,19 +58,13 @@ export function StepEditor({ recordId, onClose }: RecordEditorProps) {
           {(field) => <SwitchField label="Done" {...field} />}
         </FormField>
       </Card>
-      <Card title="Evidence">
+      <EvidenceCard control={control}>
         <FormField control={control} name="witnessId">
           {(field) => (
             <WitnessLinkField label="Witness" hint="Run mode shows this witness’s outline." {...field} />
           )}
         </FormField>
-        <FormField control={control} name="exhibitIds">
-          {(field) => <ExhibitLinksField label="Exhibits" {...field} />}
-        </FormField>
-        <FormField control={control} name="clipIds">
-          {(field) => <ClipLinksField label="Clips" {...field} />}
-        </FormField>
-      </Card>
+      </EvidenceCard>
       <Card title="Schedule">
         <FieldPair>
           <FormTextField control={control} name="trialDay" label="Trial day" inputMode="numeric" />
