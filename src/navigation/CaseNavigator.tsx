@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, PropsWithChildren } from 'react';
 import { CaseGate } from '../screens/recovery/CaseGate';
 import { DamagedCaseFrame } from '../screens/recovery/DamagedCaseFrame';
-import type { ScreenProps } from '../types/routes/navigation';
+import type { ScreenProps } from '../types/navigation';
 import { CASE_ROUTES } from './caseRoutes';
 import { CaseShortcuts } from './CaseShortcuts';
 import { PrivateScreenFrame } from './PrivateScreenFrame';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useKeyPress } from '../components/useKeyPress';
 import { useMirrorState } from '../stores/mirrorStore';
 import { useCaseEdits } from '../stores/useCaseEdits';
-import type { AppNavigation } from '../types/routes/navigation';
+import type { AppNavigation } from '../types/navigation';
 
 /** Ctrl/Cmd-K opens Find. Ctrl/Cmd-Z undoes, and with Shift redoes, except in a text field, which has its own. */
 export function CaseShortcuts() {

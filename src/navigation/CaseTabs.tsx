@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../components/useLayoutSize';
-import type { TabParams } from '../types/routes/navigation';
+import type { TabParams } from '../types/navigation';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabPill } from './TabPill';
 import { TABS } from './tabs';

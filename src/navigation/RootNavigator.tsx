@@ -6,7 +6,7 @@ import { AboutScreen } from '../screens/about/AboutScreen';
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { CaseListScreen } from '../screens/cases/CaseListScreen';
 import { NewCaseScreen } from '../screens/cases/NewCaseScreen';
-import type { RootStackParams } from '../types/routes/navigation';
+import type { RootStackParams } from '../types/navigation';
 import { CaseNavigator } from './CaseNavigator';
 import { LINKING } from './linking';
 import { PrivateScreenFrame } from './PrivateScreenFrame';

@@ -33,7 +33,7 @@ import { RunModeScreen } from '../screens/trialRun/runMode/RunModeScreen';
 import { StepFormScreen } from '../screens/trialRun/steps/StepFormScreen';
 import { ExhibitViewerScreen } from '../screens/viewer/ExhibitViewerScreen';
 import { WitnessProfileScreen } from '../screens/witnesses/profile/WitnessProfileScreen';
-import type { CaseRouteTable } from '../types/routes/navigation';
+import type { CaseRouteTable } from '../types/navigation';
 import { CaseTabs } from './CaseTabs';
 
 export const CASE_ROUTES: CaseRouteTable = {

@@ -7,7 +7,7 @@ import { ExportScreen } from '../screens/export/ExportScreen';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import { TrialRunScreen } from '../screens/trialRun/TrialRunScreen';
 import { PrepMatrixScreen } from '../screens/witnesses/PrepMatrixScreen';
-import type { AppNavigation, TabName } from '../types/routes/navigation';
+import type { AppNavigation, TabName } from '../types/navigation';
 
 export interface TabDefinition {
   name: TabName;

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { DISCLAIMER } from '../../constants/labels';
 import { RADIUS, SPACE } from '../../constants/scales';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 
 const LICENCES = {
   'SIL Open Font License 1.1': 'Inter, JetBrains Mono',

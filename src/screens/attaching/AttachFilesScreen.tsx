@@ -13,7 +13,7 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { showErrorToast } from '../../components/toast';
 import { expandZips } from '../../services/attachments/bulkAttachments';
 import type { PickedFile } from '../../types/files';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 import { useDroppedFiles } from '../importing/droppedFiles';
 import { AttachPreview } from './AttachPreview';

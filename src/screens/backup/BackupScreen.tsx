@@ -15,7 +15,7 @@ import { getBackupStatus, setLastBackupAt } from '../../rules/case/backupStatus'
 import { backUpCase, type BackupResult } from '../../services/backup/backUpCase';
 import { useCaseState, useWholeCase } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { CaseContentsSummary } from './CaseContentsSummary';
 
 interface FinishedBackup extends BackupResult {

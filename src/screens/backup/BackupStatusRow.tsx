@@ -4,7 +4,7 @@ import { Row } from '../../components/Row';
 import { Tile } from '../../components/Tile';
 import { getBackupStatus } from '../../rules/case/backupStatus';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 
 export function BackupStatusRow() {
   const navigation = useNavigation<AppNavigation>();

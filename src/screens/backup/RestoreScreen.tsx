@@ -12,7 +12,7 @@ import { useFileDrop } from '../../components/useFileDrop';
 import { useFilePicker } from '../../components/useFilePicker';
 import { reviewBackup, type BackupReview } from '../../services/backup/restoreBackup';
 import type { PickedFile } from '../../types/files';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { CancelledError, getUserMessage } from '../../utils/errors';
 import { RestoreReview } from './RestoreReview';
 

@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { BinderForm } from './BinderForm';
 
 export function BinderScreen({ navigation }: ScreenProps<'Binder'>) {

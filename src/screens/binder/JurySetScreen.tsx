@@ -6,7 +6,7 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { sortExhibits } from '../../rules/numbering/exhibitNumbers';
 import { describeFileProtection } from '../../rules/withholding/confidentialFiles';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { JurySetForm } from './JurySetForm';
 
 export function JurySetScreen({ navigation }: ScreenProps<'JurySet'>) {

@@ -6,7 +6,7 @@ import { Row } from '../../components/Row';
 import { Tile } from '../../components/Tile';
 import { TruncatedList } from '../../components/TruncatedList';
 import type { CourtExhibit } from '../../types/courtCase';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 
 interface MissingFilesCardProps {

@@ -7,7 +7,7 @@ import { DARK_PALETTE } from '../../constants/palette';
 import { BoardStoreContext, createBoardStore } from '../../stores/board/boardStore';
 import { useMirrorState } from '../../stores/mirrorStore';
 import { useCaseStore } from '../../stores/StoreProvider';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { BoardView } from './BoardView';
 import { useBoardRoute } from './hooks/useBoardRoute';
 

@@ -13,7 +13,7 @@ import { VirtualList } from '../../components/VirtualList';
 import { CENTERED_COLUMN } from '../../constants/scales';
 import type { CaseSummary } from '../../services/caseStorage/caseIndex';
 import { useCaseList } from '../../stores/StoreProvider';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 import { createTextSearch } from '../../utils/textSearch';
 import { CaseMenu } from './CaseMenu';

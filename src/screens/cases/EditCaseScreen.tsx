@@ -2,7 +2,7 @@ import { Card } from '../../components/Card';
 import { saveCaseDetails, toCaseFormValues } from '../../rules/case/caseDetails';
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { useRecordForm } from '../forms/useRecordForm';

@@ -3,7 +3,7 @@ import { useDevice } from '../../components/DeviceContext';
 import { saveCaseDetails, toCaseFormValues } from '../../rules/case/caseDetails';
 import { createEmptyCase } from '../../rules/case/emptyCase';
 import { addCase } from '../../services/caseStorage/caseLifecycle';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { useRecordForm } from '../forms/useRecordForm';
 import { CaseForm } from './CaseForm';
 

@@ -9,10 +9,10 @@ import { Inline } from '../../components/Inline';
 import { usePalette } from '../../components/theme';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { RADIUS, SPACE } from '../../constants/scales';
-import { getReadiness } from '../../rules/readiness/readiness';
 import { formatTrialCountdown } from '../../rules/case/trialDate';
+import { getReadiness } from '../../rules/readiness/readiness';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { toCalendarDate } from '../../utils/calendarDates';
 import { ReadinessRing } from './ReadinessRing';
 

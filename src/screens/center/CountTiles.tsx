@@ -8,7 +8,7 @@ import { useLayoutSize } from '../../components/useLayoutSize';
 import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
 import { listOpenFlags } from '../../rules/readiness/flags';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation, TabName } from '../../types/routes/navigation';
+import type { AppNavigation, TabName } from '../../types/navigation';
 
 const MIN_TILE_WIDTH = 130;
 

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACE } from '../../constants/scales';
 import { getIssueCoverage, type IssueCoverage } from '../../rules/readiness/coverage';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { formatCount, joinFacts } from '../../utils/text';
 import { CardEmptyState } from './CardEmptyState';
 

@@ -7,7 +7,7 @@ import { Tile } from '../../components/Tile';
 import { STEP_TYPE_LABELS } from '../../constants/labels';
 import { listNextSteps } from '../../rules/trial/steps';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { joinFacts } from '../../utils/text';
 import { CardEmptyState } from './CardEmptyState';
 

@@ -10,7 +10,7 @@ import { Tile } from '../../components/Tile';
 import { VirtualList } from '../../components/VirtualList';
 import { listOpenFlags, type OpenFlag } from '../../rules/readiness/flags';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { formatCount, joinFacts } from '../../utils/text';
 
 const FILTER_LABELS = { all: 'All', exhibit: 'Exhibits', witness: 'Witnesses' };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { TruncatedList } from '../../components/TruncatedList';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { WitnessRow } from '../witnesses/WitnessRow';
 import { CardEmptyState } from './CardEmptyState';
 

@@ -6,7 +6,7 @@ import { TabStrip } from '../../components/TabStrip';
 import { useDetailPane } from '../../components/useDetailPane';
 import { findRecord } from '../../rules/records';
 import { useCaseData, useCaseStore } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 import { useEditedRecord } from '../forms/useEditedRecord';
 import { ClipEditor } from './clipForm/ClipEditor';

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import type { ExhibitSelection } from './useExhibitSelection';
 
 interface BinderActionsProps {

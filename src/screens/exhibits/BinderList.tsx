@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import type { DetailPane } from '../../components/useDetailPane';
 import { useFileDrop } from '../../components/useFileDrop';
 import { useIsShortWindow, useLayoutSize } from '../../components/useLayoutSize';
+import { useSearchWarmup } from '../../components/useSearchWarmup';
 import { VirtualList } from '../../components/VirtualList';
 import { SPACE } from '../../constants/scales';
 import {
@@ -21,7 +22,7 @@ import {
 import { indexExhibitWarnings } from '../../rules/exhibits/exhibitWarnings';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { Exhibit } from '../../types/exhibit';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 import { BulkActionBar } from '../bulk/BulkActionBar';
 import { NoMatches } from '../filters/NoMatches';
@@ -31,7 +32,6 @@ import { BinderFilters } from './BinderFilters';
 import { ExhibitRow } from './ExhibitRow';
 import { SelectionControls } from './SelectionControls';
 import { useExhibitSelection } from './useExhibitSelection';
-import { useSearchWarmup } from '../../components/useSearchWarmup';
 
 interface BinderListProps {
   pane: DetailPane;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { useDetailPane } from '../../components/useDetailPane';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { BinderList } from './BinderList';
 import { ExhibitEditor } from './form/ExhibitEditor';
 

@@ -14,7 +14,7 @@ import { showErrorToast } from '../../components/toast';
 import { buildFileReport, type FileFinding, type FileStatuses } from '../../rules/exhibits/fileReport';
 import { verifyCaseFiles } from '../../services/attachments/fileChecks';
 import { useCaseData, useCaseStore } from '../../stores/StoreProvider';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 
 export function FileCheckScreen({ navigation }: ScreenProps<'FileCheck'>) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/Notice';
 import { listMissingCaptionParts } from '../../rules/papers/caption';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 
 export function CaptionNotice() {
   const navigation = useNavigation<AppNavigation>();

@@ -12,9 +12,9 @@ import {
 import { findPaper } from '../../rules/papers/papers';
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
+import type { ScreenProps } from '../../types/navigation';
 import type { PaperDefinition } from '../../types/paperDefinition';
 import type { ColumnSetting } from '../../types/paperLayout';
-import type { ScreenProps } from '../../types/routes/navigation';
 import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';

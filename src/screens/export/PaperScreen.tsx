@@ -1,5 +1,5 @@
-import type { ScreenProps } from '../../types/routes/navigation';
 import { findPaper } from '../../rules/papers/papers';
+import type { ScreenProps } from '../../types/navigation';
 import { PaperDetail } from './PaperDetail';
 import { UnknownPaper } from './UnknownPaper';
 

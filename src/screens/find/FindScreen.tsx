@@ -9,7 +9,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { useKeyPress } from '../../components/useKeyPress';
 import { findDestinations } from '../../rules/find/destinations';
 import { useCaseData, useCaseStore } from '../../stores/StoreProvider';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { listKeys } from '../../utils/collections';
 import { FindResults, type FindScope } from './FindResults';
 import { COLLECTION_TITLES, describeDestination } from './resultSections';

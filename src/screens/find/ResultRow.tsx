@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { defineStyles } from '../../components/theme';
 import { Tile } from '../../components/Tile';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import type { ResultContent } from './resultSections';
 
 interface ResultRowProps {

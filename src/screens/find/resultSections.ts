@@ -10,7 +10,7 @@ import { sortExhibits } from '../../rules/numbering/exhibitNumbers';
 import { sortEvents } from '../../rules/timeline/timeline';
 import type { CaseData, CaseRecord } from '../../types/caseData';
 import type { CiteRange } from '../../types/cite';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import type { Transcript } from '../../types/transcript';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { joinFacts } from '../../utils/text';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FieldProps } from '../../components/inputs/LabeledField';
 import { LinkField } from '../../components/inputs/LinkField';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { CLIP_SOURCE, EXHIBIT_SOURCE, TRANSCRIPT_SOURCE, WITNESS_SOURCE } from './pickerSources';
 
 export function ExhibitLinksField(fieldProps: FieldProps<string[]>) {

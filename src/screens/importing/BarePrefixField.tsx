@@ -4,7 +4,7 @@ import { ChoiceField } from '../../components/inputs/ChoiceField';
 import type { FieldProps } from '../../components/inputs/LabeledField';
 import { listPrefixes } from '../../rules/numbering/series';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 
 const USUAL_PREFIXES = ['PX', 'DX'];
 const OTHER_CHOICE = 'Other…';

@@ -13,7 +13,7 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { useFilePicker } from '../../components/useFilePicker';
 import type { ListTable } from '../../types/exhibitList';
 import type { PickedFile } from '../../types/files';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { CancelledError, getUserMessage } from '../../utils/errors';
 import { isBlank } from '../../utils/text';
 import { useLeaveGuard } from '../forms/useLeaveGuard';

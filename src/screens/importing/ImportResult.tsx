@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { ListNotice } from '../../components/ListNotice';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Tile } from '../../components/Tile';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 
 interface ImportResultProps {
   /** "12 exhibits" */

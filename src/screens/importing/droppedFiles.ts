@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useFileDrop } from '../../components/useFileDrop';
 import type { PickedFile } from '../../types/files';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 
 const LIST_FILE_PATTERN = /\.(xls[xm]?|ods|[ct]sv|txt|dat|docx)$/i;
 

@@ -7,12 +7,12 @@ import { Screen } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
 import { Tile } from '../../components/Tile';
 import { useLayoutSize } from '../../components/useLayoutSize';
-import { filterItemsByIssue, listWitnessItems, OTHER_ISSUE } from '../../rules/witnesses/linkedItems';
 import { findRecord } from '../../rules/records';
+import { filterItemsByIssue, listWitnessItems, OTHER_ISSUE } from '../../rules/witnesses/linkedItems';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { Clip } from '../../types/clip';
 import type { Exhibit } from '../../types/exhibit';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { ExhibitRow } from '../exhibits/ExhibitRow';
 import { CLIP_SOURCE } from '../forms/pickerSources';
 

@@ -8,7 +8,7 @@ import { Tile } from '../../components/Tile';
 import { TruncatedList } from '../../components/TruncatedList';
 import { listRecordUses, type RecordUse } from '../../rules/recordUses';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 
 const ICON_BY_KIND: Record<RecordUse['kind'], IconName> = {
   witness: 'person-outline',

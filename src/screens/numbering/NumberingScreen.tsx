@@ -11,7 +11,7 @@ import { Tile } from '../../components/Tile';
 import { suggestExhibitNumber } from '../../rules/numbering/exhibitNumbers';
 import { formatSeriesExample, listPrefixes, listSeriesExhibits } from '../../rules/numbering/series';
 import { useWholeCase } from '../../stores/StoreProvider';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { formatCount, joinFacts } from '../../utils/text';
 
 export function NumberingScreen({ navigation }: ScreenProps<'Numbering'>) {

@@ -16,7 +16,7 @@ import { listPrefixes } from '../../rules/numbering/series';
 import { useWholeCase } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import type { CaseData } from '../../types/caseData';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 import { NumberChangesPreview } from './NumberChangesPreview';
 

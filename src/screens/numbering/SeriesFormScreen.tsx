@@ -13,8 +13,8 @@ import {
 } from '../../rules/numbering/seriesForm';
 import { useWholeCase } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
+import type { ScreenProps } from '../../types/navigation';
 import type { NumberSeries } from '../../types/numberSeries';
-import type { ScreenProps } from '../../types/routes/navigation';
 import { DeleteRecordButton } from '../forms/DeleteRecordButton';
 import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormField } from '../forms/FormField';

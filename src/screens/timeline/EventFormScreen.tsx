@@ -1,4 +1,4 @@
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { EventEditor } from './EventEditor';
 
 export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>) {

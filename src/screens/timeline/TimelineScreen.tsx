@@ -10,7 +10,7 @@ import { useSearchWarmup } from '../../components/useSearchWarmup';
 import { VirtualList } from '../../components/VirtualList';
 import { filterEvents, searchEvents, type EventFilter } from '../../rules/timeline/timeline';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 import { NoMatches } from '../filters/NoMatches';
 import { SearchAndIssueFilters } from '../filters/SearchAndIssueFilters';

@@ -11,7 +11,7 @@ import { useFileDrop } from '../../components/useFileDrop';
 import { findRecord } from '../../rules/records';
 import { getTranscriptNameError } from '../../rules/transcripts/transcriptEdits';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { PendingImportCard } from './PendingImportCard';

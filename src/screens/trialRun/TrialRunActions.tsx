@@ -4,7 +4,7 @@ import { IconButton } from '../../components/IconButton';
 import { hasRunProgress, resetRun } from '../../rules/trial/stepEdits';
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 
 export function TrialRunActions() {
   const navigation = useNavigation<AppNavigation>();

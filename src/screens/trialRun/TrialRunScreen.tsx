@@ -6,7 +6,7 @@ import { TabStrip } from '../../components/TabStrip';
 import { useDetailPane } from '../../components/useDetailPane';
 import { getStepTotals } from '../../rules/trial/steps';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { ClockView } from './clock/ClockView';
 import { OvernightNotice } from './clock/OvernightNotice';
 import { RecordView } from './record/RecordView';

@@ -8,7 +8,7 @@ import { formatBatesRange } from '../../rules/exhibits/bates';
 import { getDisplayFile, parsePageParam } from '../../rules/presenting/pages';
 import { findRecord } from '../../rules/records';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { ScreenProps } from '../../types/routes/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { joinFacts } from '../../utils/text';
 import { useShareAttachment } from '../exhibits/useShareAttachment';
 import { PageViewer } from './PageViewer';

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { VirtualList } from '../../components/VirtualList';
 import { listMatrixCells, listMatrixColumns } from '../../rules/witnesses/prepMatrix';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import type { Witness } from '../../types/witness';
 import { MatrixHeader } from './MatrixHeader';
 import { MatrixRow } from './MatrixRow';

@@ -10,7 +10,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
 import { useDetailPane } from '../../components/useDetailPane';
 import { useCaseData } from '../../stores/StoreProvider';
-import type { AppNavigation } from '../../types/routes/navigation';
+import type { AppNavigation } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 import { WITNESS_SOURCE } from '../forms/pickerSources';
 import { MatrixGrid } from './MatrixGrid';

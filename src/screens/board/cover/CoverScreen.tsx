@@ -5,7 +5,7 @@ import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
 import { Notice } from '../../../components/Notice';
 import { useMirroring, useMirrorState } from '../../../stores/mirrorStore';
 import { useCaseState } from '../../../stores/StoreProvider';
-import type { AppNavigation, BoardParams } from '../../../types/routes/navigation';
+import type { AppNavigation, BoardParams } from '../../../types/navigation';
 import { NeutralCover } from './NeutralCover';
 
 /** The courtroom is watching, so the board opens with no exhibit until one is chosen. */

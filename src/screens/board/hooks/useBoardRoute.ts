@@ -8,7 +8,7 @@ import { getActivePane } from '../../../rules/presenting/scenes';
 import { findRecord } from '../../../rules/records';
 import type { BoardState } from '../../../stores/board/boardStore';
 import { useCaseStore } from '../../../stores/StoreProvider';
-import type { BoardParams, ScreenProps } from '../../../types/routes/navigation';
+import type { BoardParams, ScreenProps } from '../../../types/navigation';
 import { useShowConfirmation } from './useShowConfirmation';
 
 function getBoardParams(state: BoardState): BoardParams {

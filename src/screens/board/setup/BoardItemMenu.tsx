@@ -6,7 +6,7 @@ import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { BoardItem } from '../../../types/boardItem';
 import type { EditRule } from '../../../types/edit';
 import type { Exhibit } from '../../../types/exhibit';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 
 interface BoardItemMenuProps {
   item: BoardItem;

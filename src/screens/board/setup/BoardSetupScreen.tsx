@@ -17,7 +17,7 @@ import { findRecord, moveRecord } from '../../../rules/records';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { BoardItem } from '../../../types/boardItem';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { formatCount } from '../../../utils/text';
 import { EXHIBIT_SOURCE } from '../../forms/pickerSources';
 import { AudienceWindowButton } from '../audience/AudienceWindowButton';

@@ -1,4 +1,4 @@
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { ClipEditor } from './ClipEditor';
 
 export function ClipFormScreen({ navigation, route }: ScreenProps<'ClipForm'>) {

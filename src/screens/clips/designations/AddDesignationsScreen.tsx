@@ -9,7 +9,7 @@ import {
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { usePageLoader } from '../../../stores/usePageLoader';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { ValidationError } from '../../../utils/errors';
 import { formatCount } from '../../../utils/text';
 import { FormField } from '../../forms/FormField';

@@ -1,5 +1,5 @@
 import { useCaseData } from '../../../stores/StoreProvider';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { DeletedRecordScreen } from '../../forms/DeletedRecordScreen';
 import { useEditedRecord } from '../../forms/useEditedRecord';
 import { DesignationEditor } from './DesignationEditor';

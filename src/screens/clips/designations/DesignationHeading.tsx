@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ConfidentialityBadge } from '../../../components/ConfidentialityBadge';
 import { Inline } from '../../../components/Inline';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import type { Transcript } from '../../../types/transcript';
 
 interface DesignationHeadingProps {

@@ -10,7 +10,7 @@ import { VirtualList } from '../../../components/VirtualList';
 import { PARTY_LABELS } from '../../../constants/labels';
 import { listDesignationRows, type DesignationFilter } from '../../../rules/designations/designationList';
 import { useCaseData } from '../../../stores/StoreProvider';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import { listKeys } from '../../../utils/collections';
 import { FilterBand } from '../../filters/FilterBand';
 import { NoMatches } from '../../filters/NoMatches';

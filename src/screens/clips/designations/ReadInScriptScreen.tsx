@@ -14,7 +14,7 @@ import { formatCitePosition, formatCiteRange } from '../../../rules/cites/cites'
 import { listTranscriptDesignations } from '../../../rules/designations/designationList';
 import { buildReadInScript, SCRIPT_SIDE_LABELS } from '../../../rules/designations/readInScript';
 import { useCaseData } from '../../../stores/StoreProvider';
-import type { AppNavigation, ScreenProps } from '../../../types/routes/navigation';
+import type { AppNavigation, ScreenProps } from '../../../types/navigation';
 import { TestimonyLine } from '../TestimonyLine';
 import { TranscriptGate, type LoadedTranscript } from '../transcripts/TranscriptGate';
 import { ReadInSummary } from './ReadInSummary';

@@ -5,7 +5,7 @@ import { containsRange, formatCiteRange } from '../../../rules/cites/cites';
 import { formatDesignationKind } from '../../../rules/designations/designationRulings';
 import type { MarkSources } from '../../../rules/transcripts/lineMarks';
 import type { CiteRange } from '../../../types/cite';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 
 interface OverlappingRecordLinksProps {
   markSources: MarkSources;

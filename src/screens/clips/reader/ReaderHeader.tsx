@@ -5,7 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import { getConfidentialityLabel } from '../../../rules/confidentiality';
 import { formatPageSpan } from '../../../rules/transcripts/transcriptLookup';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import type { Transcript } from '../../../types/transcript';
 import { formatCalendarDate } from '../../../utils/calendarDates';
 import { joinFacts } from '../../../utils/text';

@@ -1,5 +1,5 @@
 import { parseCiteRange } from '../../../rules/cites/citeParsing';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { TranscriptGate } from '../transcripts/TranscriptGate';
 import { TranscriptReader } from './TranscriptReader';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 
 interface ImportTranscriptButtonProps {
   variant?: 'teal' | 'outline';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
 import { formatCiteRange } from '../../../rules/cites/cites';
 import type { CiteRange } from '../../../types/cite';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 
 interface OpenInTranscriptButtonProps {
   transcriptId: string;

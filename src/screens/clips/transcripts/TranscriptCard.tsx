@@ -7,7 +7,7 @@ import { RecordCard } from '../../../components/RecordCard';
 import { formatCitePosition } from '../../../rules/cites/cites';
 import { isConfidential } from '../../../rules/confidentiality';
 import { formatPageSpan } from '../../../rules/transcripts/transcriptLookup';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import type { Transcript } from '../../../types/transcript';
 import { joinFacts } from '../../../utils/text';
 import { useTestimonyFacts } from '../useTestimonyFacts';

@@ -5,7 +5,7 @@ import { saveTranscriptForm } from '../../../rules/transcripts/transcriptEdits';
 import { formatPageSpan } from '../../../rules/transcripts/transcriptLookup';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import type { Transcript } from '../../../types/transcript';
 import { DeletedRecordScreen } from '../../forms/DeletedRecordScreen';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';

@@ -6,7 +6,7 @@ import { SearchBox } from '../../../components/SearchBox';
 import { VirtualList } from '../../../components/VirtualList';
 import { searchTranscripts } from '../../../rules/transcripts/transcriptLookup';
 import { useCaseData } from '../../../stores/StoreProvider';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import { FilterBand } from '../../filters/FilterBand';
 import { NoMatches } from '../../filters/NoMatches';
 import { ImportTranscriptButton } from './ImportTranscriptButton';

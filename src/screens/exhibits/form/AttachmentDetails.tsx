@@ -7,7 +7,7 @@ import { FONT_FAMILY, SPACE } from '../../../constants/scales';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { Attachment } from '../../../types/exhibit';
 import type { Confidentiality } from '../../../types/fields';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import { formatByteSize } from '../../../utils/byteSize';
 import { formatCount, joinFacts } from '../../../utils/text';
 import { AttachmentPreview } from '../../viewer/AttachmentPreview';

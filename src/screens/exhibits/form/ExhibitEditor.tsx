@@ -12,7 +12,7 @@ import { useCaseData, useCaseStore } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { CaseData } from '../../../types/caseData';
 import type { Exhibit } from '../../../types/exhibit';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
 import { FlagCard } from '../../forms/FlagCard';
 import { FormField } from '../../forms/FormField';

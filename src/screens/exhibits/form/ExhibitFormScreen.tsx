@@ -1,4 +1,4 @@
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { ExhibitEditor } from './ExhibitEditor';
 
 export function ExhibitFormScreen({ navigation, route }: ScreenProps<'ExhibitForm'>) {

@@ -6,7 +6,7 @@ import { CALL_PLAN_LABELS } from '../../../constants/labels';
 import { buildRestChecklist } from '../../../rules/trial/restChecklist';
 import { useWholeCase } from '../../../stores/StoreProvider';
 import type { CaseData } from '../../../types/caseData';
-import type { AppNavigation, ScreenProps } from '../../../types/routes/navigation';
+import type { AppNavigation, ScreenProps } from '../../../types/navigation';
 import { joinFacts } from '../../../utils/text';
 import { FindingList, type FindingGroup } from './FindingList';
 

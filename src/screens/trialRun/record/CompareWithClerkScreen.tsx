@@ -6,7 +6,7 @@ import { findExhibitByNumber } from '../../../rules/numbering/exhibitNumbers';
 import { compareWithClerk } from '../../../rules/trial/clerkComparison';
 import { useWholeCase } from '../../../stores/StoreProvider';
 import type { CaseData } from '../../../types/caseData';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { isBlank } from '../../../utils/text';
 import { FormTextField } from '../../forms/FormTextField';
 import { useDraft } from '../../forms/useDraft';

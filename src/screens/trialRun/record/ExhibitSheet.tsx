@@ -18,7 +18,7 @@ import { getExhibitRecord } from '../../../rules/trial/exhibitRecord';
 import { logRecordEntry } from '../../../rules/trial/recordEntries';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import type { RecordEntry } from '../../../types/trialRecord';
 import { isBlank } from '../../../utils/text';
 import { EntryButtons } from './EntryButtons';

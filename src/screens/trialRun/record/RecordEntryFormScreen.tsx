@@ -1,7 +1,7 @@
 import { Button } from '../../../components/Button';
 import { MessageScreen } from '../../../components/MessageScreen';
 import { useCaseData } from '../../../stores/StoreProvider';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { useEditedRecord } from '../../forms/useEditedRecord';
 import { RecordEntryEditor } from './RecordEntryEditor';
 

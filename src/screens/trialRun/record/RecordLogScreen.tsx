@@ -4,7 +4,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { VirtualList } from '../../../components/VirtualList';
 import { useCaseData } from '../../../stores/StoreProvider';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { formatCount } from '../../../utils/text';
 import { RecordEntryRow } from './RecordEntryRow';
 

@@ -1,6 +1,6 @@
 import { ListHeader } from '../../../components/ListHeader';
 import { Screen } from '../../../components/Screen';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { RecordView } from './RecordView';
 
 /** The Record section pushed over Run mode, so that Back returns to the examination. */

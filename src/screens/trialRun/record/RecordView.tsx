@@ -13,7 +13,7 @@ import { SPACE } from '../../../constants/scales';
 import { searchExhibitsByNumberFirst } from '../../../rules/exhibits/exhibitSearch';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { Exhibit } from '../../../types/exhibit';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import { isBlank } from '../../../utils/text';
 import { NoMatches } from '../../filters/NoMatches';
 import { CourtDayRow } from '../courtDay/CourtDayRow';

@@ -7,7 +7,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useSheetActions } from '../../../components/useSheetActions';
 import { formatCite, formatCiteRange } from '../../../rules/cites/cites';
 import { getSourceName, isTranscript, type CiteLink } from '../../../rules/trial/citeLinks';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import { CiteSourceChoices } from './CiteSourceChoices';
 import { SpokenCite } from './SpokenCite';
 import { TranscriptPassage } from './TranscriptPassage';

@@ -9,7 +9,7 @@ import { resetStopwatch } from '../../../rules/trial/stopwatch';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { EditRule } from '../../../types/edit';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import { StepPicker } from './StepPicker';
 
 export function RunModeActions() {

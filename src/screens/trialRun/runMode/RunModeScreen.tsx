@@ -7,7 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { getOpenCourtDay } from '../../../rules/trial/recordEntries';
 import { getCurrentStep } from '../../../rules/trial/steps';
 import { useCaseData } from '../../../stores/StoreProvider';
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { joinFacts } from '../../../utils/text';
 import { OvernightNotice } from '../clock/OvernightNotice';
 import { CurrentStep } from './CurrentStep';

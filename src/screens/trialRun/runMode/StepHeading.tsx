@@ -9,7 +9,7 @@ import { RADIUS, SPACE } from '../../../constants/scales';
 import { findRecord, findRecords } from '../../../rules/records';
 import { createClipLink } from '../../../rules/trial/citeLinks';
 import { useCaseData } from '../../../stores/StoreProvider';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import type { TrialStep } from '../../../types/trialStep';
 import { isBlank, joinFacts } from '../../../utils/text';
 import { CourtDayRow } from '../courtDay/CourtDayRow';

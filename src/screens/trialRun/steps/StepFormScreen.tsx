@@ -1,4 +1,4 @@
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { StepEditor } from './StepEditor';
 
 export function StepFormScreen({ navigation, route }: ScreenProps<'StepForm'>) {

@@ -4,7 +4,7 @@ import { AddButton } from '../../../components/AddButton';
 import { Button } from '../../../components/Button';
 import { ELEVATION, RADIUS, SPACE } from '../../../constants/scales';
 import { useCaseData } from '../../../stores/StoreProvider';
-import type { AppNavigation } from '../../../types/routes/navigation';
+import type { AppNavigation } from '../../../types/navigation';
 import { StepList, type StepListProps } from './StepList';
 
 export function StepsView(listProps: StepListProps) {

@@ -1,4 +1,4 @@
-import type { ScreenProps } from '../../../types/routes/navigation';
+import type { ScreenProps } from '../../../types/navigation';
 import { WitnessEditor } from './WitnessEditor';
 
 export function WitnessProfileScreen({ navigation, route }: ScreenProps<'WitnessProfile'>) {
