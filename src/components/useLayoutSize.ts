@@ -15,3 +15,9 @@ export function useIsShortWindow(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < TALL_WINDOW_MIN_HEIGHT;
 }
+
+/** True for a phone in landscape, where controls go beside each other to save height. */
+export function useIsShortLandscape(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width > height && height < TALL_WINDOW_MIN_HEIGHT;
+}

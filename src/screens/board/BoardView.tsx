@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { defineStyles } from '../../components/theme';
+import { useIsShortLandscape } from '../../components/useLayoutSize';
 import { AudienceBar } from './audience/AudienceBar';
 import { useAudienceSync } from './audience/useAudienceSync';
 import { BoardHeader } from './controls/BoardHeader';
@@ -14,17 +15,13 @@ import { useBoardKeys } from './hooks/useBoardKeys';
 import { useShownLogging } from './hooks/useShownLogging';
 import { PresenterStage } from './stage/PresenterStage';
 
-/** Below this height, a toolbar under the exhibit would leave too little room for it. */
-const MIN_HEIGHT_FOR_BOTTOM_TOOLBAR = 500;
-
 interface BoardViewProps {
   onLeave: () => void;
 }
 
 export function BoardView({ onLeave }: BoardViewProps) {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const hasRail = width > height && height < MIN_HEIGHT_FOR_BOTTOM_TOOLBAR;
+  const hasRail = useIsShortLandscape();
   const [openSheet, setOpenSheet] = useState<'callUp' | 'menu' | 'leave' | null>(null);
   const [callUp, setCallUp] = useState({ query: '', isSideBySide: false });
   const [notice, setNotice] = useState<BoardMessage | null>(null);

@@ -1,14 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipScroller } from '../../components/ChipScroller';
 import { SearchBox } from '../../components/SearchBox';
+import { useIsShortLandscape } from '../../components/useLayoutSize';
 import { EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import { SPACE } from '../../constants/scales';
 import type { ExhibitFilter } from '../../rules/exhibits/exhibitSearch';
 import { listKeys, toggleItem } from '../../utils/collections';
-
-/** In a lower window, such as a phone in landscape, the search box and the chips share a row. */
-const MIN_HEIGHT_FOR_TWO_ROWS = 500;
 
 interface BinderFiltersProps {
   filter: ExhibitFilter;
@@ -16,8 +14,7 @@ interface BinderFiltersProps {
 }
 
 export function BinderFilters({ filter, onChange }: BinderFiltersProps) {
-  const { width, height } = useWindowDimensions();
-  const isSingleRow = height < MIN_HEIGHT_FOR_TWO_ROWS && width > height;
+  const isSingleRow = useIsShortLandscape();
   return (
     <View style={isSingleRow ? styles.row : styles.column}>
       <View style={isSingleRow && styles.search}>
