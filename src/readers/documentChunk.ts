@@ -2,6 +2,7 @@
 // that two import() targets share into a script that the web build loads at start-up.
 export { createBinderWriter } from '../writers/binder/binderWriter';
 export { writeJurySet } from '../writers/binder/jurySet';
+export { encodeDocxPaper } from '../writers/papers/docxPaper';
 export { encodePdfPaper } from '../writers/papers/pdfPaper';
 export { encodeXlsxPaper } from '../writers/papers/xlsxPaper';
 export { inspectPdf } from './attachments/inspectPdf';

@@ -22,7 +22,7 @@ const PAPER_ENCODERS: Record<PaperFileType, EncodePaper> = {
     return bytes;
   },
   async docx(paper, { reportProgress }) {
-    const { encodeDocxPaper } = await import('../../writers/papers/docxPaper');
+    const { encodeDocxPaper } = await import('../../readers/documentChunk');
     return encodeDocxPaper(paper, reportProgress);
   },
   async xlsx({ body, ...paper }, { reportProgress }) {
