@@ -12,6 +12,9 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 /** FlashList's default on a phone. In a browser it would mount twice as far beyond the viewport. */
 const DRAW_DISTANCE = 250;
 
+/** By default FlashList mounts its first rows two at a time, with a layout pass after each pair. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 8 };
+
 /** A phone's keyboard covers the last rows. A browser would also blur the search box when a filter scrolls the list. */
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
@@ -43,6 +46,7 @@ export function VirtualList<Item extends { id: string }>({
     <FlashList
       renderItem={renderExistingItem}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_RENDER_OPTIONS}
       CellRendererComponent={ListRowFrame}
       keyExtractor={getItemId}
       ItemSeparatorComponent={SEPARATORS[spacing]}

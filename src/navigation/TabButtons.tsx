@@ -54,7 +54,8 @@ const useStyles = defineStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minHeight: 56,
+    flexGrow: 1,
+    maxHeight: 56,
     borderRadius: RADIUS.control,
   },
   sidebar: {

@@ -1,4 +1,12 @@
-import { Children, useDeferredValue, useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  Children,
+  memo,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -20,10 +28,14 @@ interface FormScreenProps<Values extends FieldValues> extends PropsWithChildren 
 }
 
 /** Paints the first card before the rest mount, and keeps a render of the whole form from delaying input. */
-function DeferredCards({ children }: PropsWithChildren) {
-  const cards = Children.toArray(children);
-  return useDeferredValue(cards, cards.slice(0, 1));
-}
+const DeferredCards = memo(
+  function DeferredCards({ children }: PropsWithChildren<{ isSaving: boolean }>) {
+    const cards = Children.toArray(children);
+    return useDeferredValue(cards, cards.slice(0, 1));
+  },
+  // A form that is being saved is about to close, so its cards skip the renders that the save causes.
+  (_previousProps, { isSaving }) => isSaving,
+);
 
 /** The frame of every form: header, draft notice, scrolling cards and the Save bar. */
 export function FormScreen<Values extends FieldValues>({
@@ -72,7 +84,7 @@ export function FormScreen<Values extends FieldValues>({
         )}
         {draftStatus !== 'loading' && (
           <FormErrorContext value={errorHandlers}>
-            <DeferredCards>{children}</DeferredCards>
+            <DeferredCards isSaving={form.isSaving}>{children}</DeferredCards>
           </FormErrorContext>
         )}
       </ScrollPage>

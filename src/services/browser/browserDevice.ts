@@ -1,7 +1,6 @@
 import './coveredScreens.css';
 import './focus/focusRing.css';
 import { Asset } from 'expo-asset';
-import { enableScreens } from 'react-native-screens';
 import type { Device } from '../../types/device';
 import { commonDevice } from '../commonDevice';
 import { BrowserDateInput } from './BrowserDateInput';
@@ -31,8 +30,6 @@ function assertSecureContext() {
 
 export function createDevice(): Device {
   assertSecureContext();
-  // Off by default in a browser, where inactive tabs would then stay in the keyboard focus order.
-  enableScreens();
   enableSpaceKeyActivation();
   enableFocusManagement();
   enableListNavigation();

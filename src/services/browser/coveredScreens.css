@@ -1,10 +1,10 @@
 /*
  * React Navigation hides a covered screen with `display: none`. FlashList then measures every row as 0 high
- * and mounts them all. This hides the screen and keeps its layout, as the native navigators do.
- * `content-visibility` also spares the browser from styling and painting the screen on every frame.
+ * and mounts them all. An inactive tab gets only `z-index: -1`, which leaves it in the keyboard focus order.
+ * `content-visibility` hides both, keeps their layout, and spares the browser from painting them.
  */
 #root [aria-hidden='true'][style*='display: none'],
-#root [style*='display: none']:has(> [aria-hidden='true']) {
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
   content-visibility: hidden;
   opacity: 0;
