@@ -2,7 +2,7 @@ import type { CaseData } from '../../types/caseData';
 import type { StoredFile } from '../../types/storedFile';
 import type { ParsedTranscript, Transcript, TranscriptCover, TranscriptPage } from '../../types/transcript';
 import { formatCalendarDate } from '../../utils/calendarDates';
-import { getTranscriptNameError } from './transcriptEdits';
+import { listTranscriptsNamed } from './transcriptLookup';
 import { getSurname, matchWitness } from './witnessMatch';
 
 /** A file that has been read and waits for the user to confirm its details. */
@@ -39,8 +39,7 @@ function suggestName({ witnessName, proceeding }: TranscriptCover, fileName: str
 /** A second "Lee Dep." becomes "Lee Dep. (May 9, 2026)", or else "Lee Dep. (2)". */
 function makeNameUnique(transcript: Transcript, others: readonly Transcript[]): Transcript {
   const { name, date } = transcript;
-  const isTaken = (candidate: Transcript) =>
-    getTranscriptNameError(candidate, [...others, candidate]) !== null;
+  const isTaken = (candidate: Transcript) => listTranscriptsNamed(others, candidate.name).length > 0;
   let candidate = transcript;
   if (date && isTaken(candidate))
     candidate = { ...transcript, name: `${name} (${formatCalendarDate(date)})` };
