@@ -129,10 +129,16 @@ export function findExhibitByTypedNumber(caseData: CaseData, text: string): Exhi
   return findExhibitByNumber(caseData.exhibits, parseExhibitNumber(text, caseData));
 }
 
+/** Courts list the defendant's series (DX, DTX) after the others. */
+function comparePrefixes(first: string, second: string): number {
+  if (first === second) return 0;
+  return Number(first.startsWith('D')) - Number(second.startsWith('D')) || compareText(first, second);
+}
+
 /** A shorter suffix sorts first, which puts 12 before 12A, .2 before .10, and Z before AA. */
 export function compareExhibitNumbers(first: NumberParts, second: NumberParts): number {
   return (
-    compareText(first.prefix, second.prefix) ||
+    comparePrefixes(first.prefix, second.prefix) ||
     first.number - second.number ||
     first.suffix.length - second.suffix.length ||
     compareText(first.suffix, second.suffix)

@@ -103,7 +103,7 @@ test.each([
 
 test('lists the exhibits that are left with no file', () => {
   const { exhibitsWithoutFile } = planFiles(['1.pdf', '3.pdf', '4.pdf', '5.pdf', '12.pdf', 'DX-1.pdf']);
-  expect(exhibitsWithoutFile.map(({ label }) => label)).toEqual(['DX-2', 'PX-12A']);
+  expect(exhibitsWithoutFile.map(({ label }) => label)).toEqual(['PX-12A', 'DX-2']);
 });
 
 test.each([

@@ -34,7 +34,7 @@ const EXHIBITS = [
 const listLabels = (exhibits) => exhibits.map(({ label }) => label);
 
 test.each([
-  ['  ', ['DX-A', 'PTX-005', 'PX-2', 'PX-12', 'PX-12A', 'PX-120']],
+  ['  ', ['PTX-005', 'PX-2', 'PX-12', 'PX-12A', 'PX-120', 'DX-A']],
   ['PX 12', ['PX-12', 'PX-12A']],
   ['px-012', ['PX-12', 'PX-12A']],
   ['px12', ['PX-12', 'PX-12A']],

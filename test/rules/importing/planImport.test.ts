@@ -170,16 +170,6 @@ test('the CSV manifest imports back to the same exhibits', async () => {
   const issues = [buildIssue({ code: 'Damages, punitive' }), buildIssue({ code: '=Notice' })];
   const exhibits = [
     {
-      prefix: 'DX',
-      number: 28,
-      label: 'DX-AB',
-      title: '=SUM(A1), "net"',
-      status: 'needsFoundation',
-      source: 'N/A',
-      batesStart: '000120',
-      custodian: '="007"',
-    },
-    {
       label: 'PX-001',
       title: 'Total',
       batesStart: 'HM-100-105',
@@ -201,6 +191,16 @@ test('the CSV manifest imports back to the same exhibits', async () => {
       batesStart: 'A9',
       batesEnd: '12',
       status: 'excluded',
+    },
+    {
+      prefix: 'DX',
+      number: 28,
+      label: 'DX-AB',
+      title: '=SUM(A1), "net"',
+      status: 'needsFoundation',
+      source: 'N/A',
+      batesStart: '000120',
+      custodian: '="007"',
     },
   ].map(buildExhibit);
   const manifest = encodeManifest(buildCase({ issues, exhibits }));

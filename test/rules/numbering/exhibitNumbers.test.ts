@@ -83,7 +83,8 @@ test('padding and letter case do not change the key', () => {
 test.each([
   [['PX-2', 'PX-10', 'PX-12', 'PX-12A', 'PX-13']],
   [['PX-12.2', 'PX-12.10']],
-  [['DX-Z', 'DX-AA', 'PX-1']],
+  [['DX-Z', 'DX-AA']],
+  [['JX-3', 'PX-2', 'DX-A']],
 ])('sorts into the order %j', (labels) => {
   const numbers = labels.map((label) => parseExhibitNumber(label, CASE)).reverse();
   expect(sortExhibits(numbers).map(({ label }) => label)).toEqual(labels);

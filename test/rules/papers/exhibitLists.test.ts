@@ -73,7 +73,7 @@ describe('exhibit lists', () => {
     expect(listSections(await buildPaper('jointExhibitList', { exhibits }))).toEqual([
       ['Joint Exhibits', 'JX-1'],
       ['Plaintiff’s Exhibits', 'PX-1'],
-      ['Defendant’s Exhibits', 'DX-1', 'PX-2'],
+      ['Defendant’s Exhibits', 'PX-2', 'DX-1'],
     ]);
   });
 

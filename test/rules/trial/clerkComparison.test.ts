@@ -8,11 +8,11 @@ const unadmittedCase = buildCase({
 });
 
 test.each([
-  ['PX 1-5, 7, 12A; DX 101', 'DX-101 PX-1 PX-2 PX-3 PX-4 PX-5 PX-7 PX-12A'],
+  ['PX 1-5, 7, 12A; DX 101', 'PX-1 PX-2 PX-3 PX-4 PX-5 PX-7 PX-12A DX-101'],
   ['px-001 – px-003', 'PX-1 PX-2 PX-3'],
   ['Exhibits 1 through 3 and 9.', 'PX-1 PX-2 PX-3 PX-9'],
-  ['Admitted:\r\nDX:\r\n101\r\n\r\n102\r\nPX\t4', 'DX-101 DX-102 PX-4'],
-  ['PX-1 PX-2 DX 101 102', 'DX-101 DX-102 PX-1 PX-2'],
+  ['Admitted:\r\nDX:\r\n101\r\n\r\n102\r\nPX\t4', 'PX-4 DX-101 DX-102'],
+  ['PX-1 PX-2 DX 101 102', 'PX-1 PX-2 DX-101 DX-102'],
   ['12A-C, 13(a), 14.1-14.3', 'PX-12A PX-12B PX-12C PX-13A PX-14.1 PX-14.2 PX-14.3'],
   ['JX A-C, E', 'JX-A JX-B JX-C JX-E'],
   ['PX 2, 2, 1-2', 'PX-1 PX-2'],

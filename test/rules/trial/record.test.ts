@@ -189,7 +189,7 @@ describe('before you rest', () => {
 });
 
 test.each([
-  ['12', ['DX-12', 'PX-12', 'PX-1']],
+  ['12', ['PX-12', 'DX-12', 'PX-1']],
   ['px 12', ['PX-12']],
   ['ledger', ['PX-1']],
 ])('looking up "%s" lists %j', (query, expectedLabels) => {

@@ -43,7 +43,7 @@ test('holds admitted exhibits only', async () => {
 test('keeps two prefixes of one party apart', async () => {
   expect(
     await listPaths([ADMITTED, { ...ADMITTED, prefix: 'DX', number: 1, offeringParty: 'plaintiff' }]),
-  ).toEqual(['Plaintiff (DX)/1_Contract.pdf', 'Plaintiff (PX)/1_Contract.pdf']);
+  ).toEqual(['Plaintiff (PX)/1_Contract.pdf', 'Plaintiff (DX)/1_Contract.pdf']);
 });
 
 test('copies a file unchanged', async () => {
