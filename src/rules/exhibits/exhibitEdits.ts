@@ -4,7 +4,7 @@ import type { Exhibit } from '../../types/exhibit';
 import type { FieldErrors } from '../../utils/errors';
 import { isBlank } from '../../utils/text';
 import { getBatesError } from './bates';
-import { findExhibitByNumber } from '../numbering/exhibitNumbers';
+import { findExhibitByNumber, getNumberKey } from '../numbering/exhibitNumbers';
 import { upsertRecords } from '../links';
 import { createRecordEntry, getStatusChangeKind } from '../trial/recordEntries';
 import { findRecord } from '../records';
@@ -12,8 +12,10 @@ import { findRecord } from '../records';
 /** The checks that the Exhibit Form and the list import share. */
 export function validateExhibit(exhibits: readonly Exhibit[], exhibit: Exhibit): FieldErrors {
   const errors: FieldErrors = {};
-  const numberHolder = findExhibitByNumber(exhibits, exhibit);
-  if (numberHolder && numberHolder.id !== exhibit.id) errors.label = 'Number already used.';
+  // An edit that keeps its number cannot take another's, so it need not index every exhibit by number.
+  const savedExhibit = findRecord(exhibits, exhibit.id);
+  const hasNewNumber = !savedExhibit || getNumberKey(savedExhibit) !== getNumberKey(exhibit);
+  if (hasNewNumber && findExhibitByNumber(exhibits, exhibit)) errors.label = 'Number already used.';
   if (isBlank(exhibit.title)) errors.title = 'Title is required.';
   const batesError = getBatesError(exhibit);
   if (batesError) errors.batesEnd = batesError;
