@@ -34,7 +34,7 @@ export const WITNESS_LIST: CourtPaperDefinition = {
   fileTypes: ['pdf', 'docx', 'xlsx'],
   columns: COLUMNS,
   rowNouns: ['witness', 'witnesses'],
-  emptyMessage: 'No witnesses to list. Add them on the Witnesses tab.',
+  emptyMessage: 'No witnesses to list. In a witness’s profile, choose Ours, Will call or May call.',
   subjects: { label: 'Who is listed', listSubjects: () => SUBJECTS },
   optionNames: [],
   withheld: { kinds: ['role'], explanation: 'A role that names a confidential exhibit reads “[withheld]”.' },
