@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { Screen } from '../../components/Screen';
 import { defineStyles } from '../../components/theme';
+import { ToastClearance } from '../../components/ToastClearance';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { useTabBottomInset } from '../../components/useTabBottomInset';
 import { DISCLAIMER } from '../../constants/labels';
@@ -43,9 +44,12 @@ export function CommandCenterScreen() {
           <BackupStatusRow />
         </View>
       </ScrollView>
-      <AppText variant="caption" color="muted" style={[styles.footer, { marginBottom }]}>
-        {DISCLAIMER}
-      </AppText>
+      <View style={{ marginBottom }}>
+        <ToastClearance />
+        <AppText variant="caption" color="muted" style={styles.footer}>
+          {DISCLAIMER}
+        </AppText>
+      </View>
     </Screen>
   );
 }
