@@ -22,9 +22,9 @@ import { useBulkActions } from './useBulkActions';
 type SheetName = 'status' | 'confidentiality' | 'issues' | 'witness';
 
 /** Two rows of three on a phone, and one row in landscape and on wider screens. */
-const BUTTON_MIN_WIDTH = 104;
+const BUTTON_MIN_WIDTH = 98;
 /** A third row would leave the list no room, so a narrower bar scrolls sideways. */
-const MIN_WIDTH_FOR_TWO_ROWS = 340;
+const MIN_WIDTH_FOR_TWO_ROWS = 320;
 
 const STATUS_ICONS: Record<ExhibitStatus, IconName> = {
   draft: 'create-outline',
