@@ -48,7 +48,7 @@ export function TranscriptList() {
           )
         }
       />
-      <AddButton label="Import transcripts" onPress={() => navigation.navigate('ImportTranscripts')} />
+      <AddButton label="Add transcripts" onPress={() => navigation.navigate('ImportTranscripts')} />
     </>
   );
 }
