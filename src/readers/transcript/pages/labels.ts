@@ -30,8 +30,8 @@ const WRAPPED_FILING_STAMP = /\b(?:Page ?ID[.:# ]*|Page \d+ of)$/i;
 const OTHER_NUMBERS = new RegExp(
   [
     // The range on a condensed sheet: "3 (Pages 6 to 9)", "Page 3 (6 - 9)", "Pages 6..9"
-    String.raw`(?:Page )?(?:\d+ +)?\((?:Pages? +)?\d+ *(?:to|-|–) *\d+\)`,
-    String.raw`\d+ +\(Page +\d+\)`,
+    String.raw`(?:Page )?(?:\d{1,6} +)?\((?:Pages? +)?\d+ *(?:to|-|–) *\d+\)`,
+    String.raw`\d{1,6} +\(Page +\d+\)`,
     String.raw`Pages?:? +\d+ *(?:to|-|–|\.\.) *(?:Page )?\d+`,
     // An exhibit, a volume, or a page of an appendix: "Exhibit 4", "Vol. 2", "JA 310"
     String.raw`\b(?:Exhibit|Ex|Volume|Vol|Day|No|Suite|Appendix|Appx?|[JS]?A|S?ER|R)\.? \d\S*`,
