@@ -109,7 +109,7 @@ test('browser Back arrives at the cover, however far it goes', async ({ page }) 
 });
 
 test('a mirrored screen holds no private text at any address until mirroring stops', async ({ page }) => {
-  await getButton(page, 'Board options').click();
+  await getButton(page, 'Board actions').click();
   await getButton(page, 'This screen is mirrored').click();
   await expect(page.getByText('· Mirrored')).toBeVisible();
   await getButton(page, 'Leave the board').click();

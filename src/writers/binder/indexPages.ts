@@ -13,7 +13,7 @@ import type { OutputDocument } from './stampedPages';
 const MARGIN = 54;
 const TABLE_TOP = 84;
 const TABLE_WIDTH = LETTER_PORTRAIT.width - 2 * MARGIN;
-const FONT_SIZE = 10;
+const INDEX_FONT_SIZE = 10;
 const CELL_PADDING = 5;
 const MAX_CELL_LINE_COUNT = 40;
 const HEADER_GRAY_LEVEL = 0.92;
@@ -74,7 +74,7 @@ function createRow(
     lines: wrapAndTruncateText(getText(column), style, column.width - 2 * CELL_PADDING, MAX_CELL_LINE_COUNT),
   }));
   const lineCount = Math.max(...cells.map(({ lines }) => lines.length));
-  return { cells, style, height: lineCount * FONT_SIZE * LINE_HEIGHT_RATIO + 2 * CELL_PADDING };
+  return { cells, style, height: lineCount * INDEX_FONT_SIZE * LINE_HEIGHT_RATIO + 2 * CELL_PADDING };
 }
 
 function drawRow(canvas: PageCanvas, { cells, style, height }: TableRow, top: number): void {
@@ -120,12 +120,16 @@ export async function insertIndex(
 ): Promise<PdfRef> {
   const { pdf, fonts } = document;
   const columns = selectColumns(entries);
-  const header = createRow(columns, { font: fonts.bold, fontSize: FONT_SIZE }, ({ heading }) => heading);
+  const header = createRow(
+    columns,
+    { font: fonts.bold, fontSize: INDEX_FONT_SIZE },
+    ({ heading }) => heading,
+  );
   const firstPage = startIndexPage(document, header, 0);
   let page = firstPage;
 
   for (const entry of entries) {
-    const row = createRow(columns, { font: fonts.regular, fontSize: FONT_SIZE }, ({ getText }) =>
+    const row = createRow(columns, { font: fonts.regular, fontSize: INDEX_FONT_SIZE }, ({ getText }) =>
       getText(entry),
     );
     if (page.top + row.height > LETTER_PORTRAIT.height - MARGIN) {

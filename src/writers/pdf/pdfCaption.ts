@@ -4,7 +4,7 @@ import type { PageCanvas, TextBox } from './pageCanvas';
 import type { PdfFonts } from './pdfFonts';
 import { wrapText, type TextStyle } from './textLayout';
 
-const FONT_SIZE = 12;
+const CAPTION_FONT_SIZE = 12;
 const BLOCK_GAP = 14;
 const LINE_GAP = 4;
 const ROLE_INDENT = 72;
@@ -17,8 +17,8 @@ export function drawCaption(
   { left, top, width }: TextBox,
 ): number {
   const { courtLines, partyLines, docketLines } = formatCaption(caption);
-  const regularStyle = { font: fonts.regular, fontSize: FONT_SIZE };
-  const boldStyle = { font: fonts.bold, fontSize: FONT_SIZE };
+  const regularStyle = { font: fonts.regular, fontSize: CAPTION_FONT_SIZE };
+  const boldStyle = { font: fonts.bold, fontSize: CAPTION_FONT_SIZE };
   const drawText = (text: string, style: TextStyle, box: TextBox, alignment?: 'center') =>
     canvas.drawLines(wrapText(text, style, box.width), style, box, alignment);
 

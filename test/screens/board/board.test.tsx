@@ -94,7 +94,7 @@ test('calling up an Excluded exhibit asks first, without naming its status or ti
 test('saves a highlight in page coordinates', async () => {
   const { readStoredCase } = await renderBoard();
   await highlightPage();
-  await pressControl('Board options');
+  await pressControl('Board actions');
   await pressControl('Save mark-up');
   await screen.findByText('Mark-up saved.');
   const [{ points }] = (await readStoredCase()).boardItems[0].markup.marks;

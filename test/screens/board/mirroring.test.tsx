@@ -9,7 +9,7 @@ const COVER_HEADING = 'No exhibit on display';
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 
 async function startMirroring() {
-  await pressControl('Board options');
+  await pressControl('Board actions');
   await pressControl('This screen is mirrored');
   await screen.findByText(/· Mirrored/);
 }

@@ -55,7 +55,7 @@ export function BoardHeader({ onLeave, onOpenMenu }: BoardHeaderProps) {
           <ViewportButtons zoom={zoom} disabled={!pane?.hasPages} onViewportChange={updateViewport} />
         </>
       )}
-      <IconButton icon="ellipsis-horizontal" label="Board options" onPress={onOpenMenu} />
+      <IconButton icon="ellipsis-horizontal" label="Board actions" onPress={onOpenMenu} />
     </View>
   );
 }

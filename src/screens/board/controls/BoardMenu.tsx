@@ -42,5 +42,5 @@ export function BoardMenu({ isOpen, onClose, onSaved, onError }: BoardMenuProps)
     onPress: () => setIsMirrored(!isMirrored),
   });
 
-  return <MenuSheet title="Board options" isOpen={isOpen} onClose={onClose} items={items} />;
+  return <MenuSheet title="Board actions" isOpen={isOpen} onClose={onClose} items={items} />;
 }
