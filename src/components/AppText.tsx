@@ -1,7 +1,7 @@
 import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
-import { resolveColor, type ColorRole, type Tone } from '../constants/palette';
+import { COLOR_NAMES, resolveColor, type ColorRole, type Tone } from '../constants/palette';
 import { TEXT_STYLES } from '../constants/scales';
-import { usePalette } from './theme';
+import { defineStyles } from './theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -18,14 +18,19 @@ function scaleLineLimit({ numberOfLines, maxFontSizeMultiplier }: TextProps): nu
 }
 
 export function AppText({ variant = 'body', color = 'text', isFigure, style, ...textProps }: AppTextProps) {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
       numberOfLines={scaleLineLimit(textProps)}
-      style={[styles[variant], isFigure && styles.figure, { color: resolveColor(palette, color) }, style]}
+      style={[styles[variant], isFigure && styles.figure, colorStyles[color], style]}
     />
   );
 }
 
 const styles = StyleSheet.create({ ...TEXT_STYLES, figure: { fontVariant: ['tabular-nums'] } });
+
+// An inline style would be processed again on each render of each text.
+const useColorStyles = defineStyles((palette) =>
+  Object.fromEntries(COLOR_NAMES.map((name) => [name, { color: resolveColor(palette, name) }])),
+);

@@ -48,6 +48,8 @@ const LIGHT_ROLES = {
 
 export type ColorRole = keyof typeof LIGHT_ROLES;
 
+export const COLOR_NAMES = Object.keys({ ...LIGHT_ROLES, ...LIGHT_TONES }) as (ColorRole | Tone)[];
+
 export interface Palette extends Record<ColorRole, string> {
   scheme: 'light' | 'dark';
   tones: Tones;

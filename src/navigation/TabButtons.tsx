@@ -1,4 +1,5 @@
 import type { NavigationHelpers, NavigationState, ParamListBase } from '@react-navigation/native';
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -18,34 +19,41 @@ interface TabButtonsProps extends TabBarProps {
   variant: 'pill' | 'rail' | 'sidebar';
 }
 
-export function TabButtons({ state, navigation, variant }: TabButtonsProps) {
+interface TabButtonProps extends Omit<TabButtonsProps, 'state'> {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({ tab, isSelected, navigation, variant }: TabButtonProps) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isSidebar = variant === 'sidebar';
   const hasRoomForLabels = isSidebar || (width >= MIN_WIDTH_FOR_LABELS && fontScale <= 1);
+  const label = isSidebar ? tab.fullLabel : tab.label;
+  const color = isSelected ? 'teal' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(tab.name)}
+      style={[styles[variant], isSelected && styles.selected]}
+    >
+      <Icon name={isSelected ? tab.activeIcon : tab.icon} size={22} color={color} />
+      {hasRoomForLabels && (
+        <AppText variant={isSidebar ? 'label' : 'tabLabel'} color={color} style={styles.label}>
+          {label}
+        </AppText>
+      )}
+    </Touchable>
+  );
+});
 
-  return TABS.map((tab) => {
-    const isSelected = state.routes[state.index]?.name === tab.name;
-    const label = isSidebar ? tab.fullLabel : tab.label;
-    const color = isSelected ? 'teal' : 'secondary';
-    return (
-      <Touchable
-        key={tab.name}
-        role="tab"
-        label={label}
-        aria-selected={isSelected}
-        onPress={() => navigation.navigate(tab.name)}
-        style={[styles[variant], isSelected && styles.selected]}
-      >
-        <Icon name={isSelected ? tab.activeIcon : tab.icon} size={22} color={color} />
-        {hasRoomForLabels && (
-          <AppText variant={isSidebar ? 'label' : 'tabLabel'} color={color} style={styles.label}>
-            {label}
-          </AppText>
-        )}
-      </Touchable>
-    );
-  });
+export function TabButtons({ state, ...buttonProps }: TabButtonsProps) {
+  const selectedName = state.routes[state.index]?.name;
+  return TABS.map((tab) => (
+    <TabButton key={tab.name} {...buttonProps} tab={tab} isSelected={tab.name === selectedName} />
+  ));
 }
 
 const useStyles = defineStyles((palette) => ({

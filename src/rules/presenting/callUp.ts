@@ -40,6 +40,12 @@ const getSearchText = memoizeByReference((exhibit: Exhibit) =>
   toSearchText([exhibit.label, getNumberKey(exhibit), getPublicTitle(exhibit)].join('|')),
 );
 
+/** Returns the exhibits whose number or public title contains `query`. */
+export function searchPublicText(exhibits: readonly Exhibit[], query: string): Exhibit[] {
+  const searchText = toSearchText(query);
+  return exhibits.filter((exhibit) => getSearchText(exhibit).includes(searchText));
+}
+
 function createMatch(exhibit: Exhibit, pageNumber = 1): CallUpMatch {
   return { id: `${exhibit.id}:${pageNumber}`, exhibit, pageNumber };
 }
@@ -70,10 +76,7 @@ export function findCallUpMatches(caseData: CaseData, query: string): CallUpResu
     const pageNumber = findBatesPage(exhibit, batesNumber);
     return pageNumber === null ? [] : createMatch(exhibit, pageNumber);
   });
-  const searchText = toSearchText(text);
-  const partialMatches = exhibits
-    .filter((exhibit) => getSearchText(exhibit).includes(searchText))
-    .map((exhibit) => createMatch(exhibit));
+  const partialMatches = searchPublicText(exhibits, text).map((exhibit) => createMatch(exhibit));
 
   const matches = [...(numberMatch ? [numberMatch] : []), ...batesMatches, ...partialMatches];
   // Bare digits could be a mistyped exhibit number, and padded ones could be either kind of number.

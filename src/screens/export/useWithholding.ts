@@ -9,7 +9,7 @@ import type { ReportProgress } from '../../types/progress';
 import { CancelledError } from '../../utils/errors';
 import { yieldToUi } from '../../utils/yieldToUi';
 
-const YIELD_INTERVAL_MS = 30;
+const YIELD_INTERVAL_MS = 12;
 
 function createBackgroundProgress(isCancelled: () => boolean): ReportProgress {
   let nextYieldTime = Date.now() + YIELD_INTERVAL_MS;
@@ -39,6 +39,7 @@ export function useWithholding(includesConfidential: boolean): Withholding | nul
         currentCase = caseData;
         const isCancelled = () => currentCase !== caseData;
         // The screen paints before the rule builds its indexes.
+        await new Promise(requestAnimationFrame);
         await yieldToUi();
         try {
           const withholding = await loadWithholding(

@@ -5,6 +5,7 @@ import { ExhibitTile } from '../../../components/ExhibitTile';
 import { TextField } from '../../../components/inputs/TextField';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
+import { useSearchWarmup } from '../../../components/useSearchWarmup';
 import { VirtualList } from '../../../components/VirtualList';
 import { REFERENCE_INPUT_PROPS } from '../../../constants/board';
 import { CONFIDENTIALITY_LABELS } from '../../../constants/labels';
@@ -15,6 +16,7 @@ import {
   findCallUpMatches,
   getCallUpError,
   getPublicTitle,
+  searchPublicText,
   type CallUpMatch,
 } from '../../../rules/presenting/callUp';
 import { useBoardStore } from '../../../stores/board/boardStore';
@@ -55,6 +57,7 @@ function CallUpList({ query, isSideBySide, onQueryChange, onClose }: CallUpListP
   const { callUpExhibit } = useBoardStore().getState();
   const confirmShow = useShowConfirmation();
   const [error, setError] = useState<string>();
+  useSearchWarmup(caseData.exhibits, searchPublicText);
   // Not deferred: FlashList stores `data` during render, so an interrupted render gives it undefined items.
   const { matches, exactMatch } = useMemo(() => findCallUpMatches(caseData, query), [caseData, query]);
 
