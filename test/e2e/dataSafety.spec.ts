@@ -72,6 +72,7 @@ test('damaged text is still stored after recovery and further use', async ({ pag
   await getButton(page, 'Carry on from what was read').click();
   await confirmDialog(page, 'Carry on');
   await saveCourt(page, 'D. Or.');
+  await expect(page).toHaveURL(/center$/);
   await page.reload();
   await saveCourt(page, 'D. Idaho');
   expect((await readStoredEntries(page)).map(([, value]) => value)).toContain(DAMAGED_TEXT);

@@ -51,6 +51,7 @@ test('a renamed column survives a reload and is printed', async ({ page }) => {
   await getButton(page, 'Edit columns').click();
   await getField(page, 'Heading for Ruling').fill('Court Use Only');
   await saveForm(page);
+  await expect(page).toHaveURL(/export$/);
   await page.reload();
   await getText(page, 'Exhibit list').click();
   await chooseOption(page, 'File type', 'Word');
