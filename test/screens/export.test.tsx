@@ -89,7 +89,7 @@ test('a dialog names a character that the PDF font lacks', async () => {
 test('a paper with no rows says what to do and cannot be shared', async () => {
   await renderExportTab();
   await pressControl(/Witness list/);
-  expect(await screen.findByText(/Add them on the Witnesses tab/)).toBeOnTheScreen();
+  expect(await screen.findByText(/No witnesses to list/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export as PDF' })).toBeDisabled();
 });
 
