@@ -39,6 +39,8 @@ export function CurrentStep({ step }: CurrentStepProps) {
       <VirtualList
         ref={listRef}
         data={outline.lines}
+        // Row heights are estimated by type. A heading's height would mount far too many lines.
+        getItemType={({ isHeading }) => (isHeading ? 'heading' : 'line')}
         initialScrollIndex={outline.initialIndex}
         onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
           if (firstItem) outline.setFirstVisibleIndex(firstItem.index ?? 0);
