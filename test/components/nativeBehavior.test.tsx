@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { Dimensions, Modal, Platform, ScrollView } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -11,7 +12,9 @@ const INSETS = { top: 0, right: 0, bottom: 48, left: 0 };
 
 function renderWithInsets(element, width) {
   Dimensions.set({ window: { width, height: 900, scale: 2, fontScale: 1 } });
-  render(<SafeAreaInsetsContext value={INSETS}>{element}</SafeAreaInsetsContext>);
+  render(<SafeAreaInsetsContext value={INSETS}>{element}</SafeAreaInsetsContext>, {
+    wrapper: NavigationContainer,
+  });
 }
 
 test.each([
