@@ -9,14 +9,15 @@ interface TruncatedListProps<Item> {
   items: readonly Item[];
   /** The returned element needs a `key`. */
   renderItem: (item: Item) => ReactElement;
+  gap?: number;
 }
 
-/** Rows inside a card, where a virtualized list cannot nest. It mounts a few and offers the rest. */
-export function TruncatedList<Item>({ items, renderItem }: TruncatedListProps<Item>) {
+/** Items inside a card or form, where a virtualized list cannot nest. It mounts a few and offers the rest. */
+export function TruncatedList<Item>({ items, renderItem, gap }: TruncatedListProps<Item>) {
   const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
   if (items.length === 0) return null;
   return (
-    <View>
+    <View style={{ gap }}>
       {items.slice(0, visibleCount).map((item) => renderItem(item))}
       {items.length > visibleCount && (
         <Button

@@ -7,6 +7,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
+import { TruncatedList } from '../../components/TruncatedList';
+import { SPACE } from '../../constants/scales';
 import { useFileDrop } from '../../components/useFileDrop';
 import { findRecord } from '../../rules/records';
 import { getTranscriptNameError } from '../../rules/transcripts/transcriptEdits';
@@ -47,16 +49,20 @@ export function ImportTranscriptsScreen({ navigation }: ScreenProps<'ImportTrans
         {refusedFiles.map(({ fileName, reason }, index) => (
           <Notice key={index} tone="danger" message={`Can’t import ${fileName}. ${reason}`} />
         ))}
-        {imports.map((pendingImport) => (
-          <PendingImportCard
-            key={pendingImport.transcript.id}
-            pendingImport={pendingImport}
-            nameError={getTranscriptNameError(pendingImport.transcript, allTranscripts)}
-            startsWithPreview={imports.length === 1}
-            onChange={updateImport}
-            onRemove={removeImport}
-          />
-        ))}
+        <TruncatedList
+          items={imports}
+          gap={SPACE.md}
+          renderItem={(pendingImport) => (
+            <PendingImportCard
+              key={pendingImport.transcript.id}
+              pendingImport={pendingImport}
+              nameError={getTranscriptNameError(pendingImport.transcript, allTranscripts)}
+              startsWithPreview={imports.length === 1}
+              onChange={updateImport}
+              onRemove={removeImport}
+            />
+          )}
+        />
         {hasImports ? (
           <Button label="Add more files" icon="add" variant="outline" onPress={chooseFiles} />
         ) : (
