@@ -51,9 +51,8 @@ test('a renamed column survives a reload and is printed', async ({ page }) => {
   await getButton(page, 'Edit columns').click();
   await getField(page, 'Heading for Ruling').fill('Court Use Only');
   await saveForm(page);
-  await expect(page).toHaveURL(/export$/);
+  await expect(page).toHaveURL(/export-paper/);
   await page.reload();
-  await getText(page, 'Exhibit list').click();
   await chooseOption(page, 'File type', 'Word');
   const { buffer } = await downloadFile(page, getButton(page, 'Export as Word'));
   expect(strFromU8(unzipSync(buffer)['word/document.xml'])).toContain('Court Use Only');
