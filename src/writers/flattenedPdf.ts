@@ -29,17 +29,22 @@ function formatOpaqueBox(pdf: PDF, annotation: PdfDict): string {
   return `\n${formatOperands(color)} ${colorOperator} ${formatOperands([x, y, width, height])} re f`;
 }
 
-/** Returns a copy whose page content includes its annotations. `fontFile` draws form values. */
-export async function flattenPdf(bytes: Uint8Array, fontFile: Uint8Array): Promise<Uint8Array> {
+/**
+ * Returns a copy that holds only what the pages show, with the annotations in the page content. Document
+ * properties, comments, bookmarks and embedded files are not copied. `fontFile` draws form values.
+ */
+export async function flattenPdf(
+  bytes: Uint8Array,
+  fontFile: Uint8Array,
+  reportProgress = ignoreProgress,
+): Promise<Uint8Array> {
   const pdf = PDF.create();
-  for (const source of await importPdfPages(pdf, bytes, { fontFile, beforePage: ignoreProgress })) {
+  for (const source of await importPdfPages(pdf, bytes, { fontFile, beforePage: reportProgress })) {
     const { x, y, width, height } = getUprightBounds(source);
     const page = addPageForSource(pdf, source, { width, height });
     appendSourceContent(pdf, page, source, source.orientation.multiply(Matrix.translate(-x, -y)));
     const boxOperators = source.annotations.map((annotation) => formatOpaqueBox(pdf, annotation)).join('');
     if (boxOperators !== '') page.dict.getArray('Contents')?.push(getContentStream(pdf, boxOperators));
   }
-  return concatenateBytes(
-    await serializePdf(pdf, { title: '', compressesStreams: false, reportProgress: ignoreProgress }),
-  );
+  return concatenateBytes(await serializePdf(pdf, { title: '', compressesStreams: false, reportProgress }));
 }

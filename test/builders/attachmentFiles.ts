@@ -9,6 +9,13 @@ export const JPEG_BYTES = new Uint8Array(
   ),
 );
 
+/** `JPEG_BYTES` with one more header segment. */
+export function buildJpegWithSegment(marker, content) {
+  const segment = Buffer.concat([Buffer.of(0xff, marker, 0, 0), Buffer.from(content)]);
+  segment.writeUInt16BE(segment.length - 2, 2);
+  return Buffer.concat([JPEG_BYTES.subarray(0, 2), segment, JPEG_BYTES.subarray(2)]);
+}
+
 function buildPngChunk(type, data) {
   const chunk = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
   chunk.writeUInt32BE(data.length);
@@ -17,7 +24,7 @@ function buildPngChunk(type, data) {
 }
 
 /** A square greyscale PNG: black, or fully transparent with `hasAlpha`. `isInterlaced` needs a `size` of 1. */
-export function buildPng({ size = 2, hasAlpha = false, isInterlaced = false } = {}) {
+export function buildPng({ size = 2, hasAlpha = false, isInterlaced = false, extraChunks = {} } = {}) {
   const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, hasAlpha ? 4 : 0, 0, 0, Number(isInterlaced)]);
   header.writeUInt32BE(size, 0);
   header.writeUInt32BE(size, 4);
@@ -25,6 +32,7 @@ export function buildPng({ size = 2, hasAlpha = false, isInterlaced = false } = 
   return Buffer.concat([
     Buffer.from('\x89PNG\r\n\x1a\n', 'latin1'),
     buildPngChunk('IHDR', header),
+    ...Object.entries(extraChunks).map(([type, data]) => buildPngChunk(type, Buffer.from(data))),
     buildPngChunk('IDAT', deflateSync(Buffer.alloc(size * rowLength))),
     buildPngChunk('IEND', Buffer.alloc(0)),
   ]);

@@ -81,7 +81,9 @@ async function storePdf(device, text, name) {
 }
 
 async function storeImage(device, text, name) {
-  const storedFile = await storeFile(device, CASE_ID, Buffer.concat([JPEG_BYTES, Buffer.from(text)]), 'jpg');
+  // Only the compressed data, before the end marker, survives the removal of metadata.
+  const bytes = Buffer.concat([JPEG_BYTES.subarray(0, -2), Buffer.from(text), JPEG_BYTES.subarray(-2)]);
+  const storedFile = await storeFile(device, CASE_ID, bytes, 'jpg');
   return {
     ...storedFile,
     originalName: `${name}.jpg`,

@@ -10,7 +10,7 @@ const INVISIBLE_ANNOTATION_SUBTYPES = ['Link', 'Popup'];
 
 type PdfInspection =
   | { status: 'readable'; pageCount: number; hasAnnotations: boolean }
-  | { status: 'damaged' | 'needsPassword' };
+  | { status: 'damaged' | 'needsPassword' | 'unpaged' };
 
 /** The parser rebuilds a truncated file from the objects that remain, and reports no error. */
 function isTruncated(pdf: PDF, bytes: Uint8Array): boolean {
@@ -21,6 +21,12 @@ function isTruncated(pdf: PDF, bytes: Uint8Array): boolean {
 function hasMissingPages(pdf: PDF): boolean {
   const pageTree = pdf.getCatalog().getDict('Pages', (reference) => pdf.getObject(reference));
   return pdf.getPageCount() < Math.max(1, pageTree?.getNumber('Count')?.value ?? 0);
+}
+
+/** The pages of a portfolio or a dynamic (XFA) form are only a notice. Its content lies outside them. */
+function isUnpaged(pdf: PDF): boolean {
+  const catalog = pdf.getCatalog();
+  return catalog.has('Collection') || catalog.getBool('NeedsRendering')?.value === true;
 }
 
 function hasAnnotations(pdf: PDF): boolean {
@@ -38,6 +44,7 @@ export async function inspectPdf(bytes: Uint8Array): Promise<PdfInspection> {
     const pdf = await PDF.load(bytes);
     if (pdf.isEncrypted && !pdf.isAuthenticated) return { status: 'needsPassword' };
     if (isTruncated(pdf, bytes) || hasMissingPages(pdf)) return { status: 'damaged' };
+    if (isUnpaged(pdf)) return { status: 'unpaged' };
     return { status: 'readable', pageCount: pdf.getPageCount(), hasAnnotations: hasAnnotations(pdf) };
   } catch {
     return { status: 'damaged' };

@@ -1,57 +1,55 @@
-import { concatenateBytes, createDataView } from '../../utils/bytes';
+import { createDataView } from '../../utils/bytes';
 
 const MARKER_PREFIX = 0xff;
 const MARKER_LENGTH = 2;
-const START_OF_SCAN = 0xda;
+const RESTART_MARKERS = { first: 0xd0, last: 0xd7 };
+const START_OF_IMAGE = 0xd8;
 const END_OF_IMAGE = 0xd9;
-const COMMENT = 0xfe;
-/** APP1 to APP13 hold EXIF, XMP, IPTC and previews. APP0 and APP14 are needed to decode the colours. */
-const METADATA_MARKERS = { first: 0xe1, last: 0xed };
+const START_OF_SCAN = 0xda;
 
-interface Segment {
+export interface JpegSegment {
   marker: number;
-  start: number;
-  end: number;
+  /** From the marker on. Those of a scan include its compressed data. */
+  bytes: Uint8Array;
 }
 
-/** Skips whole segments, because the EXIF segment holds a thumbnail with markers of its own. */
-function readHeader(bytes: Uint8Array): { segments: Segment[]; scanOffset: number } {
-  const view = createDataView(bytes);
-  const segments: Segment[] = [];
-  let offset = MARKER_LENGTH;
-  while (offset + 4 <= bytes.length) {
-    const marker = view.getUint8(offset + 1);
-    if (bytes[offset] !== MARKER_PREFIX || marker === MARKER_PREFIX) {
-      offset += 1;
-      continue;
-    }
-    if (marker === START_OF_SCAN) return { segments, scanOffset: offset };
-    const end = offset + MARKER_LENGTH + view.getUint16(offset + MARKER_LENGTH);
-    segments.push({ marker, start: offset, end });
-    offset = end;
+/** After `MARKER_PREFIX`, 0 escapes a data byte, 0xff is padding, and a restart marker is part of its scan. */
+function isSegmentMarker(byte = 0): boolean {
+  return (
+    byte !== 0 && byte !== MARKER_PREFIX && (byte < RESTART_MARKERS.first || byte > RESTART_MARKERS.last)
+  );
+}
+
+/** Returns `bytes.length` when no segment starts at or after `fromOffset`. */
+function findSegmentOffset(bytes: Uint8Array, fromOffset: number): number {
+  let offset = bytes.indexOf(MARKER_PREFIX, fromOffset);
+  while (offset >= 0 && !isSegmentMarker(bytes[offset + 1]))
+    offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
+  return offset < 0 ? bytes.length : offset;
+}
+
+/** Goes by the declared length, because the EXIF segment holds a thumbnail with markers of its own. */
+function findSegmentEnd(bytes: Uint8Array, offset: number, marker: number): number {
+  const lengthOffset = offset + MARKER_LENGTH;
+  if (marker === START_OF_IMAGE || marker === END_OF_IMAGE) return lengthOffset;
+  if (lengthOffset + 2 > bytes.length) return bytes.length;
+  const end = lengthOffset + createDataView(bytes).getUint16(lengthOffset);
+  return marker === START_OF_SCAN ? findSegmentOffset(bytes, end) : end;
+}
+
+/** Stops at the end marker, after which cameras append further images or a video. It decodes no pixels. */
+export function listJpegSegments(bytes: Uint8Array): JpegSegment[] {
+  const segments: JpegSegment[] = [];
+  let offset = findSegmentOffset(bytes, 0);
+  while (offset < bytes.length && segments.at(-1)?.marker !== END_OF_IMAGE) {
+    const marker = bytes[offset + 1] ?? 0;
+    const end = findSegmentEnd(bytes, offset, marker);
+    segments.push({ marker, bytes: bytes.subarray(offset, end) });
+    offset = findSegmentOffset(bytes, end);
   }
-  return { segments, scanOffset: bytes.length };
+  return segments;
 }
 
-/** Cameras append data after the end marker, so the marker need not be the last two bytes. */
 export function hasJpegEndMarker(bytes: Uint8Array): boolean {
-  const { scanOffset } = readHeader(bytes);
-  for (let offset = bytes.length - MARKER_LENGTH; offset > scanOffset; offset--) {
-    if (bytes[offset] === MARKER_PREFIX && bytes[offset + 1] === END_OF_IMAGE) return true;
-  }
-  return false;
-}
-
-function isMetadata({ marker }: Segment): boolean {
-  return marker === COMMENT || (marker >= METADATA_MARKERS.first && marker <= METADATA_MARKERS.last);
-}
-
-/** Removes the location, camera data, comments and thumbnail, which can show the photo before it was cropped. */
-export function removeJpegMetadata(bytes: Uint8Array): Uint8Array {
-  const { segments, scanOffset } = readHeader(bytes);
-  return concatenateBytes([
-    bytes.subarray(0, MARKER_LENGTH),
-    ...segments.filter((segment) => !isMetadata(segment)).map(({ start, end }) => bytes.subarray(start, end)),
-    bytes.subarray(scanOffset),
-  ]);
+  return listJpegSegments(bytes).at(-1)?.marker === END_OF_IMAGE;
 }

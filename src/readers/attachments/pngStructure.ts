@@ -1,6 +1,6 @@
 import { createDataView, toBinaryString } from '../../utils/bytes';
 
-const SIGNATURE_LENGTH = 8;
+export const PNG_SIGNATURE_LENGTH = 8;
 /** The length, type and CRC fields around a chunk's data. */
 const CHUNK_OVERHEAD = 12;
 const HEADER_OFFSETS = { width: 16, height: 20, bitDepth: 24, colorType: 25, interlaceMethod: 28 };
@@ -9,6 +9,8 @@ const COLOR_TYPE_FLAGS = { palette: 1, color: 2, alpha: 4 };
 interface PngChunk {
   type: string;
   data: Uint8Array;
+  /** `data` with the fields around it. */
+  bytes: Uint8Array;
 }
 
 export interface PngStructure {
@@ -26,11 +28,12 @@ export interface PngStructure {
 export function readPngStructure(bytes: Uint8Array): PngStructure {
   const view = createDataView(bytes);
   const chunks: PngChunk[] = [];
-  let offset = SIGNATURE_LENGTH;
+  let offset = PNG_SIGNATURE_LENGTH;
   while (offset + CHUNK_OVERHEAD <= bytes.length) {
     const dataLength = view.getUint32(offset);
-    const type = toBinaryString(bytes.subarray(offset + 4, offset + 8));
-    chunks.push({ type, data: bytes.subarray(offset + 8, offset + 8 + dataLength) });
+    const chunkBytes = bytes.subarray(offset, offset + CHUNK_OVERHEAD + dataLength);
+    const type = toBinaryString(chunkBytes.subarray(4, 8));
+    chunks.push({ type, data: chunkBytes.subarray(8, 8 + dataLength), bytes: chunkBytes });
     offset += CHUNK_OVERHEAD + dataLength;
   }
 

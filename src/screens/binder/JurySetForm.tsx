@@ -14,7 +14,7 @@ import { getJuryFile, listAdmittedExhibits, listJurySetEntries } from '../../rul
 import { toCourtCase } from '../../rules/withholding/courtCase';
 import { createJurySetFormat } from '../../services/binder/jurySetFormat';
 import { DEFAULT_EXPORT_OPTIONS } from '../../types/exportFormat';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinFacts } from '../../utils/text';
 import { useShareExport } from '../export/useShareExport';
 import { useWithholding } from '../export/useWithholding';
 import { MissingFilesCard } from './MissingFilesCard';
@@ -94,7 +94,10 @@ export function JurySetForm({ admittedCount, confidentialItems }: JurySetFormPro
                 key={exhibit.id}
                 variant="flat"
                 title={fileName}
-                facts={directory}
+                facts={joinFacts([
+                  directory,
+                  exhibit.file?.kind === 'other' && 'Unchanged, with its metadata',
+                ])}
                 leading={<ExhibitTile exhibit={exhibit} />}
               />
             )}

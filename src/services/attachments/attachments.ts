@@ -30,10 +30,13 @@ async function readPickedFile(file: PickedFile): Promise<Uint8Array> {
   return bytes;
 }
 
-async function inspectReadablePdf(bytes: Uint8Array, fileName: string) {
+async function describePdf(bytes: Uint8Array, fileName: string): Promise<Partial<Attachment>> {
   const { inspectPdf } = await import('../../readers/documentChunk');
   const inspection = await inspectPdf(bytes);
-  if (inspection.status === 'readable') return inspection;
+  if (inspection.status === 'readable') {
+    return { kind: 'pdf', pageCount: inspection.pageCount, hasAnnotations: inspection.hasAnnotations };
+  }
+  if (inspection.status === 'unpaged') return { kind: 'other' };
   if (inspection.status === 'damaged') throw createDamagedFileError(fileName);
   throw new UserError(`${fileName} needs a password. Save a copy without the password and attach that.`);
 }
@@ -86,8 +89,8 @@ export async function storeAttachment(device: Device, caseId: string, file: Pick
   }
 
   if (format === 'pdf') {
-    const { pageCount, hasAnnotations } = await inspectReadablePdf(bytes, file.name);
-    return { ...(await storeOriginal()), kind: 'pdf', pageCount, hasAnnotations };
+    const pdfFields = await describePdf(bytes, file.name);
+    return { ...(await storeOriginal()), ...pdfFields };
   }
 
   if (isImageTruncated(bytes, format)) throw createDamagedFileError(file.name);

@@ -65,7 +65,7 @@ export function createExhibitStamper(
     const bytes = await context.readFile(file);
     try {
       if (bytes && exhibit.file?.kind === 'pdf') return await importPdfPages(pdf, bytes, importOptions);
-      if (bytes) return [importImagePage(pdf, bytes)];
+      if (bytes) return [await importImagePage(pdf, bytes)];
     } catch (error) {
       if (error instanceof CancelledError) throw error;
     }

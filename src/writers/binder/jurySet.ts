@@ -2,7 +2,9 @@ import { getPrintableFile } from '../../rules/binder/binderContents';
 import { getJuryFile, listJurySetEntries } from '../../rules/binder/jurySet';
 import type { CaseCaption, CourtExhibit } from '../../types/courtCase';
 import type { WriteChunk } from '../../types/files';
-import { UserError } from '../../utils/errors';
+import { CancelledError, UserError } from '../../utils/errors';
+import { flattenPdf } from '../flattenedPdf';
+import { removeImageMetadata } from '../imageMetadata';
 import { writeZip } from '../zip';
 import { createExhibitStamper, writeStampedExhibit, type StampingContext } from './exhibitStamper';
 
@@ -26,10 +28,23 @@ export function writeJurySet(
   );
   const { unreadableLabels } = stamper.result;
 
+  /** Resolves to null for a damaged file. A spreadsheet or a video is itself the exhibit, and stays as it is. */
+  async function removeMetadata({ file }: CourtExhibit, bytes: Uint8Array): Promise<Uint8Array | null> {
+    if (file?.kind === 'image') return removeImageMetadata(bytes);
+    if (file?.kind !== 'pdf') return bytes;
+    try {
+      return await flattenPdf(bytes, context.fontFiles.regular, reportProgress);
+    } catch (error) {
+      if (error instanceof CancelledError) throw error;
+      return null;
+    }
+  }
+
   async function getExhibitParts(exhibit: CourtExhibit): Promise<Uint8Array[] | null> {
     if (addsStickers && getPrintableFile(exhibit)) return writeStampedExhibit(stamper, exhibit);
     const file = getJuryFile(exhibit);
-    const bytes = file && (await context.readFile(file));
+    const storedBytes = file && (await context.readFile(file));
+    const bytes = storedBytes && (await removeMetadata(exhibit, storedBytes));
     return bytes && [bytes];
   }
 

@@ -8,6 +8,7 @@ import type { CaseData } from '../../types/caseData';
 import type { Attachment, Exhibit } from '../../types/exhibit';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { formatCount, isBlank, joinFacts } from '../../utils/text';
+import { removeImageMetadata } from '../imageMetadata';
 import { renderFacts, renderHtml, type Markup } from './html';
 import { createTableSection, type PacketSection } from './section';
 
@@ -79,8 +80,9 @@ async function renderAttachment(
   if (Math.max(attachment.byteSize, imageFile.byteSize) > MAX_IMAGE_BYTES) {
     return renderNote(`Image omitted, larger than 2 MB: ${originalName}`);
   }
-  const bytes = await readStoredFile(imageFile.storedName);
-  if (!bytes) return renderNote(`Image omitted, its file is missing: ${originalName}`);
+  const storedBytes = await readStoredFile(imageFile.storedName);
+  const bytes = storedBytes && (await removeImageMetadata(storedBytes));
+  if (!bytes) return renderNote(`Image omitted, its file is missing or damaged: ${originalName}`);
   const mimeType = rendition ? 'image/jpeg' : attachment.mimeType;
   return renderHtml`<img alt="Image of ${label}" src="data:${mimeType};base64,${{ markup: toBase64(bytes) }}">`;
 }

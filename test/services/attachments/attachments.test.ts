@@ -9,6 +9,8 @@ import { createPickedFile } from '../../standIns/memoryFiles';
 import { createTestDevice } from '../../standIns/testDevice';
 
 const CASE_ID = 'case-1';
+const PORTFOLIO_BYTES = buildExhibitPdf({ catalogEntries: '/Collection<<>>' });
+const DYNAMIC_FORM_BYTES = buildExhibitPdf({ catalogEntries: '/NeedsRendering true' });
 const HEIC_BYTES = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
 const OPAQUE_WEBP_BYTES = Buffer.from('RIFF\x0a\0\0\0WEBPVP8 \0\0\0\0', 'latin1');
 const TRANSPARENT_WEBP_BYTES = Buffer.from('RIFF\x0a\0\0\0WEBPVP8X\x0a\0\0\0\x10', 'latin1');
@@ -41,6 +43,8 @@ describe('storeAttachment', () => {
     ['a JPEG named .pdf', 'a.pdf', JPEG_BYTES, 'image', 'image/jpeg', 1],
     ['a JPEG with appended data', 'a.jpg', [...JPEG_BYTES, 1, 2, 3], 'image', 'image/jpeg', 1],
     ['a PNG', 'a.png', buildPng(), 'image', 'image/png', 1],
+    ['a portfolio', 'a.pdf', PORTFOLIO_BYTES, 'other', 'application/pdf', null],
+    ['a dynamic form', 'a.pdf', DYNAMIC_FORM_BYTES, 'other', 'application/pdf', null],
     ['a TIFF', 'a.TIF', 'II*\0', 'other', 'image/tiff', null],
     ['a zip that holds a PDF', 'a.zip', `PK\x03\x04${buildBlankPdf(1)}`, 'other', 'application/zip', null],
     ['an unknown kind', 'a.dwg', 'AC1032', 'other', 'application/octet-stream', null],

@@ -1,14 +1,14 @@
 import { unzipSync } from 'fflate';
 import { createJurySetFormat } from '../../../src/services/binder/jurySetFormat';
-import { JPEG_BYTES } from '../../builders/attachmentFiles';
-import { buildExhibitPdf } from '../../builders/exhibitPdfs';
+import { buildJpegWithSegment, JPEG_BYTES } from '../../builders/attachmentFiles';
+import { buildExhibitPdf, buildPdfStream, buildTextOperators } from '../../builders/exhibitPdfs';
 import { buildCaseWithFiles } from '../../builders/storedAttachments';
 import { exportFormat, readPdf } from './binderTestSupport';
 
 const ADMITTED = { status: 'admitted', content: buildExhibitPdf() };
 const CONFIDENTIAL = {
   ...ADMITTED,
-  content: 'Secret',
+  content: buildExhibitPdf({ contents: [buildTextOperators('Secret')] }),
   confidentiality: 'confidential',
   title: 'Secret pricing',
 };
@@ -46,9 +46,46 @@ test('keeps two prefixes of one party apart', async () => {
   ).toEqual(['Plaintiff (PX)/1_Contract.pdf', 'Plaintiff (DX)/1_Contract.pdf']);
 });
 
-test('copies a file unchanged', async () => {
-  const files = await exportJurySet(buildCaseWithFiles([ADMITTED]));
-  expect(Buffer.compare(files['Plaintiff/1_Contract.pdf'], ADMITTED.content)).toBe(0);
+describe('without stickers', () => {
+  const photoBytes = buildJpegWithSegment(0xfe, 'Secret');
+
+  async function exportFile(overrides) {
+    const files = await exportJurySet(buildCaseWithFiles([{ ...ADMITTED, ...overrides }]));
+    return Buffer.from(Object.values(files)[0]);
+  }
+
+  test('a PDF keeps its text at its position', async () => {
+    const [{ findItem }] = (await readPdf(await exportFile({}))).pages;
+    expect(findItem('Original')).toMatchObject({ x: 72, y: 700 });
+  });
+
+  test.each([
+    ['document metadata', { catalogEntries: '/Metadata 3 0 R', objects: [buildPdfStream('Secret')] }],
+    ['a comment', { pageEntries: '/Annots[<</Subtype/Text/Rect[0 0 9 9]/Contents(Secret)>>]' }],
+    [
+      'the metadata of a photo inside it',
+      {
+        resourceEntries: '/XObject<</Photo 3 0 R>>',
+        objects: [buildPdfStream(photoBytes.toString('latin1'), '/Subtype/Image/Filter/DCTDecode')],
+      },
+    ],
+  ])('a PDF loses %s', async (_, pdfOptions) => {
+    expect((await exportFile({ content: buildExhibitPdf(pdfOptions) })).includes('Secret')).toBe(false);
+  });
+
+  test('a photo loses its metadata', async () => {
+    const photo = { content: photoBytes, extension: 'jpg', attachment: { kind: 'image' } };
+    expect(await exportFile(photo)).toEqual(Buffer.from(JPEG_BYTES));
+  });
+
+  test('a video is copied unchanged', async () => {
+    const video = { content: 'video', extension: 'mp4', attachment: { kind: 'other' } };
+    expect((await exportFile(video)).toString()).toBe('video');
+  });
+
+  test.each(['pdf', 'image'])('a damaged %s stops it by name', async (kind) => {
+    await expect(exportFile({ content: 'noise', attachment: { kind } })).rejects.toThrow('damaged: PX-1.');
+  });
 });
 
 test('with stickers, a photo becomes a stamped PDF', async () => {

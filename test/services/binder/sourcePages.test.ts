@@ -131,13 +131,13 @@ test.each([
   [8, 'up', 'right'],
 ])(
   'with EXIF orientation %i, a stored row runs %s and a stored column runs %s',
-  (exifOrientation, row, column) => {
+  async (exifOrientation, row, column) => {
     const exifSegment = Buffer.from(
       `ffe100224578696600004d4d002a0000000800010112000300000001000${exifOrientation}000000000000`,
       'hex',
     );
     const jpegBytes = Buffer.concat([JPEG_BYTES.subarray(0, 2), exifSegment, JPEG_BYTES.subarray(2)]);
-    const { orientation } = importImagePage(PDF.create(), jpegBytes);
+    const { orientation } = await importImagePage(PDF.create(), jpegBytes);
     const getDirection = ({ dx, dy }) =>
       ({ '1,0': 'right', '-1,0': 'left', '0,1': 'up', '0,-1': 'down' })[`${dx},${dy}`];
     expect(
@@ -146,17 +146,19 @@ test.each([
   },
 );
 
-test.each([0xe1, 0xed, 0xfe])('a photo is embedded without its metadata segment %i', (marker) => {
+test.each([0xe1, 0xed, 0xfe])('a photo is embedded without its metadata segment %i', async (marker) => {
   const segment = Buffer.concat([Buffer.of(0xff, marker, 0, 10), Buffer.from('Location')]);
-  const embedBytes = (bytes) => {
+  const embedBytes = async (bytes) => {
     const pdf = PDF.create();
-    return [...pdf.getObject(importImagePage(pdf, bytes).resources.getDict('XObject').get('Image')).data];
+    return [
+      ...pdf.getObject((await importImagePage(pdf, bytes)).resources.getDict('XObject').get('Image')).data,
+    ];
   };
   const photoBytes = Buffer.concat([JPEG_BYTES.subarray(0, 2), segment, JPEG_BYTES.subarray(2)]);
-  expect(embedBytes(photoBytes)).toEqual([...JPEG_BYTES]);
+  expect(await embedBytes(photoBytes)).toEqual([...JPEG_BYTES]);
 });
 
-test('a one-bit PNG keeps its pixels', () => {
+test('a one-bit PNG keeps its pixels', async () => {
   const buildChunk = (type, data) =>
     Buffer.concat([Buffer.of(0, 0, 0, data.length), Buffer.from(type), data, Buffer.alloc(4)]);
   const pngBytes = Buffer.concat([
@@ -165,6 +167,8 @@ test('a one-bit PNG keeps its pixels', () => {
     buildChunk('IDAT', zlibSync(Uint8Array.of(0, 0b10110001))),
   ]);
   const pdf = PDF.create();
-  const image = pdf.getObject(importImagePage(pdf, pngBytes).resources.getDict('XObject').get('Image'));
+  const image = pdf.getObject(
+    (await importImagePage(pdf, pngBytes)).resources.getDict('XObject').get('Image'),
+  );
   expect([...image.getDecodedData()]).toEqual([0b10110001]);
 });

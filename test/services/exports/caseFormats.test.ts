@@ -9,6 +9,7 @@ import {
   buildStep,
   buildWitness,
 } from '../../builders/caseRecords';
+import { buildJpegWithSegment, buildPng, JPEG_BYTES } from '../../builders/attachmentFiles';
 import { buildCaseWithFiles, writeCaseFiles } from '../../builders/storedAttachments';
 import { createTestDevice } from '../../standIns/testDevice';
 import { exportCase } from './exportTestSupport';
@@ -21,8 +22,9 @@ async function exportText(formatKey, caseData, options) {
 }
 
 function buildImageExhibit(byteSize) {
+  const profileSize = byteSize - buildPng({ extraChunks: { iCCP: '' } }).length;
   return {
-    content: Buffer.alloc(byteSize),
+    content: buildPng({ extraChunks: { iCCP: Buffer.alloc(profileSize) } }),
     extension: 'png',
     attachment: { kind: 'image', mimeType: 'image/png' },
   };
@@ -113,7 +115,7 @@ describe('packet', () => {
   });
 
   test.each([
-    ['src="data:image/png;base64,AAAA', buildImageExhibit(TWO_MEGABYTES)],
+    ['src="data:image/png;base64,iVBOR', buildImageExhibit(TWO_MEGABYTES)],
     ['Image omitted, larger than 2 MB: scan.png', buildImageExhibit(TWO_MEGABYTES + 1)],
     ['PDF, not embedded: scan.pdf (12 pages)', { content: '%PDF', attachment: { pageCount: 12 } }],
     ['File, not embedded: scan.mp4', { content: 'video', extension: 'mp4', attachment: { kind: 'other' } }],
@@ -122,8 +124,18 @@ describe('packet', () => {
     expect(await exportText('packet.html', caseData, { device })).toContain(expectedText);
   });
 
+  test('embeds a photo without its metadata', async () => {
+    const content = buildJpegWithSegment(0xfe, 'Taken at home');
+    const { caseData, device } = await storeExhibits([
+      { content, extension: 'jpg', attachment: { kind: 'image' } },
+    ]);
+    expect(await exportText('packet.html', caseData, { device })).toContain(
+      `base64,${Buffer.from(JPEG_BYTES).toString('base64')}"`,
+    );
+  });
+
   test('notes an image whose file is missing', async () => {
-    const { caseData } = buildCaseWithFiles([buildImageExhibit(10)]);
+    const { caseData } = buildCaseWithFiles([buildImageExhibit(100)]);
     expect(await exportText('packet.html', caseData)).toContain('Image omitted, its file is missing');
   });
 

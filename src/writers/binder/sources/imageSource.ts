@@ -1,9 +1,7 @@
 import '../../../utils/polyfills';
 import { Matrix, PdfDict, type PDF, type PDFImage } from '@libpdf/core';
-import { loadView } from 'exifreader';
 import { detectFileFormat } from '../../../readers/attachments/fileFormat';
-import { removeJpegMetadata } from '../../../readers/attachments/jpegStructure';
-import { createDataView } from '../../../utils/bytes';
+import { removeJpegMetadata } from '../../imageMetadata';
 import { getContentStream, createNumberArray } from '../pdfObjects';
 import { embedPng } from './pngImage';
 import type { SourcePage } from './sourcePage';
@@ -19,11 +17,6 @@ const ORIENTATION_MATRICES: Record<number, Matrix> = {
   8: new Matrix(0, 1, -1, 0, 0, 0),
 };
 
-function readJpegOrientation(bytes: Uint8Array): number {
-  const view = createDataView(bytes);
-  return Number(loadView(view, { includeTags: { exif: ['Orientation'] } }).Orientation?.value ?? 1);
-}
-
 function embedJpeg(pdf: PDF, bytes: Uint8Array): PDFImage {
   const image = pdf.embedJpeg(removeJpegMetadata(bytes));
   const stream = pdf.getObject(image.ref);
@@ -35,7 +28,8 @@ function embedJpeg(pdf: PDF, bytes: Uint8Array): PDFImage {
 }
 
 /** Imports a JPEG or a PNG at one point a pixel. */
-export function importImagePage(target: PDF, bytes: Uint8Array): SourcePage {
+export async function importImagePage(target: PDF, bytes: Uint8Array): Promise<SourcePage> {
+  const { readJpegOrientation } = await import('../../../readers/attachments/exifLibrary');
   const isJpeg = detectFileFormat(bytes, '') === 'jpg';
   const image = isJpeg ? embedJpeg(target, bytes) : embedPng(target, bytes);
   const exifOrientation = isJpeg ? readJpegOrientation(bytes) : 1;

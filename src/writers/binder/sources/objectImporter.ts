@@ -1,5 +1,7 @@
 import '../../../utils/polyfills';
 import { PdfArray, PdfDict, PdfNull, PdfStream, type PDF, type PdfObject, type PdfRef } from '@libpdf/core';
+import { detectFileFormat } from '../../../readers/attachments/fileFormat';
+import { removeJpegMetadata } from '../../imageMetadata';
 import type { ResolveReference } from '../pdfObjects';
 
 /** Editing history and authoring data, which a printed page does not show. */
@@ -14,6 +16,12 @@ export interface ObjectImporter {
   resolve: ResolveReference;
   /** Copies a source object, and once each all that it refers to, into `target`. */
   importObject: (object: PdfObject) => PdfObject;
+}
+
+/** A photo that was saved as a PDF still holds its EXIF data. */
+function getStreamData(stream: PdfStream): Uint8Array {
+  const isJpeg = stream.getName('Subtype')?.value === 'Image' && detectFileFormat(stream.data, '') === 'jpg';
+  return isJpeg ? removeJpegMetadata(stream.data) : stream.data;
 }
 
 /**
@@ -48,7 +56,7 @@ export function createObjectImporter(source: PDF, target: PDF): ObjectImporter {
     if (!targetReferences.has(reference.objectNumber)) {
       const object = resolve(reference) ?? PdfNull.instance;
       if (object instanceof PdfStream)
-        importEntries(object, registerCopy(reference, new PdfStream([], object.data)));
+        importEntries(object, registerCopy(reference, new PdfStream([], getStreamData(object))));
       else if (object instanceof PdfArray) importItems(object, registerCopy(reference, new PdfArray()));
       else if (!(object instanceof PdfDict))
         return object.type === 'ref' ? PdfNull.instance : importObject(object);
