@@ -88,7 +88,7 @@ async function parseCase(json: unknown, reportProgress: ReportProgress): Promise
   const caseData = caseDataSchema.safeParse({ ...fields, ...emptyCollections }).data;
   if (!caseData) return null;
   for (const [nameIndex, name] of COLLECTION_NAMES.entries()) {
-    const values = fields[name];
+    const values = fields[name] ?? [];
     if (!Array.isArray(values)) return null;
     const records: CaseRecord[] = caseData[name];
     for (const [index, value] of values.entries()) {

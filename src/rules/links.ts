@@ -1,5 +1,7 @@
 import { COLLECTION_NAMES, type CaseData, type CaseRecord, type CollectionName } from '../types/caseData';
-import { indexById } from './records';
+import { isConfidential } from './confidentiality';
+import { findRecords, indexById } from './records';
+import { rememberDeletedExhibits } from './withholding/deletedExhibits';
 import { markDeletedSources, markRemovedSources } from './withholding/sourceReferences';
 
 const LIST_LINK_FIELDS = ['issueIds', 'exhibitIds', 'clipIds', 'outlineSourceIds'] as const;
@@ -57,7 +59,8 @@ export function deleteRecords(caseData: CaseData, ids: readonly string[]): CaseD
   if (ids.length === 0) return caseData;
   const deletedIds = new Set(ids);
   const isKept = (id: string) => !deletedIds.has(id);
-  return pruneCase(markDeletedSources(caseData, ids), isKept, isKept);
+  const prunedCase = pruneCase(markDeletedSources(caseData, ids), isKept, isKept);
+  return rememberDeletedExhibits(prunedCase, findRecords(caseData.exhibits, ids).filter(isConfidential));
 }
 
 /** Returns `caseData` itself when every link has a target. A lost source is assumed to be confidential. */

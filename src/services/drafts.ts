@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../types/device';
+import { numberingSchema } from '../types/numbering';
 import { parseJson } from '../utils/json';
 import { getDraftKey } from './caseStorage/keys';
 import { writeJsonText } from './caseStorage/values';
@@ -10,6 +11,8 @@ const draftSchema = z.record(
     value: z.unknown(),
     /** For a list field, the saved list that `value` was edited from. */
     savedItems: z.array(z.unknown()).optional(),
+    /** What the exhibit numbers in `value` meant when it was typed. */
+    numbering: numberingSchema.optional(),
   }),
 );
 

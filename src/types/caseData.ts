@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { boardItemSchema } from './boardItem';
 import { clipSchema } from './clip';
 import { designationSchema } from './designation';
-import { exhibitSchema } from './exhibit';
+import { deletedExhibitSchema, exhibitSchema } from './exhibit';
 import { calendarDateSchema, idSchema, partySchema, timestampSchema } from './fields';
 import { issueSchema } from './issue';
 import { numberSeriesSchema } from './numberSeries';
@@ -52,6 +52,7 @@ export const caseCollectionsSchema = z.object({
   courtDays: z.array(courtDaySchema),
   clockEntries: z.array(clockEntrySchema),
   paperLayouts: z.array(paperLayoutSchema),
+  deletedExhibits: z.array(deletedExhibitSchema),
 });
 type CaseCollections = z.infer<typeof caseCollectionsSchema>;
 

@@ -8,7 +8,8 @@ import {
   partySchema,
   timestampSchema,
 } from './fields';
-import { exhibitNumberSchema, type ExhibitNumber } from './numberSeries';
+import { numberedExhibitSchema } from './numbering';
+import type { ExhibitNumber } from './numberSeries';
 import { storedFileSchema } from './storedFile';
 
 const exhibitStatusSchema = z.enum([
@@ -43,15 +44,25 @@ const custodyEntrySchema = z.object({
   note: z.string(),
 });
 
-export const exhibitSchema = exhibitNumberSchema.extend({
-  id: idSchema,
+export const exhibitNamesSchema = numberedExhibitSchema.extend({
   title: z.string(),
+  batesStart: z.string(),
+  batesEnd: z.string(),
+});
+
+/** The fields by which a text can name an exhibit. */
+export type ExhibitNames = z.infer<typeof exhibitNamesSchema>;
+
+export const deletedExhibitSchema = exhibitNamesSchema.extend({ namingRecordIds: idListSchema });
+
+/** What a case keeps of a deleted confidential exhibit, so that the notes that name it stay withheld. */
+export type DeletedExhibit = z.infer<typeof deletedExhibitSchema>;
+
+export const exhibitSchema = exhibitNamesSchema.extend({
   description: z.string(),
   date: calendarDateSchema.nullable(),
   status: exhibitStatusSchema,
   confidentiality: confidentialitySchema,
-  batesStart: z.string(),
-  batesEnd: z.string(),
   source: z.string(),
   custodian: z.string(),
   authNotes: z.string(),
@@ -61,7 +72,6 @@ export const exhibitSchema = exhibitNumberSchema.extend({
   issueIds: idListSchema,
   flag: flagSchema,
   attachment: attachmentSchema.nullable(),
-  formerLabels: z.array(z.string()),
   /** As typed: "Lee Dep. Ex. 4; Ortiz Ex. 12". */
   depositionNumbers: z.string(),
   neutralDescription: z.string(),

@@ -6,3 +6,9 @@ export function parseJson(jsonText: string | null): unknown {
     return undefined;
   }
 }
+
+/** Returns every string in a JSON value, at any depth. */
+export function listStrings(value: unknown): string[] {
+  if (typeof value === 'string') return [value];
+  return typeof value === 'object' && value !== null ? Object.values(value).flatMap(listStrings) : [];
+}

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { applyDraft, createDraft } from '../../src/screens/forms/draftChanges';
+import { rewriteNoteText } from '../../src/rules/numbering/recordText';
+import {
+  addDraftNumbering,
+  applyDraft,
+  createDraft,
+  updateDraftedNumbers,
+} from '../../src/screens/forms/draftChanges';
 import { buildCase, buildDesignation, buildExhibit, buildWitness } from '../builders/caseRecords';
 import { buildDeposition } from '../builders/deposition';
 import { fillField, pressControl, renderApp, renderCase } from './renderApp';
@@ -63,6 +69,54 @@ test('ranges drafted for one transcript are not restored into another', async ()
   await pressControl('Clips', 'tab');
   await openDesignationList(/Ortiz Dep/);
   expect(await screen.findByLabelText('Page:line ranges')).toHaveDisplayValue('');
+});
+
+test('a restored draft holds the numbers that its exhibits have now', async () => {
+  const caseData = buildCase({ exhibits: [exhibit], witnesses: [buildWitness()] });
+  const { device } = await renderCase(caseData, { tab: 'Witnesses' });
+  await pressControl(/^Dana Lee/);
+  await fillField('Notes', 'Show PX-1.');
+  screen.unmount();
+
+  renderApp(device);
+  await pressControl(/^Smith v. Acme/);
+  await pressControl('Exhibits', 'tab');
+  await pressControl(/^PX-1/);
+  await fillField('Number', 'PX-7');
+  await pressControl('Save');
+  await pressControl('Witnesses', 'tab');
+  await pressControl(/^Dana Lee/);
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Show PX-7.');
+});
+
+test('an open form follows the undo of a renumbering', async () => {
+  const witnesses = [buildWitness({ exhibitIds: [exhibit.id] })];
+  await renderCase(buildCase({ exhibits: [exhibit], witnesses }), { tab: 'Witnesses' });
+  await pressControl(/^Dana Lee/);
+  await fillField('Notes', 'Show PX-1.');
+  await pressControl(/^PX-1/);
+  await fillField('Number', 'PX-7');
+  await pressControl('Save');
+  await screen.findByDisplayValue('Show PX-7.');
+  await pressControl('Undo');
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Show PX-1.');
+});
+
+test.each([
+  ['PX-1, then PX-2', [2, 1, 3], 'PX-2, then PX-1'],
+  ['PX-1–2', [1, 3, 2], 'PX-1, PX-3'],
+  ['Exhibits 1 and 2', [4, 5, 3], 'Exhibits 4 and 5'],
+])('the drafted note "%s" follows a renumbering to %j, and testimony does not', (text, numbers, expected) => {
+  const buildNumberedCase = (caseNumbers) =>
+    buildCase({
+      exhibits: caseNumbers.map((number, index) => buildExhibit({ id: `exhibit-${index}`, number })),
+    });
+  const values = { note: text, text };
+  const draft = addDraftNumbering(createDraft(values, { note: '', text: '' }), buildNumberedCase([1, 2, 3]));
+  expect(updateDraftedNumbers(values, draft, buildNumberedCase(numbers), rewriteNoteText)).toEqual({
+    note: expected,
+    text,
+  });
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { indexById } from '../records';
 
 const MAX_LISTED_NAMES = 6;
 
-const COLLECTION_TITLES: Partial<Record<CollectionName, string>> = {
+const COLLECTION_TITLES: Record<CollectionName, string> = {
   issues: 'Issues',
   numberSeries: 'Numbering styles',
   exhibits: 'Exhibits',
@@ -20,6 +20,7 @@ const COLLECTION_TITLES: Partial<Record<CollectionName, string>> = {
   courtDays: 'Court days',
   clockEntries: 'Clock entries',
   paperLayouts: 'Column choices',
+  deletedExhibits: 'Deleted confidential exhibits',
 };
 
 export interface CaseDifference {
@@ -78,7 +79,7 @@ export function listCaseDifferences(deviceCase: CaseData, backupCase: CaseData):
     { key: 'details', title: 'Case details', lines: compareDetails(deviceCase, backupCase) },
     ...COLLECTION_NAMES.map((name) => ({
       key: name,
-      title: COLLECTION_TITLES[name] ?? 'Other items',
+      title: COLLECTION_TITLES[name],
       lines: compareRecords(deviceCase[name], backupCase[name]),
     })),
   ].filter(({ lines }) => lines.length > 0);

@@ -32,5 +32,6 @@ export function createEmptyCase(id: string, createdAt: string): CaseData {
     courtDays: [],
     clockEntries: [],
     paperLayouts: [],
+    deletedExhibits: [],
   };
 }

@@ -1,11 +1,6 @@
+import type { Numbering } from '../../types/numbering';
 import { getNumberKey, getSeriesStyle, parseLetters, type NumberParts } from './exhibitNumbers';
-import {
-  createNumberIndex,
-  isKnownNumber,
-  listRange,
-  type NumberedCase,
-  type NumberIndex,
-} from './numberIndex';
+import { createNumberIndex, isKnownNumber, listRange, type NumberIndex } from './numberIndex';
 
 /** One number or range typed in free text. "PX-3, 4 and 7–9" holds three mentions. */
 export interface ExhibitMention {
@@ -135,8 +130,8 @@ function readListItem(index: NumberIndex, text: string, previous: ExhibitMention
  * Returns a function that finds the exhibit numbers typed in a text, in order. It matches whole numbers only,
  * in any spelling. Creating it indexes every exhibit, so create it once for many texts.
  */
-export function createMentionFinder(settings: NumberedCase): (text: string) => ExhibitMention[] {
-  const index = createNumberIndex(settings);
+export function createMentionFinder(numbering: Numbering): (text: string) => ExhibitMention[] {
+  const index = createNumberIndex(numbering);
   const prefixChoices = [...index.prefixes].sort((first, second) => second.length - first.length).join('|');
   // In "Exhibit PX-12" the mention starts at the prefix.
   const wordedStart = `${EXHIBIT_WORD}(?!(?:${prefixChoices})(?:${DASH}| ?\\d| [A-Z]\\b))`;

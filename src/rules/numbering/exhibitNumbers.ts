@@ -1,5 +1,6 @@
 import type { CaseData } from '../../types/caseData';
 import type { Exhibit } from '../../types/exhibit';
+import type { Numbering } from '../../types/numbering';
 import type { ExhibitNumber, NumberSeries } from '../../types/numberSeries';
 import { foldText } from '../../utils/foldText';
 import { memoizeByReference } from '../../utils/memoize';
@@ -7,7 +8,7 @@ import { compareText } from '../../utils/text';
 
 export type SeriesStyle = Omit<NumberSeries, 'id' | 'prefix'>;
 export type NumberParts = Omit<ExhibitNumber, 'label'>;
-export type NumberingSettings = Pick<CaseData, 'numberSeries'> & { details: { defaultPrefix: string } };
+export type NumberingSettings = Omit<Numbering, 'exhibits'>;
 
 export interface TypedNumber {
   /** Undefined for a bare number. */
@@ -113,7 +114,7 @@ export function getNumberKey({ prefix, number, suffix }: NumberParts): string {
   return `${prefix}-${number}${suffix}`;
 }
 
-const indexExhibitsByNumber = memoizeByReference(
+export const indexExhibitsByNumber = memoizeByReference(
   (exhibits: readonly Exhibit[]) => new Map(exhibits.map((exhibit) => [getNumberKey(exhibit), exhibit])),
 );
 

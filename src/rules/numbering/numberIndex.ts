@@ -1,5 +1,5 @@
 import type { CaseData } from '../../types/caseData';
-import type { Exhibit } from '../../types/exhibit';
+import type { NumberedExhibit, Numbering } from '../../types/numbering';
 import type { NumberSeries } from '../../types/numberSeries';
 import {
   compareExhibitNumbers,
@@ -30,16 +30,16 @@ export function parseLabel(label: string, numberSeries: readonly NumberSeries[])
   return { prefix, number: number ?? 0, suffix };
 }
 
-function listNumbers(exhibit: Exhibit, numberSeries: readonly NumberSeries[]): NumberParts[] {
+function listNumbers(exhibit: NumberedExhibit, numberSeries: readonly NumberSeries[]): NumberParts[] {
   return [exhibit, ...exhibit.formerLabels.map((label) => parseLabel(label, numberSeries))];
 }
 
 /** The keys of an exhibit's current number and of each former one. */
-export function listNumberKeys(exhibit: Exhibit, numberSeries: readonly NumberSeries[]): string[] {
+export function listNumberKeys(exhibit: NumberedExhibit, numberSeries: readonly NumberSeries[]): string[] {
   return listNumbers(exhibit, numberSeries).map(getNumberKey);
 }
 
-export function createNumberIndex({ exhibits, numberSeries, details }: NumberedCase): NumberIndex {
+export function createNumberIndex({ exhibits, numberSeries, details }: Numbering): NumberIndex {
   const prefixes = new Set([details.defaultPrefix, ...numberSeries.map(({ prefix }) => prefix)]);
   const suffixesByKey = new Map<string, Set<string>>();
   for (const { prefix, number, suffix } of exhibits.flatMap((exhibit) =>

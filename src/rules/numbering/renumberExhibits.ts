@@ -5,7 +5,17 @@ import type { ExhibitNumber } from '../../types/numberSeries';
 import { UserError } from '../../utils/errors';
 import { upsertExhibits } from '../exhibits/exhibitEdits';
 import { getNumberKey } from './exhibitNumbers';
-import { findRecord, findRecords } from '../records';
+import { findRecord } from '../records';
+import { renumberDeletedExhibits } from '../withholding/deletedExhibits';
+import { toWitnessFormValues } from '../witnesses/witnessEdits';
+import {
+  rewriteDesignationText,
+  rewriteEventText,
+  rewriteExhibitText,
+  rewriteNoteText,
+  rewriteStepText,
+  rewriteWitnessText,
+} from './recordText';
 import { createMentionRewriter, type RewriteText } from './rewriteMentions';
 
 export interface NumberChange {
@@ -22,60 +32,31 @@ function updateEach<Item>(records: Item[], getChanges: (record: Item) => Partial
   return nextRecords.every((record, index) => record === records[index]) ? records : nextRecords;
 }
 
-/** Testimony and deposition exhibit numbers are part of the record, so they are never rewritten. */
 function rewriteCaseText(caseData: CaseData, rewriteText: RewriteText): CaseData {
-  const rewriteWording = (text: string) => rewriteText(text, { requiresPrefix: true });
-  const exhibits = updateEach(caseData.exhibits, (exhibit) => ({
-    title: rewriteWording(exhibit.title),
-    description: rewriteWording(exhibit.description),
-    source: rewriteWording(exhibit.source),
-    neutralDescription: rewriteWording(exhibit.neutralDescription),
-    servedObjection: rewriteWording(exhibit.servedObjection),
-    authNotes: rewriteText(exhibit.authNotes),
-    foundationNotes: rewriteText(exhibit.foundationNotes),
-    objectionResponses: exhibit.objectionResponses.map(({ objection, response }) => ({
-      objection: rewriteText(objection),
-      response: rewriteText(response),
-    })),
-    custodyEntries: exhibit.custodyEntries.map((entry) => ({ ...entry, note: rewriteText(entry.note) })),
-    flag: { ...exhibit.flag, text: rewriteText(exhibit.flag.text) },
-  }));
-
-  const witnesses = updateEach(caseData.witnesses, (witness) => {
-    const sourceIds = [...new Set([...witness.outlineSourceIds, ...witness.clipIds, ...witness.exhibitIds])];
-    const quotations = [
-      ...findRecords(caseData.clips, sourceIds).map(({ text }) => text),
-      ...findRecords(exhibits, sourceIds)
-        .filter(({ id, title }) => title === findRecord(caseData.exhibits, id)?.title)
-        .map(({ title }) => title),
-    ];
-    return {
-      notes: rewriteText(witness.notes, { quotations }),
-      flag: { ...witness.flag, text: rewriteText(witness.flag.text) },
-      outline: rewriteText(witness.outline, { quotations }),
-      generatedOutline: rewriteText(witness.generatedOutline, { quotations }),
-    };
-  });
-
   return {
     ...caseData,
-    exhibits,
-    witnesses,
-    clips: updateEach(caseData.clips, ({ note }) => ({ note: rewriteText(note) })),
-    recordEntries: updateEach(caseData.recordEntries, ({ note }) => ({ note: rewriteText(note) })),
-    designations: updateEach(caseData.designations, ({ objection, response }) => ({
-      objection: rewriteWording(objection),
-      response: rewriteWording(response),
-    })),
-    events: updateEach(caseData.events, ({ title, description }) => ({
-      title: rewriteText(title),
-      description: rewriteText(description),
-    })),
-    steps: updateEach(caseData.steps, ({ title, hotCue }) => ({
-      title: rewriteText(title),
-      hotCue: rewriteText(hotCue),
-    })),
+    exhibits: updateEach(caseData.exhibits, (exhibit) => rewriteExhibitText(exhibit, rewriteText)),
+    witnesses: updateEach(caseData.witnesses, (witness) => {
+      const { outline, ...fields } = rewriteWitnessText(toWitnessFormValues(witness), rewriteText, caseData);
+      return { ...fields, outline: outline.text, generatedOutline: outline.generatedText };
+    }),
+    clips: updateEach(caseData.clips, (clip) => rewriteNoteText(clip, rewriteText)),
+    recordEntries: updateEach(caseData.recordEntries, (entry) => rewriteNoteText(entry, rewriteText)),
+    designations: updateEach(caseData.designations, (designation) =>
+      rewriteDesignationText(designation, rewriteText),
+    ),
+    events: updateEach(caseData.events, (event) => rewriteEventText(event, rewriteText)),
+    steps: updateEach(caseData.steps, (step) => rewriteStepText(step, rewriteText)),
   };
+}
+
+function createCaseRewriter(caseData: CaseData, newNumbersById: ReadonlyMap<string, ExhibitNumber>) {
+  const newExhibits = caseData.exhibits.map((exhibit) => ({
+    ...exhibit,
+    ...newNumbersById.get(exhibit.id),
+    id: exhibit.id,
+  }));
+  return createMentionRewriter(caseData, newExhibits);
 }
 
 function assertUniqueNumbers({ exhibits }: CaseData, newNumbersById: ReadonlyMap<string, ExhibitNumber>) {
@@ -99,7 +80,7 @@ export function listRewrittenLines(
   caseData: CaseData,
   changes: readonly NumberChange[],
 ): { oldLine: string; newLine: string }[] {
-  const rewriteText = createMentionRewriter(caseData, indexNewNumbers(caseData, changes));
+  const rewriteText = createCaseRewriter(caseData, indexNewNumbers(caseData, changes));
   const newLinesByOldLine = new Map<string, string>();
   rewriteCaseText(caseData, (text, options) => {
     const newLines = rewriteText(text, options).split('\n');
@@ -126,7 +107,7 @@ export function renumberExhibits(
   if (newNumbersById.size === 0) return caseData;
   assertUniqueNumbers(caseData, newNumbersById);
 
-  const rewrittenCase = rewriteCaseText(caseData, createMentionRewriter(caseData, newNumbersById));
+  const rewrittenCase = rewriteCaseText(caseData, createCaseRewriter(caseData, newNumbersById));
   const renumberedExhibits = rewrittenCase.exhibits.flatMap((exhibit) => {
     const newNumber = newNumbersById.get(exhibit.id);
     if (!newNumber) return [];
@@ -136,5 +117,6 @@ export function renumberExhibits(
     );
     return { ...exhibit, prefix, number, suffix, label, formerLabels };
   });
-  return upsertExhibits(rewrittenCase, renumberedExhibits, context);
+  const deletedExhibits = renumberDeletedExhibits(caseData, newNumbersById);
+  return upsertExhibits({ ...rewrittenCase, deletedExhibits }, renumberedExhibits, context);
 }

@@ -1,8 +1,9 @@
+import type { NumberedExhibit, Numbering } from '../../types/numbering';
 import type { ExhibitNumber } from '../../types/numberSeries';
 import { escapeRegExp } from '../../utils/text';
+import { findRecord } from '../records';
 import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from './exhibitMentions';
 import { compareExhibitNumbers, getNumberKey } from './exhibitNumbers';
-import type { NumberedCase } from './numberIndex';
 
 interface RewriteOptions {
   /** For a document's own wording, where "Exhibit 3 to the lease" is no trial exhibit. */
@@ -27,17 +28,17 @@ function formatWithoutPrefix({ label, prefix }: ExhibitNumber): string {
   return label.slice(prefix.length + 1);
 }
 
-/** `newNumbersById` holds the exhibits whose number changes. `caseData` is the case before the change. */
+/** `newExhibits` are all the exhibits of the case, with their numbers after the change. */
 export function createMentionRewriter(
-  caseData: NumberedCase,
-  newNumbersById: ReadonlyMap<string, ExhibitNumber>,
+  oldNumbering: Numbering,
+  newExhibits: readonly NumberedExhibit[],
 ): RewriteText {
-  const findMentions = createMentionFinder(caseData);
+  const findMentions = createMentionFinder(oldNumbering);
   const outcomesByKey = new Map(
-    caseData.exhibits
-      .map((exhibit) => ({ oldNumber: exhibit, newNumber: newNumbersById.get(exhibit.id) ?? exhibit }))
-      .sort((first, second) => compareExhibitNumbers(first.newNumber, second.newNumber))
-      .map((outcome, rank) => [getNumberKey(outcome.oldNumber), { ...outcome, rank }]),
+    [...newExhibits].sort(compareExhibitNumbers).flatMap((newNumber, rank) => {
+      const oldNumber = findRecord(oldNumbering.exhibits, newNumber.id);
+      return oldNumber ? [[getNumberKey(oldNumber), { oldNumber, newNumber, rank }] as const] : [];
+    }),
   );
 
   /** `listPrefix` is the prefix that a reader of the rewritten text carries over from the previous item. */
@@ -48,7 +49,7 @@ export function createMentionRewriter(
     if (!first || !last) return null;
 
     const impliedPrefix = (form === 'continued' && listPrefix) || first.oldNumber.prefix;
-    const isUnchanged = outcomes.every(({ oldNumber, newNumber }) => oldNumber === newNumber);
+    const isUnchanged = outcomes.every(({ oldNumber, newNumber }) => oldNumber.label === newNumber.label);
     const isContiguous = outcomes.every(({ rank }, index) => rank === first.rank + index);
     if (isUnchanged && isContiguous && impliedPrefix === first.oldNumber.prefix) return null;
 

@@ -1,4 +1,4 @@
-import type { Exhibit } from '../../types/exhibit';
+import type { ExhibitNames } from '../../types/exhibit';
 import { findLowerBound } from '../../utils/collections';
 import { expandBatesEnd, getBatesRange } from '../exhibits/bates';
 import { listFoldedWords } from './words';
@@ -6,7 +6,7 @@ import { listFoldedWords } from './words';
 interface BatesSpan {
   first: number;
   last: number;
-  exhibit: Exhibit;
+  exhibit: ExhibitNames;
 }
 
 // "0–60" in "ABC0010–60"
@@ -17,7 +17,7 @@ const MAX_RANGE_START_LENGTH = 40;
 const TRAILING_DIGITS_PATTERN = /(\d+)\D*$/;
 
 /** Returns the spans of each lower-case prefix, sorted so that both `first` and `last` ascend. */
-function indexSpansByPrefix(exhibits: readonly Exhibit[]): Map<string, BatesSpan[]> {
+function indexSpansByPrefix(exhibits: readonly ExhibitNames[]): Map<string, BatesSpan[]> {
   const spans = exhibits.flatMap((exhibit) =>
     // An end under another prefix is outside the range, but is still one of the exhibit's numbers.
     [getBatesRange(exhibit), getBatesRange({ batesStart: exhibit.batesEnd, batesEnd: '' })].flatMap(
@@ -40,7 +40,7 @@ function findSpan(spans: readonly BatesSpan[], number: number): BatesSpan | unde
 }
 
 /** With no prefix, only the padding tells the Bates number 000120 from "120 days". */
-function hasStampedWidth(digits: string, { batesStart }: Exhibit): boolean {
+function hasStampedWidth(digits: string, { batesStart }: ExhibitNames): boolean {
   return digits.length >= (TRAILING_DIGITS_PATTERN.exec(batesStart)?.[1]?.length ?? 0);
 }
 
@@ -54,7 +54,7 @@ export function appendBatesRangeEnds(text: string): string {
 }
 
 /** Matches any number in an exhibit's Bates range, whatever its case, separators and padding. */
-export function createBatesMatcher(exhibits: readonly Exhibit[]) {
+export function createBatesMatcher(exhibits: readonly ExhibitNames[]) {
   const spansByPrefix = indexSpansByPrefix(exhibits);
   const partialPrefixes = new Set(
     [...spansByPrefix.keys()].flatMap((prefix) =>
@@ -62,7 +62,7 @@ export function createBatesMatcher(exhibits: readonly Exhibit[]) {
     ),
   );
 
-  function findByNumber(prefix: string, remainder: string): Exhibit | undefined {
+  function findByNumber(prefix: string, remainder: string): ExhibitNames | undefined {
     const digits = /^\d+/.exec(remainder)?.[0];
     if (digits === undefined) return undefined;
     const exhibit = findSpan(spansByPrefix.get(prefix) ?? [], Number(digits))?.exhibit;
@@ -70,7 +70,7 @@ export function createBatesMatcher(exhibits: readonly Exhibit[]) {
   }
 
   /** Reads a prefix one character at a time, because it can hold digits and span words: "ABC-2024-000100". */
-  function findAtWord(words: readonly string[], startIndex: number): Exhibit | undefined {
+  function findAtWord(words: readonly string[], startIndex: number): ExhibitNames | undefined {
     let prefix = '';
     for (let wordIndex = startIndex; wordIndex < words.length; wordIndex += 1) {
       const word = words[wordIndex] ?? '';
@@ -84,7 +84,7 @@ export function createBatesMatcher(exhibits: readonly Exhibit[]) {
     return undefined;
   }
 
-  return function findExhibitByBatesNumber(words: readonly string[]): Exhibit | undefined {
+  return function findExhibitByBatesNumber(words: readonly string[]): ExhibitNames | undefined {
     for (let index = 0; index < words.length; index += 1) {
       const exhibit = findAtWord(words, index);
       if (exhibit) return exhibit;

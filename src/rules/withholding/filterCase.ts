@@ -12,6 +12,7 @@ import { findClipTranscript, getMinimumClipLevel } from '../transcripts/transcri
 import { findConfidentialCopy } from './confidentialFiles';
 import { isUnofferedImpeachment, toWithheldCourtExhibit } from './courtExhibits';
 import { toCourtTranscripts } from './courtTranscripts';
+import { createDeletedNameFinder } from './deletedExhibits';
 import { filterRecords } from './filterRecords';
 import { createNamedExhibitFinder } from './namedExhibits';
 import type { WithholdingContext } from './notes';
@@ -69,6 +70,17 @@ function applyTranscriptLevels(caseData: CaseData): CaseData {
   return { ...caseData, clips };
 }
 
+function createNamingReasonFinder(caseData: CaseData): WithholdingContext['findNamingReason'] {
+  const findNamedExhibit = createNamedExhibitFinder(caseData, caseData.exhibits.filter(isConfidential));
+  const findDeletedExhibit = createDeletedNameFinder(caseData);
+  return (text, recordId) => {
+    const exhibit = findNamedExhibit(text);
+    if (exhibit) return `Names ${exhibit.label}`;
+    const deletedExhibit = findDeletedExhibit(text, recordId);
+    return deletedExhibit ? `Names ${deletedExhibit.label}, a deleted confidential exhibit` : null;
+  };
+}
+
 /** The one rule that makes the filtered copy of a case. Every export but the backup is written from its result. */
 export async function filterCase(
   wholeCase: CaseData,
@@ -87,7 +99,7 @@ export async function filterCase(
 
   const withheldItems: WithheldItem[] = [];
   const context: WithholdingContext = {
-    findNamedExhibit: createNamedExhibitFinder(caseData),
+    findNamingReason: createNamingReasonFinder(caseData),
     withheldLabels: new Map([
       ...caseData.exhibits.filter(isConfidential).map(({ id, label }) => [id, label] as const),
       ...caseData.clips

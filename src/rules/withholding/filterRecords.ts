@@ -99,5 +99,6 @@ export async function filterRecords(
     courtDays: caseData.courtDays,
     clockEntries: caseData.clockEntries,
     paperLayouts: caseData.paperLayouts,
+    deletedExhibits: [],
   };
 }

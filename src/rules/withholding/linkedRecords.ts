@@ -14,18 +14,17 @@ import {
 const DELETED_SOURCE_REASON = 'Draws on a confidential item that has been deleted';
 
 /** Text that names a withheld exhibit counts as a link to it. */
-function findLinkReason({ ids, texts }: SourceReferences, context: WithholdingContext) {
+function findLinkReason(recordId: string, { ids, texts }: SourceReferences, context: WithholdingContext) {
   const withheldId = ids.find((id) => context.withheldLabels.has(id));
   if (withheldId) return `Draws on ${context.withheldLabels.get(withheldId)}`;
-  const namedExhibit = texts.map(context.findNamedExhibit).find(Boolean);
-  return namedExhibit ? `Names ${namedExhibit.label}` : null;
+  return texts.map((text) => context.findNamingReason(text, recordId)).find(Boolean) ?? null;
 }
 
 /** Returns null for a withheld event. */
 export function filterEvent(event: TimelineEvent, context: WithholdingContext): TimelineEvent | null {
   const reason = event.hasDeletedConfidentialSource
     ? DELETED_SOURCE_REASON
-    : findLinkReason(getEventReferences(event), context);
+    : findLinkReason(event.id, getEventReferences(event), context);
   if (!reason) return event;
   context.reportItem({ kind: 'event', recordId: event.id, title: event.title, reason });
   return null;
@@ -34,7 +33,7 @@ export function filterEvent(event: TimelineEvent, context: WithholdingContext): 
 export function filterStep(step: TrialStep, context: WithholdingContext): TrialStep {
   const reason = step.hasDeletedConfidentialSource
     ? DELETED_SOURCE_REASON
-    : findLinkReason(getStepReferences(step), context);
+    : findLinkReason(step.id, getStepReferences(step), context);
   // The keys of `outlineProgress` are derived from the text of an outline, which may be withheld.
   if (!reason) return { ...step, outlineProgress: null };
   context.reportItem({ kind: 'step', recordId: step.id, title: step.title, reason });
@@ -45,7 +44,7 @@ export function filterStep(step: TrialStep, context: WithholdingContext): TrialS
 function findOutlineReason(witness: Witness, context: WithholdingContext): string | null {
   if (!witness.outlineEdited) return null;
   if (witness.outlineHasDeletedConfidentialSource) return DELETED_SOURCE_REASON;
-  return findLinkReason(getOutlineReferences(witness), context);
+  return findLinkReason(witness.id, getOutlineReferences(witness), context);
 }
 
 /** `sources` are the filtered issues, exhibits and clips, from which a replacement outline is generated. */

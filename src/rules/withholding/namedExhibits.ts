@@ -1,6 +1,5 @@
-import type { CaseData } from '../../types/caseData';
-import type { Exhibit } from '../../types/exhibit';
-import { isConfidential } from '../confidentiality';
+import type { ExhibitNames } from '../../types/exhibit';
+import type { Numbering } from '../../types/numbering';
 import { createMentionFinder } from '../numbering/exhibitMentions';
 import { listNumberKeys } from '../numbering/numberIndex';
 import { appendBatesRangeEnds, createBatesMatcher } from './batesMatcher';
@@ -12,17 +11,17 @@ import { listFoldedWords } from './words';
  * one of its Bates numbers or its title. A call takes time linear in the text, whatever the size of the case.
  */
 export function createNamedExhibitFinder(
-  caseData: CaseData,
-  exhibits = caseData.exhibits.filter(isConfidential),
-): (text: string) => Exhibit | undefined {
+  numbering: Numbering,
+  exhibits: readonly ExhibitNames[],
+): (text: string) => ExhibitNames | undefined {
   if (exhibits.length === 0) return () => undefined;
 
-  const findMentions = createMentionFinder(caseData);
+  const findMentions = createMentionFinder(numbering);
   const findExhibitByBatesNumber = createBatesMatcher(exhibits);
   const findExhibitByTitle = createTitleMatcher(exhibits);
   const exhibitsByNumberKey = new Map(
     exhibits.flatMap((exhibit) =>
-      listNumberKeys(exhibit, caseData.numberSeries).map((key) => [key, exhibit] as const),
+      listNumberKeys(exhibit, numbering.numberSeries).map((key) => [key, exhibit] as const),
     ),
   );
 

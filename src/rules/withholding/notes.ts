@@ -5,7 +5,8 @@ export const WITHHELD_TEXT = '[withheld]';
 
 /** The state of one pass over a case. */
 export interface WithholdingContext {
-  findNamedExhibit: (text: string) => Exhibit | undefined;
+  /** Returns why a text of the record is withheld, such as "Names PX-4", or null. */
+  findNamingReason: (text: string, recordId: string) => string | null;
   /** The number of each withheld exhibit and the cite of each withheld clip, by id. */
   withheldLabels: ReadonlyMap<string, string>;
   reportItem: (item: Omit<WithheldItem, 'id'>) => void;
@@ -14,10 +15,10 @@ export interface WithholdingContext {
 /** Returns a function that replaces a text of one record with "[withheld]" if it names a withheld exhibit. */
 export function createNoteFilter(context: WithholdingContext, recordId: string, recordName: string) {
   return function filterNote(kind: NoteKind, text: string): string {
-    const namedExhibit = context.findNamedExhibit(text);
-    if (!namedExhibit) return text;
+    const reason = context.findNamingReason(text, recordId);
+    if (!reason) return text;
     const title = `${recordName}: ${kind}`;
-    context.reportItem({ kind, recordId, title, reason: `Names ${namedExhibit.label}` });
+    context.reportItem({ kind, recordId, title, reason });
     return WITHHELD_TEXT;
   };
 }

@@ -1,4 +1,4 @@
-import type { Exhibit } from '../../types/exhibit';
+import type { ExhibitNames } from '../../types/exhibit';
 import { listFoldedWords } from './words';
 
 const MIN_TITLE_WORD_COUNT = 3;
@@ -6,7 +6,7 @@ const MIN_TITLE_WORD_COUNT = 3;
 interface TrieNode {
   children: Map<string, TrieNode>;
   /** The exhibit whose title ends at this node. */
-  exhibit?: Exhibit;
+  exhibit?: ExhibitNames;
 }
 
 /** "Lee's e-mail" is two words, although it is matched as four. */
@@ -19,7 +19,7 @@ function removeFinalS(word: string): string {
   return word.length > 1 && word.endsWith('s') ? word.slice(0, -1) : word;
 }
 
-function buildTrie(exhibits: readonly Exhibit[]): TrieNode {
+function buildTrie(exhibits: readonly ExhibitNames[]): TrieNode {
   const root: TrieNode = { children: new Map() };
   for (const exhibit of exhibits) {
     if (countTitleWords(exhibit.title) < MIN_TITLE_WORD_COUNT) continue;
@@ -35,9 +35,9 @@ function buildTrie(exhibits: readonly Exhibit[]): TrieNode {
 }
 
 /** Matches a title of three words or more, whatever its case, accents and punctuation. */
-export function createTitleMatcher(exhibits: readonly Exhibit[]) {
+export function createTitleMatcher(exhibits: readonly ExhibitNames[]) {
   const root = buildTrie(exhibits);
-  return function findExhibitByTitle(words: readonly string[]): Exhibit | undefined {
+  return function findExhibitByTitle(words: readonly string[]): ExhibitNames | undefined {
     const stems = words.map(removeFinalS);
     for (let startIndex = 0; startIndex < stems.length; startIndex += 1) {
       let node: TrieNode | undefined = root;

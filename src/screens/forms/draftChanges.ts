@@ -1,6 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import type { FieldValues } from 'react-hook-form';
+import type { RewriteFields } from '../../rules/numbering/recordText';
+import { captureNumbering, createNumberingUpdater } from '../../rules/numbering/textNumbering';
 import type { Draft } from '../../services/drafts';
+import type { CaseData } from '../../types/caseData';
+import { listStrings } from '../../utils/json';
 
 export function createDraft(values: FieldValues, savedValues: FieldValues): Draft {
   const draft: Draft = {};
@@ -30,4 +34,28 @@ export function applyDraft<Values extends FieldValues>(draft: Draft, savedValues
     }
   }
   return values as Values;
+}
+
+export function addDraftNumbering(draft: Draft, caseData: CaseData): Draft {
+  return Object.fromEntries(
+    Object.entries(draft).map(([name, field]) => [
+      name,
+      { ...field, numbering: captureNumbering(caseData, listStrings(field.value)) },
+    ]),
+  );
+}
+
+/** Brings the exhibit numbers in the fields of `values` that came from `draft` up to date. */
+export function updateDraftedNumbers<Values extends FieldValues>(
+  values: Values,
+  draft: Draft,
+  caseData: CaseData,
+  rewriteFields: RewriteFields<Values>,
+): Values {
+  const changes: FieldValues = {};
+  for (const [name, { numbering }] of Object.entries(draft)) {
+    const rewriteText = numbering && createNumberingUpdater(numbering, caseData);
+    if (rewriteText) changes[name] = rewriteFields(values, rewriteText, caseData)[name] ?? values[name];
+  }
+  return { ...values, ...changes };
 }

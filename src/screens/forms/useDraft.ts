@@ -3,8 +3,10 @@ import isEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDevice } from '../../components/DeviceContext';
-import { createDraftStorage } from '../../services/drafts';
-import { applyDraft, createDraft } from './draftChanges';
+import type { RewriteFields } from '../../rules/numbering/recordText';
+import { createDraftStorage, type Draft } from '../../services/drafts';
+import { useCaseData, useCaseStore } from '../../stores/StoreProvider';
+import { addDraftNumbering, applyDraft, createDraft, updateDraftedNumbers } from './draftChanges';
 
 export interface DraftOptions<Values> {
   /** Null for the form that creates a case. */
@@ -13,6 +15,8 @@ export interface DraftOptions<Values> {
   draftKey: string;
   /** The stored record as JSON-safe form values. Fields that the user has not changed follow it. */
   savedValues: Values;
+  /** For a form with text that a renumbering of exhibits must rewrite. */
+  rewriteFields?: RewriteFields<NoInfer<Values>>;
 }
 
 export interface DraftState {
@@ -28,19 +32,31 @@ export interface DraftState {
 /** Stores the changed fields of `form` on every change, and restores them when the form next opens. */
 export function useDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
-  { caseId, draftKey, savedValues }: DraftOptions<Values>,
+  { caseId, draftKey, savedValues, rewriteFields }: DraftOptions<Values>,
 ): DraftState {
   const { storage } = useDevice();
+  const caseStore = useCaseStore();
+  const exhibits = useCaseData((caseData) => caseData.exhibits);
   const { reset, getValues, subscribe } = form;
   const { readDraft, writeDraft } = useMemo(
     () => createDraftStorage(storage, caseId, draftKey),
     [storage, caseId, draftKey],
   );
   const savedValuesRef = useRef(savedValues);
+  const draftRef = useRef<Draft>({});
   const ownsDraftRef = useRef(false);
   const hasWriteErrorRef = useRef(false);
   const [draftStatus, setDraftStatus] = useState<DraftState['draftStatus']>('loading');
   const [isChanged, setIsChanged] = useState(false);
+
+  const getDraftedValues = useCallback(
+    (draft: Draft) => {
+      const values = applyDraft(draft, savedValuesRef.current);
+      const { caseData } = caseStore.getState();
+      return rewriteFields ? updateDraftedNumbers(values, draft, caseData, rewriteFields) : values;
+    },
+    [caseStore, rewriteFields],
+  );
 
   // Links can open a second form on one record. The focused form takes over the draft from the other.
   useFocusEffect(
@@ -50,8 +66,7 @@ export function useDraft<Values extends FieldValues>(
       async function restoreDraft() {
         const draft = await readDraft().catch(() => null);
         if (!isFocused) return;
-        const values =
-          draft && !hasWriteErrorRef.current ? applyDraft(draft, savedValuesRef.current) : getValues();
+        const values = draft && !hasWriteErrorRef.current ? getDraftedValues(draft) : getValues();
         const isRestored = !isEqual(values, getValues());
         const hasChanges = Object.keys(createDraft(values, savedValuesRef.current)).length > 0;
         if (isRestored) {
@@ -68,23 +83,27 @@ export function useDraft<Values extends FieldValues>(
         isFocused = false;
         ownsDraftRef.current = false;
       };
-    }, [readDraft, getValues, reset]),
+    }, [readDraft, getDraftedValues, getValues, reset]),
   );
 
-  // The record can change while its form is open. Without this, Save would write the old values back.
+  // The record and the numbers of `exhibits` can change while the form is open. Without this, Save would
+  // write the old values back.
   useEffect(() => {
-    if (isEqual(savedValues, savedValuesRef.current)) return;
-    const draft = createDraft(getValues(), savedValuesRef.current);
+    const isRecordChanged = !isEqual(savedValues, savedValuesRef.current);
     savedValuesRef.current = savedValues;
-    reset(applyDraft(draft, savedValues), { keepErrors: true });
-  }, [savedValues, getValues, reset]);
+    const values = getDraftedValues(draftRef.current);
+    const isRenumbered = !isEqual(values, applyDraft(draftRef.current, savedValues));
+    if (isRecordChanged || isRenumbered) reset(values, { keepErrors: true });
+  }, [savedValues, exhibits, getDraftedValues, reset]);
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          const draft = createDraft(values, savedValuesRef.current);
+          const changes = createDraft(values, savedValuesRef.current);
+          const draft = rewriteFields ? addDraftNumbering(changes, caseStore.getState().caseData) : changes;
+          draftRef.current = draft;
           setIsChanged(Object.keys(draft).length > 0);
           if (!ownsDraftRef.current) return;
           writeDraft(draft).then(
@@ -99,7 +118,7 @@ export function useDraft<Values extends FieldValues>(
           );
         },
       }),
-    [subscribe, writeDraft],
+    [subscribe, writeDraft, caseStore, rewriteFields],
   );
 
   return {

@@ -31,6 +31,7 @@ export interface RecordForm<Values extends FieldValues>
 export function useRecordForm<Values extends FieldValues>({
   draftKey,
   savedValues,
+  rewriteFields,
   saveValues,
   onClose,
   onSaved,
@@ -40,7 +41,12 @@ export function useRecordForm<Values extends FieldValues>({
   const form = useForm<Values>({ defaultValues: savedValues as DefaultValues<Values> });
   // The store shows an edit before it is written. If the form followed it, a failed write would clear the fields.
   const [valuesBeforeSave, setValuesBeforeSave] = useState<Values | null>(null);
-  const draft = useDraft(form, { caseId, draftKey, savedValues: valuesBeforeSave ?? savedValues });
+  const draft = useDraft(form, {
+    caseId,
+    draftKey,
+    rewriteFields,
+    savedValues: valuesBeforeSave ?? savedValues,
+  });
   const leaveGuard = useLeaveGuard(draft, onClose);
   const isSavingRef = useRef(false);
 

@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { saveEventForm, toEventFormValues } from '../../rules/timeline/eventForm';
+import { rewriteEventText } from '../../rules/numbering/recordText';
 import { useCaseData } from '../../stores/StoreProvider';
 import { useCaseEdits } from '../../stores/useCaseEdits';
 import { DeleteRecordButton } from '../forms/DeleteRecordButton';
@@ -25,6 +26,7 @@ export function EventEditor({ recordId, onClose }: RecordEditorProps) {
   const form = useRecordForm({
     draftKey: `event:${recordId ?? 'new'}`,
     savedValues: toEventFormValues(event),
+    rewriteFields: rewriteEventText,
     saveValues: (values) =>
       editCase({
         label: event ? 'Edited event' : 'Added event',

@@ -17,7 +17,7 @@ export const headSchema = z.object({
   revision: z.number(),
   details: caseDetailsSchema,
   readiness: z.number().nullable(),
-  pageIds: z.record(collectionNameSchema, z.array(z.string())),
+  pageIds: z.record(collectionNameSchema, z.array(z.string()).default([])),
   setAside: setAsideSchema,
 });
 export type Head = z.infer<typeof headSchema>;

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { createExhibitFormValues, saveExhibitForm } from '../../../src/rules/exhibits/exhibitForm';
+import { isConfidential } from '../../../src/rules/confidentiality';
 import { createNamedExhibitFinder } from '../../../src/rules/withholding/namedExhibits';
 import { buildCase, buildEditContext, buildExhibit } from '../../builders/caseRecords';
+
+const createFinder = (caseData) =>
+  createNamedExhibitFinder(caseData, caseData.exhibits.filter(isConfidential));
 
 const BATES = { batesStart: 'ABC0050', batesEnd: 'ABC0100' };
 const DATED_BATES = { batesStart: 'ABC-2024-000100-CONF', batesEnd: 'ABC-2024-000110-CONF' };
@@ -13,7 +17,7 @@ function isNamed(text, exhibitFields) {
     buildExhibit({ confidentiality: 'confidential', ...exhibitFields }),
     buildExhibit({ number: 12 }),
   ];
-  return createNamedExhibitFinder(buildCase({ exhibits }))(text) !== undefined;
+  return createFinder(buildCase({ exhibits }))(text) !== undefined;
 }
 
 test.each([
@@ -69,7 +73,7 @@ test.each(['px-40', 'PX 40', '40'])('a former number typed as %j names the exhib
     formerLabels,
   };
   const caseData = saveExhibitForm(buildCase(), 'memo', values, buildEditContext());
-  expect(createNamedExhibitFinder(caseData)('See PX-40')?.id).toBe('memo');
+  expect(createFinder(caseData)('See PX-40')?.id).toBe('memo');
 });
 
 test('a Bates number is found exactly when one of several overlapping ranges holds it', () => {
@@ -84,7 +88,7 @@ test('a Bates number is found exactly when one of several overlapping ranges hol
       }),
     );
     const isInRange = spans.some(([first, length]) => number >= first && number <= first + length);
-    expect(createNamedExhibitFinder(buildCase({ exhibits }))(`ABC${number}`) !== undefined).toBe(isInRange);
+    expect(createFinder(buildCase({ exhibits }))(`ABC${number}`) !== undefined).toBe(isInRange);
   });
   fc.assert(property, { seed: 19, numRuns: 300 });
 });

@@ -2,6 +2,7 @@ import { Card } from '../../../components/Card';
 import { formatCite } from '../../../rules/cites/cites';
 import { saveClipForm, toClipFormValues, type ClipFormValues } from '../../../rules/clips/clipForm';
 import { findClipTranscript } from '../../../rules/transcripts/transcriptLookup';
+import { rewriteNoteText } from '../../../rules/numbering/recordText';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { usePageLoader } from '../../../stores/usePageLoader';
@@ -39,6 +40,7 @@ export function ClipEditor({ recordId, onClose }: RecordEditorProps) {
   const form = useRecordForm({
     draftKey: `clip:${recordId ?? 'new'}`,
     savedValues: toClipFormValues(clip),
+    rewriteFields: rewriteNoteText,
     saveValues,
     onClose,
   });

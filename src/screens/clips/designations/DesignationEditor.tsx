@@ -4,6 +4,7 @@ import { formatCite } from '../../../rules/cites/cites';
 import { saveDesignationForm, toDesignationFormValues } from '../../../rules/designations/designationEdits';
 import { formatDesignationKind, RULING_LABELS } from '../../../rules/designations/designationRulings';
 import { findRecord } from '../../../rules/records';
+import { rewriteDesignationText } from '../../../rules/numbering/recordText';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { usePageLoader } from '../../../stores/usePageLoader';
@@ -36,6 +37,7 @@ export function DesignationEditor({ designation, onClose }: DesignationEditorPro
   const form = useRecordForm({
     draftKey: `designation:${designation.id}`,
     savedValues: toDesignationFormValues(designation),
+    rewriteFields: rewriteDesignationText,
     saveValues: async (values) => {
       const pages = await loadPages(designation.transcriptId);
       await editCase({

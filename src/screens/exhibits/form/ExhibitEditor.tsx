@@ -8,6 +8,7 @@ import {
   type ExhibitFormValues,
 } from '../../../rules/exhibits/exhibitForm';
 import { parseExhibitNumber, suggestExhibitNumber } from '../../../rules/numbering/exhibitNumbers';
+import { rewriteExhibitText } from '../../../rules/numbering/recordText';
 import { useCaseData, useCaseStore } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { CaseData } from '../../../types/caseData';
@@ -61,6 +62,7 @@ export function ExhibitEditor({ recordId, onClose }: RecordEditorProps) {
   const form = useRecordForm({
     draftKey: `exhibit:${recordId ?? 'new'}`,
     savedValues,
+    rewriteFields: rewriteExhibitText,
     saveValues: (values) =>
       editCase({
         ...describeSave(caseStore.getState().caseData, exhibit, values),

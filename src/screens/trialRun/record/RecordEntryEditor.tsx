@@ -5,6 +5,7 @@ import { RECORD_ENTRY_LABELS } from '../../../constants/labels';
 import { findRecord } from '../../../rules/records';
 import { saveRecordEntry, toEntryFormValues } from '../../../rules/trial/entryForm';
 import { deleteRecordEntry } from '../../../rules/trial/recordEntries';
+import { rewriteNoteText } from '../../../rules/numbering/recordText';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { RecordEntry } from '../../../types/trialRecord';
@@ -28,6 +29,7 @@ export function RecordEntryEditor({ entry, onClose }: RecordEntryEditorProps) {
   const form = useRecordForm({
     draftKey: `recordEntry:${entry.id}`,
     savedValues: toEntryFormValues(entry),
+    rewriteFields: rewriteNoteText,
     saveValues: (values) =>
       editCase({
         label: 'Saved record entry',

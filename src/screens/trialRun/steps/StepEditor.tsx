@@ -3,6 +3,7 @@ import { FieldPair } from '../../../components/inputs/FieldPair';
 import { SwitchField } from '../../../components/inputs/SwitchField';
 import { CHARGED_SIDE_LABELS, STEP_TYPE_LABELS } from '../../../constants/labels';
 import { saveStep, toStepFormValues } from '../../../rules/trial/stepForm';
+import { rewriteStepText } from '../../../rules/numbering/recordText';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { TRIAL_STEP_DEFAULTS } from '../../../types/trialStep';
@@ -23,6 +24,7 @@ export function StepEditor({ recordId, onClose }: RecordEditorProps) {
   const form = useRecordForm({
     draftKey: `step:${recordId ?? 'new'}`,
     savedValues: toStepFormValues(step ?? TRIAL_STEP_DEFAULTS, step ? steps.indexOf(step) : -1),
+    rewriteFields: rewriteStepText,
     saveValues: (values) =>
       editCase({
         label: 'Saved step',

@@ -10,6 +10,7 @@ import {
   WITNESS_SIDE_LABELS,
 } from '../../../constants/labels';
 import { saveWitnessForm, toWitnessFormValues } from '../../../rules/witnesses/witnessEdits';
+import { rewriteWitnessText } from '../../../rules/numbering/recordText';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { WITNESS_DEFAULTS } from '../../../types/witness';
@@ -33,6 +34,7 @@ export function WitnessEditor({ recordId, onClose }: RecordEditorProps) {
   const form = useRecordForm({
     draftKey: `witness:${recordId ?? 'new'}`,
     savedValues,
+    rewriteFields: rewriteWitnessText,
     saveValues: (values) =>
       editCase({
         label: witness ? 'Edited witness' : 'Added witness',
