@@ -8,6 +8,7 @@ import { getBatesPageNumber, parseBatesNumber } from '../exhibits/bates';
 import { findExhibitByTypedNumber } from '../numbering/exhibitNumbers';
 import { findRecord } from '../records';
 import { sortTranscripts } from '../transcripts/transcriptLookup';
+import { isTitle } from '../witnesses/witnessNames';
 
 /** What a query names outright. `page` is set when the query is a Bates number. */
 export type Destination =
@@ -38,7 +39,7 @@ function findCiteDestinations({ transcripts, witnesses }: CaseData, query: strin
   if (!cite) return [];
   const { range, start, end } = cite;
   const typedWords = listWords(`${query.slice(0, start)} ${query.slice(end)}`).filter(
-    (word) => !CITE_WORD.test(word),
+    (word) => !CITE_WORD.test(word) && !isTitle(word),
   );
 
   const listNamedTranscripts = (isMatch: (word: string, typedWord: string) => boolean) =>

@@ -34,6 +34,8 @@ const EXHIBIT_WORD = `(?:(plaintiff|pl|defendant|defense|def|joint|government)[.
 const DIGITS_PATTERN = /(\d{1,7})(\.\d{1,4}|[A-Z]{1,2}|-[A-Z]|\([A-Z]{1,2}\))?(?![A-Z\d])/iy;
 // "B", "AA", "B.2"
 const LETTERS_PATTERN = /([A-Z]{1,10})(\.\d{1,4})?(?![A-Z\d])/iy;
+// The "C" of "PX-12A–C"
+const SUFFIX_LETTER_PATTERN = /[A-Z](?![A-Z\d])/iy;
 const LIST_SEPARATOR_PATTERN = /(?:,? (?:and|or|&) |, ?| ?\/ ?)/iy;
 const RANGE_SEPARATOR_PATTERN = new RegExp(` ?${DASH} ?| through | thru | to (?=\\d)`, 'iy');
 // What follows a number that is a quantity, a date or a cite: "PX-3, 4 pages", "PX-3, 4/5/23", "PX-3, 45:10"
@@ -75,12 +77,19 @@ function readNumber(index: NumberIndex, text: string, offset: number, prefix: st
   return { prefix, number, suffix: normalizeSuffix(decimals), end: offset + lettersText.length };
 }
 
+function readSuffixLetter(text: string, offset: number, first: NumberToken): NumberToken | null {
+  const letter = /^[A-Z]$/.test(first.suffix) && matchAt(SUFFIX_LETTER_PATTERN, text, offset)?.[0];
+  return letter ? { ...first, suffix: letter.toUpperCase(), end: offset + 1 } : null;
+}
+
 function readRangeEnd(index: NumberIndex, text: string, first: NumberToken): NumberToken | null {
   const separator = matchAt(RANGE_SEPARATOR_PATTERN, text, first.end)?.[0];
   if (!separator) return null;
   const offset = first.end + separator.length;
   const repeatedPrefix = matchAt(new RegExp(first.prefix + PREFIX_SEPARATOR, 'iy'), text, offset)?.[0] ?? '';
-  const last = readNumber(index, text, offset + repeatedPrefix.length, first.prefix);
+  const last =
+    readNumber(index, text, offset + repeatedPrefix.length, first.prefix) ??
+    readSuffixLetter(text, offset, first);
   if (!last || matchAt(QUANTITY_PATTERN, text, last.end)) return null;
   const length = last.number - first.number;
   const isAscending = length > 0 || (length === 0 && last.suffix > first.suffix);

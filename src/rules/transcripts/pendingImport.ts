@@ -3,7 +3,7 @@ import type { StoredFile } from '../../types/storedFile';
 import type { ParsedTranscript, Transcript, TranscriptCover, TranscriptPage } from '../../types/transcript';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { listTranscriptsNamed } from './transcriptLookup';
-import { getSurname, matchWitness } from './witnessMatch';
+import { getSurname, matchWitness } from '../witnesses/witnessNames';
 
 /** A file that has been read and waits for the user to confirm its details. */
 export interface PendingImport {

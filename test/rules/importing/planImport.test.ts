@@ -1,4 +1,5 @@
 import { encodeManifest } from '../../../src/writers/manifest';
+import { createLinkResolver } from '../../../src/rules/importing/listLinks';
 import { buildCase, buildExhibit, buildIssue, buildWitness } from '../../builders/caseRecords';
 import { importList } from '../../builders/exhibitLists';
 
@@ -70,6 +71,17 @@ describe('a first import', () => {
       sponsorWitnessId: witness.id,
       servedObjection: 'FRE 802',
     });
+  });
+
+  test.each([
+    ['Lee, Dana M.', 'Dana Lee', true],
+    ['Dr. Lee', 'Dana Lee, M.D.', true],
+    ['Dana Lee, Jr.', 'Dana Lee', false],
+    ['Omar Lee', 'Lee', false],
+  ])('the sponsor "%s" is the witness "%s": %s', (typedName, name, expected) => {
+    const witness = buildWitness({ name });
+    const { resolveWitness } = createLinkResolver(buildCase({ witnesses: [witness] }), () => 'new');
+    expect(resolveWitness(typedName) === witness.id).toBe(expected);
   });
 
   test('adds the issues and witnesses of accepted rows only', async () => {

@@ -1,6 +1,6 @@
 import { addTranscripts } from '../../../src/rules/transcripts/addTranscripts';
 import { createPendingImport } from '../../../src/rules/transcripts/pendingImport';
-import { matchWitness } from '../../../src/rules/transcripts/witnessMatch';
+import { matchWitness } from '../../../src/rules/witnesses/witnessNames';
 import { buildCase, buildClip, buildEditContext, createTestId } from '../../builders/caseRecords';
 
 function buildImport(transcripts = []) {

@@ -92,3 +92,8 @@ test('a Bates number is found exactly when one of several overlapping ranges hol
   });
   fc.assert(property, { seed: 19, numRuns: 300 });
 });
+
+test('a range of sub-exhibits names those inside it', () => {
+  const exhibit = buildExhibit({ number: 12, suffix: 'B', confidentiality: 'confidential' });
+  expect(createFinder(buildCase({ exhibits: [exhibit] }))('See PX-12A–C.')).toBe(exhibit);
+});

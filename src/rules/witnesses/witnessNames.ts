@@ -4,7 +4,8 @@ const TITLE = /^(?:dr|mr|mrs|ms|prof|hon|md|phd|esq|cpa)$/;
 const GENERATION = /^(?:jr|sr|ii|iii|iv)$/;
 
 const toKey = (word: string) => foldText(word).replaceAll('.', '');
-const isNameWord = (word: string) => word !== '' && !TITLE.test(toKey(word)) && !GENERATION.test(toKey(word));
+export const isTitle = (word: string) => TITLE.test(toKey(word));
+const isNameWord = (word: string) => word !== '' && !isTitle(word) && !GENERATION.test(toKey(word));
 
 /** "Dr. Dana M. Lee, Jr." and "Lee, Dana M." both give Dana, M. and Lee. */
 function listNameWords(name: string): string[] {
@@ -41,11 +42,33 @@ function canBeSamePerson(name: string, otherName: string): boolean {
   );
 }
 
+/** Equal for the names that can be one person's. */
+export function getSurnameKey(name: string): string {
+  return toKey(getSurname(name));
+}
+
+/** "Dana Lee" is more specific than "D. Lee" and "Ms. Lee". */
+export function isMoreSpecificName(name: string, otherName: string): boolean {
+  const getFirstNameLength = (text: string) => toKey(listNameWords(text).slice(0, -1)[0] ?? '').length;
+  return getFirstNameLength(name) > getFirstNameLength(otherName);
+}
+
+/** Lists the witnesses that `name` can mean. A witness with exactly that name excludes the others. */
+export function listWitnessesNamed<Named extends { name: string }>(
+  witnesses: readonly Named[],
+  name: string,
+): Named[] {
+  const matches = witnesses.filter((witness) => canBeSamePerson(witness.name, name));
+  const getNameKey = (text: string) => toKey(listNameWords(text).join(' '));
+  const exactMatch = matches.find((witness) => getNameKey(witness.name) === getNameKey(name));
+  return exactMatch ? [exactMatch] : matches;
+}
+
 /** Returns undefined when `name` fits no witness, or more than one. */
 export function matchWitness<Named extends { name: string }>(
   witnesses: readonly Named[],
   name: string,
 ): Named | undefined {
-  const matches = witnesses.filter((witness) => canBeSamePerson(witness.name, name));
-  return matches.length === 1 ? matches[0] : matches.find((witness) => toKey(witness.name) === toKey(name));
+  const matches = listWitnessesNamed(witnesses, name);
+  return matches.length === 1 ? matches[0] : undefined;
 }
