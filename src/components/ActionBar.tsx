@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CENTERED_COLUMN, SPACE } from '../constants/scales';
+import { FixedBar } from './FixedBar';
 import { defineStyles } from './theme';
 import { ToastClearance } from './ToastClearance';
 
@@ -12,10 +12,10 @@ export function ActionBar({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.bar, { paddingBottom: bottom }]}>
-      <View style={styles.content}>
+      <FixedBar style={styles.content}>
         <ToastClearance />
         {children}
-      </View>
+      </FixedBar>
     </KeyboardStickyView>
   );
 }

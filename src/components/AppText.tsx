@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 import { COLOR_NAMES, resolveColor, type ColorRole, type Tone } from '../constants/palette';
 import { TEXT_STYLES } from '../constants/scales';
+import { FontScaleLimitContext } from './FixedBar';
 import { defineStyles } from './theme';
 
 interface AppTextProps extends TextProps {
@@ -11,18 +13,20 @@ interface AppTextProps extends TextProps {
 }
 
 /** Larger text gets more lines, so that it is truncated after about the same number of words. */
-function scaleLineLimit({ numberOfLines, maxFontSizeMultiplier }: TextProps): number | undefined {
+function scaleLineLimit(numberOfLines: number | undefined, maxFontScale: number): number | undefined {
   if (!numberOfLines) return undefined;
-  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier ?? Infinity);
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
   return Math.max(numberOfLines, Math.round(numberOfLines * fontScale));
 }
 
 export function AppText({ variant = 'body', color = 'text', isFigure, style, ...textProps }: AppTextProps) {
   const colorStyles = useColorStyles();
+  const maxFontScale = use(FontScaleLimitContext) ?? textProps.maxFontSizeMultiplier;
   return (
     <Text
       {...textProps}
-      numberOfLines={scaleLineLimit(textProps)}
+      maxFontSizeMultiplier={maxFontScale}
+      numberOfLines={scaleLineLimit(textProps.numberOfLines, maxFontScale ?? Infinity)}
       style={[styles[variant], isFigure && styles.figure, colorStyles[color], style]}
     />
   );

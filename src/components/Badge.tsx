@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     maxWidth: '100%',
     paddingHorizontal: SPACE.sm,
-    paddingVertical: 3,
+    paddingVertical: 1,
   },
   label: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ELEVATION, MAX_HEADER_FONT_SCALE, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
+import { FixedBar } from './FixedBar';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { IconButton } from './IconButton';
 import { defineStyles } from './theme';
@@ -20,7 +21,7 @@ export function DetailHeader({ title, subtitle, onBack, actions }: DetailHeaderP
   const { top } = useSafeAreaInsets();
   const isInPane = use(DetailPaneContext) !== null;
   return (
-    <View style={[styles.header, { paddingTop: (isInPane ? 0 : top) + SPACE.sm }]}>
+    <FixedBar style={[styles.header, { paddingTop: (isInPane ? 0 : top) + SPACE.sm }]}>
       {!isInPane && <FocusedStatusBar style="auto" />}
       <IconButton
         icon={isInPane ? 'close' : 'arrow-back'}
@@ -49,7 +50,7 @@ export function DetailHeader({ title, subtitle, onBack, actions }: DetailHeaderP
         )}
       </View>
       {actions}
-    </View>
+    </FixedBar>
   );
 }
 

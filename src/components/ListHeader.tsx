@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CENTERED_COLUMN, MAX_HEADER_FONT_SCALE, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
+import { FixedBar } from './FixedBar';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { IconButton } from './IconButton';
 import { Inline } from './Inline';
@@ -26,7 +27,7 @@ export function ListHeader({ title, subtitle, actions, onBack, isCentered, child
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.band, { paddingTop: top + SPACE.md }]}>
+    <FixedBar style={[styles.band, { paddingTop: top + SPACE.md }]}>
       <FocusedStatusBar style="light" />
       <View style={[styles.content, isCentered && CENTERED_COLUMN]}>
         <View style={styles.titleRow}>
@@ -50,7 +51,7 @@ export function ListHeader({ title, subtitle, actions, onBack, isCentered, child
         </View>
         {children}
       </View>
-    </View>
+    </FixedBar>
   );
 }
 

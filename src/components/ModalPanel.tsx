@@ -5,10 +5,11 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_HEADER_FONT_SCALE, RADIUS, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
+import { FixedBar, FontScaleLimitContext } from './FixedBar';
 import { IconButton } from './IconButton';
 import { defineStyles } from './theme';
 import { ToastHost } from './ToastHost';
-import { useIsShortWindow, useLayoutSize } from './useLayoutSize';
+import { useIsShortLandscape, useIsShortWindow, useLayoutSize } from './useLayoutSize';
 
 const ANIMATION_MS = 140;
 
@@ -37,10 +38,13 @@ export function ModalPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isSheet = useLayoutSize() === 'phone';
+  const isShortLandscape = useIsShortLandscape();
+  const isSheet = useLayoutSize() === 'phone' || isShortLandscape;
   const isFooterScrolled = useIsShortWindow() && variant === 'content';
   // On iOS, onModalHide fires before the view controller is dismissed, which dismisses a picker opened then.
   const hiddenEventProps = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
+  // A menu that opens from a `FixedBar` is not part of that bar.
+  const content = <FontScaleLimitContext value={undefined}>{children}</FontScaleLimitContext>;
   return (
     <Modal
       isVisible={isOpen}
@@ -72,13 +76,15 @@ export function ModalPanel({
         style={[
           styles.frame,
           isSheet ? styles.sheetFrame : styles.dialogFrame,
-          { marginTop: insets.top + SPACE.section },
+          { marginTop: insets.top + (isShortLandscape ? SPACE.sm : SPACE.section) },
         ]}
       >
         <View
           style={[
             styles.panel,
-            isSheet ? { paddingBottom: insets.bottom } : styles.dialog,
+            isSheet
+              ? { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }
+              : styles.dialog,
             variant === 'list' && styles.fullHeight,
           ]}
         >
@@ -95,14 +101,14 @@ export function ModalPanel({
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
           {variant === 'list' ? (
-            <View style={styles.list}>{children}</View>
+            <View style={styles.list}>{content}</View>
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+              {content}
               {isFooterScrolled && footer}
             </ScrollView>
           )}
-          {!!footer && !isFooterScrolled && <View style={styles.footer}>{footer}</View>}
+          {!!footer && !isFooterScrolled && <FixedBar style={styles.footer}>{footer}</FixedBar>}
         </View>
       </KeyboardAvoidingView>
       {isOpen && <ToastHost edge="top" />}
@@ -146,6 +152,6 @@ const useStyles = defineStyles((palette) => ({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.gutter,
     paddingTop: SPACE.sm,
-    paddingBottom: SPACE.gutter,
+    paddingBottom: SPACE.md,
   },
 }));

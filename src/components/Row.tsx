@@ -50,7 +50,7 @@ export function Row({
       {isChecked !== undefined && <CheckboxIcon isChecked={isChecked} size={24} />}
       {leading}
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         {!!facts && (
@@ -99,6 +99,7 @@ const useStyles = defineStyles((palette) => ({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
-  cardContent: { paddingHorizontal: SPACE.md, paddingVertical: 10 },
+  cardContent: { paddingHorizontal: SPACE.md },
+  title: { lineHeight: 18 },
   text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 }));

@@ -1,10 +1,17 @@
 import { TextInput, View } from 'react-native';
-import { FONT_FAMILY, MIN_TARGET_SIZE, RADIUS, SPACE, TEXT_STYLES } from '../constants/scales';
+import {
+  FONT_FAMILY,
+  MAX_HEADER_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACE,
+  TEXT_STYLES,
+} from '../constants/scales';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { defineStyles, usePalette } from './theme';
 
-interface SearchBoxProps {
+export interface SearchBoxProps {
   /** The accessible name and the placeholder. */
   label: string;
   value: string;
@@ -28,7 +35,8 @@ export function SearchBox({ label, value, onChange, onSubmit, autoFocus }: Searc
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={[styles.input, value === '' && styles.emptyInput]}
       />
       <View style={styles.searchIcon}>
         <Icon name="search-outline" color="muted" />
@@ -46,13 +54,15 @@ const useStyles = defineStyles((palette) => ({
   box: { justifyContent: 'center' },
   input: {
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: MIN_TARGET_SIZE,
+    paddingLeft: MIN_TARGET_SIZE,
+    paddingRight: MIN_TARGET_SIZE,
     borderRadius: RADIUS.control,
     backgroundColor: palette.well,
     color: palette.text,
     fontFamily: FONT_FAMILY.regular,
     fontSize: TEXT_STYLES.body.fontSize,
   },
+  emptyInput: { paddingRight: SPACE.xs },
   searchIcon: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 }));

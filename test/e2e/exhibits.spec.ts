@@ -138,3 +138,12 @@ test('a scrolled binder keeps its rows when the window widens behind another tab
     )
     .toBe(true);
 });
+
+test('six exhibits with two-line titles fit a phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  const title = 'Email deferring the repair of the compressor';
+  const exhibits = [1, 2, 3, 4, 5, 6].map((number) => buildExhibit({ number, title }));
+  await restoreCase(page, buildCase({ exhibits }));
+  await openTab(page, 'Exhibits');
+  await expect(page.getByRole('button', { name: /^PX-6 / })).toBeInViewport({ ratio: 1 });
+});

@@ -57,3 +57,11 @@ test('a renamed column survives a reload and is printed', async ({ page }) => {
   const { buffer } = await downloadFile(page, getButton(page, 'Export as Word'));
   expect(strFromU8(unzipSync(buffer)['word/document.xml'])).toContain('Court Use Only');
 });
+
+test('on a desktop, the row of an open court paper stays in view', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 600 });
+  const row = page.getByRole('button', { name: /^Exhibit list, AO 187/ });
+  await row.click();
+  await expect(getButton(page, 'Export as PDF')).toBeVisible();
+  await expect(row).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildCase, buildEvent, buildExhibit } from '../builders/caseRecords';
+import { buildCase, buildEvent, buildExhibit, buildWitness } from '../builders/caseRecords';
 import { createTestDevice } from '../standIns/testDevice';
 import { fillField, pressControl, renderCase } from './renderApp';
 
@@ -86,8 +86,14 @@ test('a dialog names a character that the PDF font lacks', async () => {
   expect(await screen.findByText(/can’t print 王/)).toBeOnTheScreen();
 });
 
-test('a paper with no rows says what to do and cannot be shared', async () => {
+test('a case with no transcript lists no designation paper', async () => {
   await renderExportTab();
+  await screen.findByText('Joint exhibit list');
+  expect(screen.queryByText(/Designation chart|Read-in script/)).toBeNull();
+});
+
+test('a paper with no rows says what to do and cannot be shared', async () => {
+  await renderCase(buildCase({ witnesses: [buildWitness({ side: 'opposing' })] }), { tab: 'Export' });
   await pressControl(/Witness list/);
   expect(await screen.findByText(/No witnesses to list/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export as PDF' })).toBeDisabled();

@@ -69,6 +69,7 @@ describe('Run mode', () => {
   test('offers an exhibit typed in the outline, with its witness', async () => {
     const { readStoredCase } = await renderExamination();
     await pressControl(/PX-1/);
+    expect(screen.queryByRole('button', { name: 'Offered' })).toBeNull();
     await pressControl('Offer');
     const { recordEntries, witnesses } = await readStoredCase();
     expect(recordEntries).toMatchObject([{ kind: 'offered', witnessId: witnesses[0].id }]);

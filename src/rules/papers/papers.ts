@@ -25,6 +25,27 @@ export const PAPERS: readonly PaperDefinition[] = [
   READ_IN_SCRIPT,
 ];
 
+/** Leaves out the papers for which the case has nothing yet. */
+export function listRelevantPapers({
+  exhibits,
+  witnesses,
+  clips,
+  events,
+  transcripts,
+}: CaseData): PaperDefinition[] {
+  const hasContentByPaper = new Map<PaperDefinition, boolean>([
+    [CHRONOLOGY, events.length > 0],
+    [TESTIMONY_BY_ISSUE, clips.length > 0],
+    [WITNESS_OUTLINE, witnesses.length > 0],
+    [CUSTODY_LOG, exhibits.some(({ custodyEntries }) => custodyEntries.length > 0)],
+    [WITNESS_LIST, witnesses.length > 0],
+    [ADMITTED_EXHIBITS, exhibits.some(({ status }) => status === 'admitted')],
+    [DESIGNATION_CHART, transcripts.length > 0],
+    [READ_IN_SCRIPT, transcripts.length > 0],
+  ]);
+  return PAPERS.filter((paper) => hasContentByPaper.get(paper) ?? true);
+}
+
 export function findPaper(paperKey: string | undefined): PaperDefinition | undefined {
   return PAPERS.find(({ key }) => key === paperKey);
 }

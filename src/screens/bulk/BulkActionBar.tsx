@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { FixedBar } from '../../components/FixedBar';
 import { Icon, type IconName } from '../../components/Icon';
 import { PickerSheet } from '../../components/inputs/PickerSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
@@ -74,7 +75,7 @@ export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
   ];
 
   return (
-    <View role="toolbar" aria-label="Selected exhibits" style={[styles.bar, { marginBottom }]}>
+    <FixedBar role="toolbar" aria-label="Selected exhibits" style={[styles.bar, { marginBottom }]}>
       <ToastClearance marginBottom={SPACE.sm} />
       <ScrollView
         horizontal
@@ -123,7 +124,7 @@ export function BulkActionBar({ exhibitIds, onDone }: BulkActionBarProps) {
         selectedIds={[]}
         onToggle={closeSheetAndRun(actions.linkWitness)}
       />
-    </View>
+    </FixedBar>
   );
 }
 

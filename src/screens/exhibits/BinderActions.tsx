@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
@@ -15,7 +14,6 @@ interface BinderActionsProps {
 
 export function BinderActions({ selection, hasExhibits, isWide }: BinderActionsProps) {
   const navigation = useNavigation<AppNavigation>();
-  const { fontScale } = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   if (selection.isSelecting) {
@@ -43,7 +41,7 @@ export function BinderActions({ selection, hasExhibits, isWide }: BinderActionsP
       onPress: () => navigation.navigate('FileCheck'),
     },
   ];
-  const showsImportButtons = hasExhibits && isWide && fontScale <= 1;
+  const showsImportButtons = hasExhibits && isWide;
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -53,7 +53,8 @@ export function BinderList({ pane }: BinderListProps) {
   const warningsById = indexExhibitWarnings(useDeferredValue(exhibits, []));
   const selection = useExhibitSelection(exhibits);
   const hasExhibits = exhibits.length > 0;
-  const isWide = useLayoutSize() !== 'phone' && pane.detail === null;
+  const { fontScale } = useWindowDimensions();
+  const isWide = useLayoutSize() !== 'phone' && pane.detail === null && fontScale <= 1;
   const isShortWindow = useIsShortWindow();
   useFileDrop(useImportDroppedFiles());
 

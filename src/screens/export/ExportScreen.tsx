@@ -12,7 +12,8 @@ import { Tile } from '../../components/Tile';
 import { useDetailPane } from '../../components/useDetailPane';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { SPACE } from '../../constants/scales';
-import { PAPERS } from '../../rules/papers/papers';
+import { findPaper, listRelevantPapers, PAPERS } from '../../rules/papers/papers';
+import { useWholeCase } from '../../stores/StoreProvider';
 import type { AppNavigation } from '../../types/navigation';
 import type { PaperDefinition } from '../../types/paperDefinition';
 import { BackupStatusRow } from '../backup/BackupStatusRow';
@@ -72,20 +73,29 @@ export function ExportScreen() {
   const navigation = useNavigation<AppNavigation>();
   const pane = useDetailPane((paperKey = '') => navigation.navigate('ExportPaper', { paperKey }));
   const hasTwoColumns = useLayoutSize() === 'desktop' && pane.detail === null;
-  const columnStyle = [styles.stack, hasTwoColumns && styles.column];
+  const papers = listRelevantPapers(useWholeCase());
+  const openAudience = findPaper(pane.detail?.recordId)?.audience;
+
+  /** An open paper takes the room of the other column, so that its own row stays in view. */
+  function getColumnStyle(audience: PaperDefinition['audience']) {
+    const isCovered = openAudience !== undefined && openAudience !== audience;
+    return [styles.stack, hasTwoColumns && styles.column, isCovered && styles.hidden];
+  }
 
   function renderPapers(audience: PaperDefinition['audience']) {
-    return PAPERS.filter((paper) => paper.audience === audience).map(({ key, name, summary }) => (
-      <Row
-        key={key}
-        title={name}
-        facts={summary}
-        leading={<Tile icon={PAPER_ICONS[key] ?? 'document-text-outline'} />}
-        trailing={<Icon name="chevron-forward" />}
-        isActive={pane.detail?.recordId === key}
-        onPress={() => pane.openDetail(key)}
-      />
-    ));
+    return papers
+      .filter((paper) => paper.audience === audience)
+      .map(({ key, name, summary }) => (
+        <Row
+          key={key}
+          title={name}
+          facts={summary}
+          leading={<Tile icon={PAPER_ICONS[key] ?? 'document-text-outline'} />}
+          trailing={<Icon name="chevron-forward" />}
+          isActive={pane.detail?.recordId === key}
+          onPress={() => pane.openDetail(key)}
+        />
+      ));
   }
 
   return (
@@ -97,13 +107,13 @@ export function ExportScreen() {
         <ListHeader title="Export" subtitle="Nothing leaves this device until you share it" />
         <ScrollPage isFullWidth>
           <View style={[styles.stack, hasTwoColumns && styles.columns]}>
-            <View style={columnStyle}>
+            <View style={getColumnStyle('team')}>
               <ExportGroup title="For the team" detail="Attorney work product. Not for filing or service.">
                 <CaseExports />
                 {renderPapers('team')}
               </ExportGroup>
             </View>
-            <View style={columnStyle}>
+            <View style={getColumnStyle('court')}>
               <ExportGroup
                 title="For the court"
                 detail="No work product. Check each against your court’s rules."
@@ -119,6 +129,11 @@ export function ExportScreen() {
                     onPress={() => navigation.navigate(routeName)}
                   />
                 ))}
+                {papers.length < PAPERS.length && (
+                  <AppText variant="caption" color="muted">
+                    More papers appear as you add witnesses, events, testimony and rulings.
+                  </AppText>
+                )}
               </ExportGroup>
               <ExportGroup title="Backup" detail="The whole case, confidential items too, unencrypted.">
                 <BackupStatusRow />
@@ -135,5 +150,6 @@ const styles = StyleSheet.create({
   stack: { gap: SPACE.section },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
+  hidden: { display: 'none' },
   group: { gap: SPACE.md },
 });

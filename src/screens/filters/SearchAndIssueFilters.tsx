@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { Chip } from '../../components/Chip';
-import { ChipScroller } from '../../components/ChipScroller';
-import { SearchBox } from '../../components/SearchBox';
+import { SearchWithChips } from '../../components/SearchWithChips';
 import { useCaseData } from '../../stores/StoreProvider';
 import { toggleItem } from '../../utils/collections';
 import { FilterBand } from './FilterBand';
@@ -22,12 +21,11 @@ export function SearchAndIssueFilters<Filter extends { query: string; issueIds: 
   const issues = useCaseData((caseData) => caseData.issues);
   return (
     <FilterBand>
-      <SearchBox
+      <SearchWithChips
         label={searchLabel}
         value={filter.query}
         onChange={(query) => onChange({ ...filter, query })}
-      />
-      <ChipScroller>
+      >
         {children}
         {issues.map(({ id, code }) => (
           <Chip
@@ -38,7 +36,7 @@ export function SearchAndIssueFilters<Filter extends { query: string; issueIds: 
             onPress={() => onChange({ ...filter, issueIds: toggleItem(filter.issueIds, id) })}
           />
         ))}
-      </ChipScroller>
+      </SearchWithChips>
     </FilterBand>
   );
 }

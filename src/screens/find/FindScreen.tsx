@@ -2,10 +2,9 @@ import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Chip } from '../../components/Chip';
-import { ChipScroller } from '../../components/ChipScroller';
 import { ListHeader } from '../../components/ListHeader';
 import { Screen } from '../../components/Screen';
-import { SearchBox } from '../../components/SearchBox';
+import { SearchWithChips } from '../../components/SearchWithChips';
 import { useKeyPress } from '../../components/useKeyPress';
 import { findDestinations } from '../../rules/find/destinations';
 import { useCaseData, useCaseStore } from '../../stores/StoreProvider';
@@ -39,14 +38,13 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>) {
   return (
     <Screen>
       <ListHeader title="Find" onBack={navigation.goBack}>
-        <SearchBox
+        <SearchWithChips
           label="Search this case"
           value={query}
           onChange={setQuery}
           onSubmit={openOnlyDestination}
           autoFocus
-        />
-        <ChipScroller>
+        >
           {listKeys(SCOPE_LABELS)
             .filter((key) => key !== 'transcripts' || hasTranscripts)
             .map((key) => (
@@ -58,7 +56,7 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>) {
                 onPress={() => setScope(key === scope ? 'all' : key)}
               />
             ))}
-        </ChipScroller>
+        </SearchWithChips>
       </ListHeader>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <FindResults query={deferredQuery} scope={scope} />

@@ -122,7 +122,7 @@ export function RenumberScreen({ navigation }: ScreenProps<'Renumber'>) {
           />
           <TextField
             label="Start at"
-            placeholder="The first free number"
+            placeholder="First free"
             {...getNumberFieldProps('startNumber', values.targetPrefix)}
           />
         </Card>

@@ -84,7 +84,7 @@ function CallUpList({ query, isSideBySide, onQueryChange, onClose }: CallUpListP
       <View style={styles.field}>
         <TextField
           label="Exhibit or Bates number"
-          placeholder="12, DX 4 p 3 or ABC000123"
+          placeholder="12 or DX 4 p 3"
           error={error}
           value={query}
           onChange={changeQuery}

@@ -64,7 +64,7 @@ export function ClipTestimonyCard({ form }: ClipTestimonyCardProps) {
           control={control}
           name="source"
           label="Source"
-          placeholder="Deposition or hearing"
+          placeholder="Lee Dep."
           autoCapitalize="words"
         />
         <FormDateField control={control} name="date" label="Date" />

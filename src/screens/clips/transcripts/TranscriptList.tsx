@@ -20,7 +20,7 @@ export function TranscriptList() {
 
   const filters = (
     <FilterBand>
-      <SearchBox label="Search transcript names" value={query} onChange={setQuery} />
+      <SearchBox label="Search by name" value={query} onChange={setQuery} />
     </FilterBand>
   );
   const emptyState = (

@@ -81,6 +81,9 @@ export function ExhibitSheet({ exhibitId, variant, witnessId, onHidden }: Exhibi
 
   const showOnBoard = () => leaveSheet(() => navigation.navigate('Board', { exhibitId }));
   const canOffer = variant === 'examination' && footerKinds.length === 0 && exhibit.status !== 'admitted';
+  const otherKinds = ENTRY_KINDS.filter((kind) =>
+    canOffer ? kind !== 'offered' : !footerKinds.includes(kind),
+  );
 
   return (
     <Sheet
@@ -127,9 +130,9 @@ export function ExhibitSheet({ exhibitId, variant, witnessId, onHidden }: Exhibi
         <ConfidentialityBadge level={exhibit.confidentiality} />
       </Inline>
       {variant === 'examination' && <ExhibitNotes exhibit={exhibit} />}
-      <TextField label="Note" placeholder="Optional, saved with the entry" value={note} onChange={setNote} />
+      <TextField label="Note" placeholder="Optional" value={note} onChange={setNote} />
       <LabeledField label="Log as">
-        <EntryButtons kinds={ENTRY_KINDS.filter((kind) => !footerKinds.includes(kind))} onPress={logEntry} />
+        <EntryButtons kinds={otherKinds} onPress={logEntry} />
       </LabeledField>
       <TruncatedList
         items={[...record.entries].reverse()}

@@ -37,7 +37,7 @@ export function StepEditor({ recordId, onClose }: RecordEditorProps) {
   return (
     <FormScreen form={form} title={step ? 'Edit step' : 'New step'}>
       <Card title="Step">
-        <FormTextField control={control} name="title" label="Title" placeholder="Direct of Dana Lee" />
+        <FormTextField control={control} name="title" label="Title" placeholder="Direct of Lee" />
         <FormChoiceField control={control} name="type" label="Type" labels={STEP_TYPE_LABELS} />
         <FieldPair>
           <FormTextField
