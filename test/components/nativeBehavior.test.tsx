@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { Dimensions, Modal, Platform, ScrollView } from 'react-native';
@@ -9,6 +10,10 @@ import { ModalPanel } from '../../src/components/ModalPanel';
 import { VirtualList } from '../../src/components/VirtualList';
 
 const INSETS = { top: 0, right: 0, bottom: 48, left: 0 };
+
+// Otherwise a sheet's animation and an icon's font update state after the test has ended.
+jest.useFakeTimers();
+beforeAll(() => Ionicons.loadFont());
 
 function renderWithInsets(element, width) {
   Dimensions.set({ window: { width, height: 900, scale: 2, fontScale: 1 } });

@@ -17,11 +17,6 @@ beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-// react-native-modal reads this deprecated export, whose getter logs a warning.
-jest
-  .spyOn(jest.requireActual('react-native'), 'InteractionManager', 'get')
-  .mockReturnValue({ createInteractionHandle: () => 1, clearInteractionHandle: () => {} });
-
 export function renderApp(device = createTestDevice()) {
   hideToast();
   render(<App device={device} />);

@@ -25,3 +25,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: jest.requireActual('../standIns/NativeModal').NativeModal,
 }));
+
+// react-native-modal reads this deprecated export, whose getter logs a warning.
+Object.defineProperty(jest.requireActual('react-native'), 'InteractionManager', {
+  value: { createInteractionHandle: () => 1, clearInteractionHandle: () => {} },
+});

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
@@ -91,6 +92,9 @@ test('a cancelled picker gives no files', async () => {
 });
 
 test('the date picker gives the local calendar date', async () => {
+  // Otherwise the sheet's animation and the icon's font update state after the test has ended.
+  await Ionicons.loadFont();
+  jest.useFakeTimers();
   const onChange = jest.fn();
   const lateEvening = new Date(2027, 2, 4, 23, 30);
   render(<device.DateInput label="Trial date" value={null} onChange={onChange} />);
@@ -102,4 +106,5 @@ test('the date picker gives the local calendar date', async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   }
   expect(onChange).toHaveBeenCalledWith('2027-03-04');
+  jest.useRealTimers();
 });
