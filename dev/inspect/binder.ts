@@ -18,6 +18,7 @@ import type { PickedFile } from '../../src/types/files';
 import { UserError } from '../../src/utils/errors';
 import { createBinderWriter } from '../../src/writers/binder/binderWriter';
 import type { StampingContext } from '../../src/writers/binder/exhibitStamper';
+import { ignoreProgress } from '../../src/utils/progress';
 
 const USAGE = 'Usage: binder OUT.pdf [--bates ABC000001] FILE…';
 
@@ -31,8 +32,6 @@ const ATTACHMENT_DEVICE = {
   },
   media: { convertToJpeg: () => Promise.reject(new Error('Node cannot convert images.')) },
 } as unknown as Device;
-
-const ignoreProgress = async () => undefined;
 
 function openFile(filePath: string): PickedFile {
   const stats = statSync(filePath, { throwIfNoEntry: false });

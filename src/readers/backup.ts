@@ -9,22 +9,20 @@ import {
   type ManifestEntry,
   type VerifiedBackup,
 } from '../types/backup';
-import {
-  caseDataSchema,
-  COLLECTION_NAMES,
-  FORMAT_VERSION,
-  type CaseData,
-  type CaseRecord,
-} from '../types/caseData';
+import { FORMAT_VERSION } from '../types/caseData';
 import type { PickedFile } from '../types/files';
 import type { ReportProgress } from '../types/progress';
 import { UserError } from '../utils/errors';
 import { parseJson } from '../utils/json';
-import { scaleProgress } from '../utils/scaleProgress';
+import { getStageProgress, scaleProgress, waitCancellably } from '../utils/progress';
+import { decodeCase } from './backupRecords';
+import { readWholeFile } from './pickedFile';
 import { assertEntrySize, readZipEntries, type ZipEntry } from './zip';
 
 /** The fraction of the progress bar at which each stage ends. Verifying the files takes the rest. */
-const STAGE_ENDS = { directory: 0.1, records: 0.25 };
+const STAGE_ENDS = { directory: 0.1, recordBytes: 0.15, records: 0.3 };
+/** The part of an entry's progress that reading it takes. Hashing takes the rest. */
+const READ_FRACTION = 0.7;
 
 // "../x", "a/../x", "/x", "C:/x"
 const ESCAPING_PATH_PATTERN = /(^|\/)\.\.(\/|$)|^\/|^[a-z]:/i;
@@ -48,10 +46,6 @@ function createAlteredError({ name }: Archive, path: string, problem: string): U
   return new UserError(`“${name}” is damaged or was altered: “${path}” ${problem}.`);
 }
 
-function decodeJson(bytes: Uint8Array): unknown {
-  return parseJson(new TextDecoder().decode(bytes));
-}
-
 async function openArchive(file: PickedFile, reportProgress: ReportProgress): Promise<Archive> {
   const entries = await readZipEntries(file, { skipsCrcCheck: true, reportProgress });
   for (const entry of entries) {
@@ -68,7 +62,7 @@ async function openArchive(file: PickedFile, reportProgress: ReportProgress): Pr
 
 async function readManifest(archive: Archive): Promise<BackupManifest> {
   const entry = archive.entries.get(MANIFEST_PATH);
-  const json = entry && decodeJson(await entry.readBytes());
+  const json = entry && parseJson(new TextDecoder().decode(await entry.readBytes()));
   const formatVersion = versionedManifestSchema.safeParse(json).data?.formatVersion;
   if (formatVersion === undefined) throw new UserError(`“${archive.name}” isn’t a Casebound backup.`);
   if (formatVersion > FORMAT_VERSION) {
@@ -81,52 +75,35 @@ async function readManifest(archive: Archive): Promise<BackupManifest> {
   return manifest;
 }
 
-/** Validates one record at a time, so that Cancel is not blocked. Resolves to null when `json` is not a case. */
-async function parseCase(json: unknown, reportProgress: ReportProgress): Promise<CaseData | null> {
-  const fields = z.record(z.string(), z.unknown()).safeParse(json).data ?? {};
-  const emptyCollections = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, []]));
-  const caseData = caseDataSchema.safeParse({ ...fields, ...emptyCollections }).data;
-  if (!caseData) return null;
-  for (const [nameIndex, name] of COLLECTION_NAMES.entries()) {
-    const values = fields[name] ?? [];
-    if (!Array.isArray(values)) return null;
-    const records: CaseRecord[] = caseData[name];
-    for (const [index, value] of values.entries()) {
-      await reportProgress(nameIndex + index / values.length, COLLECTION_NAMES.length);
-      const record = caseDataSchema.shape[name].element.safeParse(value).data;
-      if (!record) return null;
-      records.push(record);
-    }
-  }
-  return caseData;
-}
-
 /** Checks every byte of a backup against its manifest. Throws a `UserError` that names the file and the fault. */
 export async function readBackup(file: PickedFile, context: BackupReadContext): Promise<VerifiedBackup> {
   const archive = await openArchive(file, scaleProgress(context.reportProgress, 0, STAGE_ENDS.directory));
   const manifestEntries = new Map<string, ManifestEntry>();
   for (const entry of (await readManifest(archive)).entries) manifestEntries.set(entry.path, entry);
 
-  async function readVerifiedEntry(path: string): Promise<Uint8Array> {
+  async function readVerifiedEntry(path: string, reportProgress: ReportProgress): Promise<Uint8Array> {
     const entry = archive.entries.get(path);
     const expected = manifestEntries.get(path);
     if (!entry || !expected) throw createAlteredError(archive, path, 'is missing');
     if (entry.byteSize !== expected.byteSize) throw createAlteredError(archive, path, 'has the wrong size');
-    const bytes = await entry.readBytes();
-    if ((await context.computeSha256(bytes)) !== expected.sha256) {
+    const bytes = await readWholeFile(entry, scaleProgress(reportProgress, 0, READ_FRACTION));
+    const sha256 = await waitCancellably(context.computeSha256(bytes), () =>
+      reportProgress(READ_FRACTION, 1),
+    );
+    if (sha256 !== expected.sha256) {
       throw createAlteredError(archive, path, 'has changed since the backup was made');
     }
     return bytes;
   }
 
-  const reportRecordProgress = scaleProgress(
-    context.reportProgress,
-    STAGE_ENDS.directory,
-    STAGE_ENDS.records,
+  const recordBytes = await readVerifiedEntry(
+    RECORDS_PATH,
+    scaleProgress(context.reportProgress, STAGE_ENDS.directory, STAGE_ENDS.recordBytes),
   );
-  const recordBytes = await readVerifiedEntry(RECORDS_PATH);
-  await reportRecordProgress(0, 1);
-  const caseData = await parseCase(decodeJson(recordBytes), reportRecordProgress);
+  const caseData = await decodeCase(
+    recordBytes,
+    scaleProgress(context.reportProgress, STAGE_ENDS.recordBytes, STAGE_ENDS.records),
+  );
   if (!caseData) throw createAlteredError(archive, RECORDS_PATH, 'can’t be read');
 
   const files = listCaseFiles(caseData).flatMap(({ storedName }) => {
@@ -139,16 +116,14 @@ export async function readBackup(file: PickedFile, context: BackupReadContext): 
     if (!expectedPaths.has(path)) throw createAlteredError(archive, path, 'isn’t part of the case');
   }
 
-  const readFiles: VerifiedBackup['readFiles'] = async (selectedFiles, consumeFile, reportProgress) => {
-    for (const [index, storedFile] of selectedFiles.entries()) {
-      await reportProgress(index, selectedFiles.length);
-      await consumeFile(storedFile, await readVerifiedEntry(FILES_DIRECTORY + storedFile.storedName));
+  const readFiles: VerifiedBackup['readFiles'] = async (consumeFile, reportProgress) => {
+    for (const [index, storedFile] of files.entries()) {
+      const reportFileProgress = getStageProgress(reportProgress, index, files.length);
+      const bytes = await readVerifiedEntry(FILES_DIRECTORY + storedFile.storedName, reportFileProgress);
+      await consumeFile(storedFile, bytes, () => reportFileProgress(READ_FRACTION, 1));
+      await reportFileProgress(1, 1);
     }
   };
-  await readFiles(
-    files,
-    () => Promise.resolve(),
-    scaleProgress(context.reportProgress, STAGE_ENDS.records, 1),
-  );
+  await readFiles(() => Promise.resolve(), scaleProgress(context.reportProgress, STAGE_ENDS.records, 1));
   return { caseData, files, readFiles };
 }

@@ -3,11 +3,12 @@ import { ensureString } from 'ensure-string';
 import type { PickedFile } from '../types/files';
 import type { ReportProgress } from '../types/progress';
 import { CancelledError, UserError } from '../utils/errors';
+import { ignoreProgress } from '../utils/progress';
 import type { PickedFileReader } from '../utils/zipLibrary';
+import { MAX_READ_BYTE_COUNT, readInChunks } from './pickedFile';
 
 const MAX_ENTRY_COUNT = 50_000;
 const MAX_ENTRY_MEGABYTES = 500;
-const MAX_DIRECT_READ_BYTES = 1024 * 1024;
 const LOCAL_HEADER = { length: 30, nameLengthOffset: 26, extraLengthOffset: 28 };
 
 /** Metadata that macOS and Windows add when they compress a directory. */
@@ -40,30 +41,56 @@ export function assertEntrySize(
   }
 }
 
-/** Reads an uncompressed entry unchecked. zip.js sets up streams for each entry, which costs more than a small read. */
-async function readStoredEntry(reader: PickedFileReader, { offset, uncompressedSize }: FileEntry) {
+/** Reads an uncompressed entry unchecked. zip.js sets up streams for each entry, and copies each byte four times. */
+async function readStoredEntry(
+  reader: PickedFileReader,
+  { offset, uncompressedSize }: FileEntry,
+  reportProgress: ReportProgress,
+) {
   const header = new DataView((await reader.readUint8Array(offset, LOCAL_HEADER.length)).buffer);
   const nameLength = header.getUint16(LOCAL_HEADER.nameLengthOffset, true);
   const extraLength = header.getUint16(LOCAL_HEADER.extraLengthOffset, true);
-  return reader.readUint8Array(offset + LOCAL_HEADER.length + nameLength + extraLength, uncompressedSize);
+  const start = offset + LOCAL_HEADER.length + nameLength + extraLength;
+  return uncompressedSize <= MAX_READ_BYTE_COUNT
+    ? reader.readUint8Array(start, uncompressedSize)
+    : readInChunks(reader.file, { start, end: start + uncompressedSize }, reportProgress);
+}
+
+/** zip.js rejects output of any length but the declared one. */
+async function extractEntry(entry: FileEntry, reportProgress: ReportProgress): Promise<Uint8Array> {
+  const bytes = new Uint8Array(entry.uncompressedSize);
+  let byteCount = 0;
+  await entry.getData(
+    new WritableStream<Uint8Array>({
+      write(chunk) {
+        bytes.set(chunk, byteCount);
+        byteCount += chunk.length;
+        return reportProgress(byteCount, bytes.length);
+      },
+    }),
+    // Closing a stream after its write failed would replace a `CancelledError` with another error.
+    { preventClose: true },
+  );
+  return bytes;
 }
 
 function toZipEntry(
   entry: FileEntry,
   zipName: string,
-  readEntry: (entry: FileEntry) => Promise<Uint8Array>,
+  readEntry: (entry: FileEntry, reportProgress: ReportProgress) => Promise<Uint8Array>,
 ): ZipEntry {
   const path = entry.filename.replaceAll('\\', '/');
   const byteSize = entry.uncompressedSize;
+  async function extractBytes(reportProgress: ReportProgress) {
+    assertEntrySize({ path, byteSize }, zipName);
+    return readEntry(entry, reportProgress).catch(replaceError(`“${path}” in “${zipName}” is damaged.`));
+  }
   return {
     path,
     name: path.slice(path.lastIndexOf('/') + 1),
     byteSize,
-    readBytes: async (start, end) => {
-      assertEntrySize({ path, byteSize }, zipName);
-      const bytes = await readEntry(entry).catch(replaceError(`“${path}” in “${zipName}” is damaged.`));
-      return bytes.subarray(start, end);
-    },
+    extractBytes,
+    readBytes: async (start, end) => (await extractBytes(ignoreProgress)).subarray(start, end),
   };
 }
 
@@ -72,7 +99,7 @@ export async function readZipEntries(
   zipFile: PickedFile,
   { skipsCrcCheck = false, reportProgress }: ZipReadOptions = {},
 ): Promise<ZipEntry[]> {
-  const { PickedFileReader, Uint8ArrayWriter, ZipReader } = await import('../utils/zipLibrary');
+  const { PickedFileReader, ZipReader } = await import('../utils/zipLibrary');
   const reader = new PickedFileReader(zipFile);
   const zipReader = new ZipReader(reader, {
     checkSignature: !skipsCrcCheck,
@@ -103,11 +130,10 @@ export async function readZipEntries(
     throw new UserError(`“${zipFile.name}” is protected by a password. Use a zip that has none.`);
   }
 
-  function readEntry(entry: FileEntry): Promise<Uint8Array> {
-    const isSmallAndStored = entry.compressionMethod === 0 && entry.uncompressedSize <= MAX_DIRECT_READ_BYTES;
-    if (skipsCrcCheck && isSmallAndStored) return readStoredEntry(reader, entry);
-    // zip.js rejects as soon as the output exceeds the declared size.
-    return entry.getData(new Uint8ArrayWriter());
+  function readEntry(entry: FileEntry, reportEntryProgress: ReportProgress): Promise<Uint8Array> {
+    return skipsCrcCheck && entry.compressionMethod === 0
+      ? readStoredEntry(reader, entry, reportEntryProgress)
+      : extractEntry(entry, reportEntryProgress);
   }
 
   return entries

@@ -24,8 +24,11 @@ export interface VerifiedBackup {
   files: StoredFile[];
   /** Reads and verifies `files` again, one at a time. */
   readFiles: (
-    files: readonly StoredFile[],
-    consumeFile: (file: StoredFile, bytes: Uint8Array) => Promise<void>,
+    consumeFile: (
+      file: StoredFile,
+      bytes: Uint8Array,
+      reportFileProgress: () => Promise<void>,
+    ) => Promise<void>,
     reportProgress: ReportProgress,
   ) => Promise<void>;
 }

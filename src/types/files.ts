@@ -1,9 +1,13 @@
+import type { ReportProgress } from './progress';
+
 /** A file outside the app, chosen in a picker or dropped on the window. Nothing is read until requested. */
 export interface PickedFile {
   name: string;
   byteSize: number;
   /** Reads the whole file, or the byte range from `start` up to but excluding `end`. */
   readBytes: (start?: number, end?: number) => Promise<Uint8Array>;
+  /** Only on a zip entry, of which even a range is read by extracting it whole. Use it through `readWholeFile`. */
+  extractBytes?: (reportProgress: ReportProgress) => Promise<Uint8Array>;
 }
 
 /** Appends one chunk to an output file. Writers stream through it so that memory stays bounded. */

@@ -1,9 +1,9 @@
-// The only module that loads zip.js. Load it with import(), for the reason given in readers/documentChunk.ts.
+// The only module that loads zip.js. Load it with import(), for the reason given in readers/pdfChunk.ts.
 import './polyfills';
 import { configure, Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
 import type { PickedFile } from '../types/files';
 
-export { Uint8ArrayWriter, ZipReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
+export { ZipReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 const READ_AHEAD_BYTES = 512 * 1024;
 
@@ -12,7 +12,7 @@ configure({ useWebWorkers: false, chunkSize: 512 * 1024 });
 
 /** Replaces zip.js's `BlobReader`, because React Native's `Blob` cannot be created from bytes. */
 export class PickedFileReader extends Reader<PickedFile> {
-  private readonly file: PickedFile;
+  readonly file: PickedFile;
   private buffer: { offset: number; bytes: Uint8Array } = { offset: 0, bytes: new Uint8Array() };
 
   constructor(file: PickedFile) {

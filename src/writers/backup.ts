@@ -10,7 +10,7 @@ import { COLLECTION_NAMES, FORMAT_VERSION, type CaseData } from '../types/caseDa
 import type { WriteChunk } from '../types/files';
 import type { ReportProgress } from '../types/progress';
 import { concatenateBytes } from '../utils/bytes';
-import { scaleProgress } from '../utils/scaleProgress';
+import { scaleProgress, waitCancellably } from '../utils/progress';
 import { writeZip } from './zip';
 
 /** The part of the progress bar that encoding the records takes. */
@@ -25,8 +25,8 @@ interface BackupContext {
   reportProgress: ReportProgress;
 }
 
-/** Encodes one record at a time, because one `JSON.stringify` of a large case would block Cancel. */
-async function encodeCase(caseData: CaseData, reportProgress: ReportProgress): Promise<Uint8Array> {
+/** Gives each record a line of its own, so that no one call that writes or parses a large case blocks Cancel. */
+export async function encodeCase(caseData: CaseData, reportProgress: ReportProgress): Promise<Uint8Array> {
   const parts: Uint8Array[] = [];
   const appendText = (text: string) => parts.push(textEncoder.encode(text));
   appendText(`{"details":${JSON.stringify(caseData.details)}`);
@@ -34,9 +34,9 @@ async function encodeCase(caseData: CaseData, reportProgress: ReportProgress): P
     appendText(`,"${name}":[`);
     for (const [index, record] of caseData[name].entries()) {
       await reportProgress(nameIndex + index / caseData[name].length, COLLECTION_NAMES.length);
-      appendText((index > 0 ? ',' : '') + JSON.stringify(record));
+      appendText(`${index > 0 ? ',' : ''}\n${JSON.stringify(record)}`);
     }
-    appendText(']');
+    appendText('\n]');
   }
   appendText('}');
   return concatenateBytes(parts);
@@ -55,22 +55,26 @@ export async function writeBackup(caseData: CaseData, context: BackupContext): P
   };
   const missingStoredNames: string[] = [];
   let writtenByteCount = 0;
+  const reportWrittenBytes = () =>
+    reportWriteProgress(Math.min(writtenByteCount, totalByteCount), totalByteCount);
 
   const writeChunk: WriteChunk = async (chunk) => {
     writtenByteCount += chunk.length;
-    await reportWriteProgress(Math.min(writtenByteCount, totalByteCount), totalByteCount);
+    await reportWrittenBytes();
     await context.writeChunk(chunk);
   };
 
   await writeZip(writeChunk, async (addEntry) => {
     async function addListedEntry(path: string, bytes: Uint8Array) {
-      manifest.entries.push({ path, byteSize: bytes.length, sha256: await context.computeSha256(bytes) });
+      await reportWrittenBytes();
+      const sha256 = await waitCancellably(context.computeSha256(bytes), reportWrittenBytes);
+      manifest.entries.push({ path, byteSize: bytes.length, sha256 });
       await addEntry(path, [bytes]);
     }
 
     await addListedEntry(RECORDS_PATH, recordBytes);
     for (const { storedName } of files) {
-      const bytes = await context.readFile(storedName);
+      const bytes = await waitCancellably(context.readFile(storedName), reportWrittenBytes);
       if (bytes) await addListedEntry(FILES_DIRECTORY + storedName, bytes);
       else missingStoredNames.push(storedName);
     }

@@ -1,6 +1,7 @@
 import '../utils/polyfills';
 import { Matrix, PDF, type PdfDict } from '@libpdf/core';
 import { concatenateBytes } from '../utils/bytes';
+import { ignoreProgress } from '../utils/progress';
 import {
   formatOperands,
   getContentStream,
@@ -14,8 +15,6 @@ import { serializePdf } from './pdf/serializePdf';
 
 /** By the number of colour components. */
 const FILL_COLOR_OPERATORS: Record<number, string> = { 1: 'g', 3: 'rg', 4: 'k' };
-
-const ignoreProgress = () => Promise.resolve();
 
 /** An opaque box can cover text, so it is drawn even when its annotation has no appearance stream. */
 function formatOpaqueBox(pdf: PDF, annotation: PdfDict): string {

@@ -1,8 +1,10 @@
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { strToU8, unzipSync, zipSync } from 'fflate';
+import { readWholeFile } from '../../src/readers/pickedFile';
 import { readZipEntries } from '../../src/readers/zip';
 import { CancelledError } from '../../src/utils/errors';
 import { writeZip } from '../../src/writers/zip';
+import { cancelAfter } from '../standIns/cancellation';
 import { createPickedFile } from '../standIns/memoryFiles';
 
 const CONTENT = strToU8('Supply agreement. '.repeat(20_000));
@@ -26,6 +28,24 @@ test('reads a compressed entry', async () => {
   const [entry] = await readEntries(zipSync({ 'Trial/PX-1.txt': CONTENT }));
   expect(entry).toMatchObject({ path: 'Trial/PX-1.txt', name: 'PX-1.txt', byteSize: CONTENT.length });
   expect(Buffer.compare(await entry.readBytes(), CONTENT)).toBe(0);
+});
+
+describe.each([
+  ['compressed', { level: 1 }, {}],
+  ['stored', { level: 0 }, { skipsCrcCheck: true }],
+])('a large %s entry', (_description, zipOptions, readOptions) => {
+  const largeContent = strToU8('Supply agreement. '.repeat(300_000));
+  const zipFile = createPickedFile('exhibits.zip', zipSync({ 'PX-1.txt': largeContent }, zipOptions));
+
+  test('is read whole', async () => {
+    const [entry] = await readZipEntries(zipFile, readOptions);
+    expect(Buffer.compare(await entry.readBytes(), largeContent)).toBe(0);
+  });
+
+  test('can be cancelled after its first chunk', async () => {
+    const [entry] = await readZipEntries(zipFile, readOptions);
+    await expect(readWholeFile(entry, cancelAfter(1))).rejects.toThrow(CancelledError);
+  });
 });
 
 test('skips directories and operating system metadata', async () => {

@@ -50,4 +50,4 @@ export function createTestDevice(overrides = {}) {
   return device;
 }
 
-export async function ignoreProgress() {}
+export { ignoreProgress } from '../../src/utils/progress';

@@ -1,5 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { COLLECTION_NAMES, type CaseData, type CaseRecord, type CollectionName } from '../../types/caseData';
+import type { ReportProgress } from '../../types/progress';
+import { getStageProgress, mapWithProgress } from '../../utils/progress';
 import { formatCite } from '../cites/cites';
 import { indexById } from '../records';
 
@@ -46,17 +48,23 @@ function describeRecords(records: readonly CaseRecord[], state: string): string[
   return [`${records.length} ${state}: ${names.join(', ')}${remainder}`];
 }
 
-function compareRecords(
+async function compareRecords(
   deviceRecords: readonly CaseRecord[],
   backupRecords: readonly CaseRecord[],
-): string[] {
+  reportProgress: ReportProgress,
+): Promise<string[]> {
   const deviceIndex = indexById(deviceRecords);
   const backupIndex = indexById(backupRecords);
   const sharedOnDevice = deviceRecords.filter(({ id }) => backupIndex.has(id));
   const sharedInBackup = backupRecords.filter(({ id }) => deviceIndex.has(id));
   const onlyOnDevice = deviceRecords.filter(({ id }) => !backupIndex.has(id));
   const onlyInBackup = backupRecords.filter(({ id }) => !deviceIndex.has(id));
-  const changed = sharedOnDevice.filter((record) => !isEqual(record, backupIndex.get(record.id)));
+  const equalFlags = await mapWithProgress(
+    sharedOnDevice,
+    (record) => isEqual(record, backupIndex.get(record.id)),
+    reportProgress,
+  );
+  const changed = sharedOnDevice.filter((_record, index) => !equalFlags[index]);
   const isReordered = sharedOnDevice.some(({ id }, index) => id !== sharedInBackup[index]?.id);
   return [
     ...describeRecords(onlyOnDevice, 'only on this device'),
@@ -74,13 +82,18 @@ function compareDetails(deviceCase: CaseData, backupCase: CaseData): string[] {
     : ['Changed'];
 }
 
-export function listCaseDifferences(deviceCase: CaseData, backupCase: CaseData): CaseDifference[] {
-  return [
+export async function listCaseDifferences(
+  deviceCase: CaseData,
+  backupCase: CaseData,
+  reportProgress: ReportProgress,
+): Promise<CaseDifference[]> {
+  const differences = [
     { key: 'details', title: 'Case details', lines: compareDetails(deviceCase, backupCase) },
-    ...COLLECTION_NAMES.map((name) => ({
-      key: name,
-      title: COLLECTION_TITLES[name],
-      lines: compareRecords(deviceCase[name], backupCase[name]),
-    })),
-  ].filter(({ lines }) => lines.length > 0);
+  ];
+  for (const [nameIndex, name] of COLLECTION_NAMES.entries()) {
+    const reportStageProgress = getStageProgress(reportProgress, nameIndex, COLLECTION_NAMES.length);
+    const lines = await compareRecords(deviceCase[name], backupCase[name], reportStageProgress);
+    differences.push({ key: name, title: COLLECTION_TITLES[name], lines });
+  }
+  return differences.filter(({ lines }) => lines.length > 0);
 }

@@ -43,9 +43,9 @@ export function RestoreReview({ review, onChooseFile, onRestored }: RestoreRevie
   const runLongTask = useLongTask();
   const requestConfirmation = useConfirm();
   const [mode, setMode] = useState<keyof typeof MODE_LABELS>('copy');
-  const { backup, deviceCase } = review;
+  const { backup, deviceCaseStatus } = review;
   const { name, lastBackupAt } = backup.caseData.details;
-  const isReplaceable = deviceCase.status === 'ready' || deviceCase.status === 'damaged';
+  const isReplaceable = deviceCaseStatus === 'ready' || deviceCaseStatus === 'damaged';
   const isReplacement = mode === 'replacement';
 
   async function restoreCase() {
@@ -73,9 +73,7 @@ export function RestoreReview({ review, onChooseFile, onRestored }: RestoreRevie
             items={review.missingFileDescriptions}
           />
         </Card>
-        {deviceCase.status !== 'missing' && (
-          <DeviceCaseCard deviceCase={deviceCase} backupCase={backup.caseData} />
-        )}
+        {deviceCaseStatus !== 'missing' && <DeviceCaseCard review={review} />}
         {isReplaceable && (
           <Card>
             <ChoiceField
@@ -94,7 +92,7 @@ export function RestoreReview({ review, onChooseFile, onRestored }: RestoreRevie
           <Button label="Replace case" variant="red" onPress={restoreCase} />
         ) : (
           <Button
-            label={deviceCase.status === 'missing' ? 'Restore case' : 'Restore as a copy'}
+            label={deviceCaseStatus === 'missing' ? 'Restore case' : 'Restore as a copy'}
             onPress={restoreCase}
           />
         )}

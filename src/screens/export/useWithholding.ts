@@ -5,22 +5,8 @@ import { loadWithholding } from '../../services/exports/loadWithholding';
 import { useCaseStore } from '../../stores/StoreProvider';
 import type { CaseData } from '../../types/caseData';
 import type { Withholding } from '../../types/filteredCase';
-import type { ReportProgress } from '../../types/progress';
-import { CancelledError } from '../../utils/errors';
+import { createBackgroundProgress } from '../../utils/progress';
 import { yieldToUi } from '../../utils/yieldToUi';
-
-const YIELD_INTERVAL_MS = 12;
-
-function createBackgroundProgress(isCancelled: () => boolean): ReportProgress {
-  let nextYieldTime = Date.now() + YIELD_INTERVAL_MS;
-  return async () => {
-    if (Date.now() >= nextYieldTime) {
-      await yieldToUi();
-      nextYieldTime = Date.now() + YIELD_INTERVAL_MS;
-    }
-    if (isCancelled()) throw new CancelledError('The case changed or the screen lost focus.');
-  };
-}
 
 /**
  * Filters the open case in the background while the screen has focus, for previews only. Returns null

@@ -2,37 +2,47 @@ import { MAX_ATTACHMENT_BYTES, MAX_DIRECT_PNG_PIXELS } from '../../constants/att
 import { detectFileFormat, type ImageFormat } from '../../readers/attachments/fileFormat';
 import { declaresTransparency, isImageTruncated } from '../../readers/attachments/imageStructure';
 import { canEmbedPng, readPngStructure } from '../../readers/attachments/pngStructure';
+import { readWholeFile } from '../../readers/pickedFile';
 import type { Device } from '../../types/device';
 import type { Attachment } from '../../types/exhibit';
 import type { PickedFile } from '../../types/files';
+import type { ReportProgress } from '../../types/progress';
 import type { StoredFile } from '../../types/storedFile';
 import { formatByteSize } from '../../utils/byteSize';
 import { UserError } from '../../utils/errors';
 import { getExtension, removeExtension } from '../../utils/fileExtensions';
 import { toSafeFileName } from '../../utils/fileNames';
 import { getMimeType } from '../../utils/mimeTypes';
+import { ignoreProgress, scaleProgress, waitCancellably } from '../../utils/progress';
 import { writeAndShareFile } from '../sharing';
 import { storeFile } from '../storedFiles';
 
 /** A file with one of these extensions and unrecognized content is damaged, not of another kind. */
 const VERIFIED_EXTENSIONS = ['pdf', 'jpg', 'jpeg', 'png'];
+/** The part of a file's progress that reading it takes. */
+const READ_FRACTION = 0.7;
 
 function createDamagedFileError(fileName: string): UserError {
   return new UserError(`${fileName} is damaged and can’t be opened. Get a new copy of it.`);
 }
 
-async function readPickedFile(file: PickedFile): Promise<Uint8Array> {
+async function readPickedFile(file: PickedFile, reportProgress: ReportProgress): Promise<Uint8Array> {
   if (file.byteSize > MAX_ATTACHMENT_BYTES) {
     throw new UserError(`${file.name} is over the limit of ${formatByteSize(MAX_ATTACHMENT_BYTES)} a file.`);
   }
-  const bytes = await file.readBytes();
+  const bytes = await readWholeFile(file, reportProgress);
   if (bytes.length === 0) throw new UserError(`${file.name} is empty.`);
   return bytes;
 }
 
-async function describePdf(bytes: Uint8Array, fileName: string): Promise<Partial<Attachment>> {
-  const { inspectPdf } = await import('../../readers/documentChunk');
+async function describePdf(
+  bytes: Uint8Array,
+  fileName: string,
+  reportProgress: () => Promise<void>,
+): Promise<Partial<Attachment>> {
+  const { inspectPdf } = await waitCancellably(import('../../readers/pdfChunk'), reportProgress);
   const inspection = await inspectPdf(bytes);
+  await reportProgress();
   if (inspection.status === 'readable') {
     return { kind: 'pdf', pageCount: inspection.pageCount, hasAnnotations: inspection.hasAnnotations };
   }
@@ -65,16 +75,23 @@ function shouldConvertImage(device: Device, bytes: Uint8Array, format: ImageForm
 
 /**
  * Copies the bytes of `file`, unchanged, into the case's directory. Rejects with a `UserError` that names
- * the file when it is empty, over the size limit, damaged or needs a password.
+ * the file when it is empty, over the size limit, damaged or needs a password. A file that was written in spite
+ * of Cancel is removed when the case is next opened.
  */
-export async function storeAttachment(device: Device, caseId: string, file: PickedFile): Promise<Attachment> {
-  const bytes = await readPickedFile(file);
+export async function storeAttachment(
+  device: Device,
+  caseId: string,
+  file: PickedFile,
+  reportProgress: ReportProgress = ignoreProgress,
+): Promise<Attachment> {
+  const bytes = await readPickedFile(file, scaleProgress(reportProgress, 0, READ_FRACTION));
+  const reportReadFinished = () => reportProgress(READ_FRACTION, 1);
   const extension = getExtension(file.name);
   const format = detectFileFormat(bytes, extension);
 
   async function storeOriginal(): Promise<Attachment> {
     return {
-      ...(await storeFile(device, caseId, bytes, format ?? extension)),
+      ...(await waitCancellably(storeFile(device, caseId, bytes, format ?? extension), reportReadFinished)),
       originalName: file.name,
       mimeType: getMimeType(format ?? extension),
       kind: 'other',
@@ -89,7 +106,7 @@ export async function storeAttachment(device: Device, caseId: string, file: Pick
   }
 
   if (format === 'pdf') {
-    const pdfFields = await describePdf(bytes, file.name);
+    const pdfFields = await describePdf(bytes, file.name, reportReadFinished);
     return { ...(await storeOriginal()), ...pdfFields };
   }
 

@@ -3,7 +3,7 @@ import type { Device } from '../../types/device';
 import type { PickedFile } from '../../types/files';
 import type { ReportProgress } from '../../types/progress';
 import { CancelledError, getUserMessage } from '../../utils/errors';
-import { scaleProgress } from '../../utils/scaleProgress';
+import { getStageProgress } from '../../utils/progress';
 import { compareText } from '../../utils/text';
 import { storeAttachment } from './attachments';
 
@@ -31,13 +31,7 @@ export async function expandZips(
     await reportProgress(index, pickedFiles.length);
     try {
       const isZip = /\.zip$/i.test(file.name);
-      const options = {
-        reportProgress: scaleProgress(
-          reportProgress,
-          index / pickedFiles.length,
-          (index + 1) / pickedFiles.length,
-        ),
-      };
+      const options = { reportProgress: getStageProgress(reportProgress, index, pickedFiles.length) };
       const files = isZip ? await (await import('../../readers/zip')).readZipEntries(file, options) : [file];
       if (files.length === 0) failures.push(`${file.name} holds no files.`);
       fileGroups.push(files);
@@ -70,7 +64,13 @@ export async function storeAttachments(
   for (const [index, { file, exhibitId, number }] of jobs.entries()) {
     try {
       await reportProgress(index, jobs.length);
-      storedFiles.push({ exhibitId, number, attachment: await storeAttachment(device, caseId, file) });
+      const attachment = await storeAttachment(
+        device,
+        caseId,
+        file,
+        getStageProgress(reportProgress, index, jobs.length),
+      );
+      storedFiles.push({ exhibitId, number, attachment });
     } catch (error) {
       if (error instanceof CancelledError) return { storedFiles, failures, isCancelled: true };
       failures.push(

@@ -1,22 +1,20 @@
+import { replaceCaseValues } from '../../rules/case/copyCase';
 import type { VerifiedBackup } from '../../types/backup';
 import type { CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
 import type { ReportProgress } from '../../types/progress';
 import type { StoredFile } from '../../types/storedFile';
-import { UserError } from '../../utils/errors';
+import { CancelledError, UserError } from '../../utils/errors';
+import { scaleProgress, waitCancellably } from '../../utils/progress';
 import { runWithCaseLock } from '../caseStorage/caseLifecycle';
-import { getDraftKey } from '../caseStorage/keys';
+import { getDraftKey, parseCaseId } from '../caseStorage/keys';
 import { loadCase } from '../caseStorage/loadCase';
 import { replaceDamagedCase } from '../caseStorage/recovery';
 import { saveCase } from '../caseStorage/saveCase';
 import { readVerifiedFile } from '../storedFiles';
 
-function renameStoredFiles(caseData: CaseData, newNames: ReadonlyMap<unknown, string>): CaseData {
-  if (newNames.size === 0) return caseData;
-  return JSON.parse(
-    JSON.stringify(caseData, (key, value: unknown) => (key === 'storedName' && newNames.get(value)) || value),
-  );
-}
+/** The fraction of the progress bar at which each stage ends. Saving the records takes the rest. */
+const STAGE_ENDS = { files: 0.8, renaming: 0.85 };
 
 async function hasIdenticalFile(device: Device, caseId: string, file: StoredFile): Promise<boolean> {
   return (await readVerifiedFile(device, caseId, file).catch(() => null)) !== null;
@@ -33,28 +31,39 @@ async function addBackupFiles(
 ): Promise<CaseData> {
   const caseId = backup.caseData.details.id;
   const existingNames = new Set(await device.files.listFileNames(caseId));
-  const newNames = new Map<string, string>();
-  const writtenNames: string[] = [];
+  const newNames = new Map<unknown, string>();
 
-  async function addFile(file: StoredFile, bytes: Uint8Array) {
+  async function addFile(file: StoredFile, bytes: Uint8Array, reportFileProgress: () => Promise<void>) {
     if (existingNames.has(file.storedName)) {
-      if (await hasIdenticalFile(device, caseId, file)) return;
+      if (await waitCancellably(hasIdenticalFile(device, caseId, file), reportFileProgress)) return;
       newNames.set(file.storedName, file.storedName.replace(/^[^.]+/, device.createId()));
     }
-    const storedName = newNames.get(file.storedName) ?? file.storedName;
-    writtenNames.push(storedName);
-    await device.files.writeFile(caseId, storedName, bytes);
+    await device.files.writeFile(caseId, newNames.get(file.storedName) ?? file.storedName, bytes);
   }
 
-  try {
-    await backup.readFiles(backup.files, addFile, reportProgress);
-    // The last point at which Cancel can take effect.
-    await reportProgress(1, 1);
-  } catch (error) {
-    await Promise.allSettled(writtenNames.map((storedName) => device.files.deleteFile(caseId, storedName)));
-    throw error;
-  }
-  return renameStoredFiles(backup.caseData, newNames);
+  await backup.readFiles(addFile, scaleProgress(reportProgress, 0, STAGE_ENDS.files));
+  if (newNames.size === 0) return backup.caseData;
+  return replaceCaseValues(
+    backup.caseData,
+    (key, value) => (key === 'storedName' && newNames.get(value)) || value,
+    scaleProgress(reportProgress, STAGE_ENDS.files, STAGE_ENDS.renaming),
+  );
+}
+
+/** Resolves to a function that removes each key and file that the case has gained since this call. */
+async function prepareRollback({ storage, files }: Device, caseId: string): Promise<() => Promise<void>> {
+  const previousKeys = new Set(await storage.getAllKeys());
+  const previousFileNames = new Set(await files.listFileNames(caseId));
+  return async () => {
+    const newKeys = (await storage.getAllKeys()).filter(
+      (key) => parseCaseId(key) === caseId && !previousKeys.has(key),
+    );
+    const newFileNames = (await files.listFileNames(caseId)).filter((name) => !previousFileNames.has(name));
+    await Promise.allSettled([
+      ...newKeys.map((key) => storage.removeItem(key)),
+      ...newFileNames.map((name) => files.deleteFile(caseId, name)),
+    ]);
+  };
 }
 
 async function removeDrafts({ storage }: Device, caseId: string): Promise<void> {
@@ -73,13 +82,23 @@ export function replaceCaseFromBackup(
 ): Promise<string> {
   const caseId = backup.caseData.details.id;
   return runWithCaseLock(device, caseId, async () => {
-    const deviceCase = await loadCase(device, caseId);
+    const deviceCase = await waitCancellably(loadCase(device, caseId), () => reportProgress(0, 1));
     if (deviceCase.status !== 'ready' && deviceCase.status !== 'damaged') {
       throw new UserError('The case on this device can’t be replaced. Restore the backup as a copy.');
     }
-    const caseData = await addBackupFiles(device, backup, reportProgress);
-    if (deviceCase.status === 'ready') await saveCase(device, deviceCase.storedCase, caseData);
-    else await replaceDamagedCase(device, caseData);
+    const rollBack = await prepareRollback(device, caseId);
+    let isSaving = false;
+    try {
+      const caseData = await addBackupFiles(device, backup, reportProgress);
+      const reportSaveProgress = scaleProgress(reportProgress, STAGE_ENDS.renaming, 1);
+      isSaving = true;
+      if (deviceCase.status === 'damaged') await replaceDamagedCase(device, caseData, reportSaveProgress);
+      else await saveCase(device, deviceCase.storedCase, caseData, reportSaveProgress);
+    } catch (error) {
+      // A save is cancelled only before its head is written. After any other failure, the new head may be stored.
+      if (!isSaving || error instanceof CancelledError) await Promise.allSettled([rollBack()]);
+      throw error;
+    }
 
     // A draft typed against the old version would overwrite restored text when its form is saved.
     await Promise.allSettled([removeDrafts(device, caseId)]);

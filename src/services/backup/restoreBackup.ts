@@ -1,4 +1,5 @@
 import { describeStoredFiles } from '../../rules/case/backupStatus';
+import { listCaseDifferences, type CaseDifference } from '../../rules/case/caseDifferences';
 import { listCaseFiles } from '../../rules/case/caseFiles';
 import { copyCase } from '../../rules/case/copyCase';
 import type { VerifiedBackup } from '../../types/backup';
@@ -6,21 +7,30 @@ import type { CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
 import type { PickedFile } from '../../types/files';
 import type { ReportProgress } from '../../types/progress';
-import { scaleProgress } from '../../utils/scaleProgress';
+import { scaleProgress, waitCancellably } from '../../utils/progress';
 import { addCase, removeIncompleteCases } from '../caseStorage/caseLifecycle';
 import { loadCase, type LoadResult } from '../caseStorage/loadCase';
 import { createEditContext } from '../editContext';
 
-/** The part of the progress bar that writing the files takes. Saving the records takes the rest. */
-const FILES_FRACTION = 0.85;
+/** The part of a review's progress bar that verifying takes. Comparing with the device's case takes the rest. */
+const VERIFY_FRACTION = 0.95;
+/** The fraction of a restore's progress bar at which each stage ends. Saving the records takes the rest. */
+const STAGE_ENDS = { copy: 0.05, files: 0.85 };
 
 export interface BackupReview {
   fileName: string;
   backup: VerifiedBackup;
   /** The files that were already missing when the backup was made. */
   missingFileDescriptions: string[];
-  /** The case with the same id on this device. */
-  deviceCase: LoadResult;
+  /** The status of the case with the same id on this device. */
+  deviceCaseStatus: LoadResult['status'];
+  /** Null when no part of that case can be read. */
+  comparison: { deviceUpdatedAt: string; differences: CaseDifference[] } | null;
+}
+
+function getReadableCase(deviceCase: LoadResult): CaseData | null {
+  if (deviceCase.status === 'ready') return deviceCase.storedCase.caseData;
+  return deviceCase.status === 'damaged' ? deviceCase.caseData : null;
 }
 
 /** Verifies a backup and changes no case. */
@@ -30,7 +40,10 @@ export async function reviewBackup(
   reportProgress: ReportProgress,
 ): Promise<BackupReview> {
   const { readBackup } = await import('../../readers/backup');
-  const backup = await readBackup(file, { computeSha256: device.computeSha256, reportProgress });
+  const backup = await readBackup(file, {
+    computeSha256: device.computeSha256,
+    reportProgress: scaleProgress(reportProgress, 0, VERIFY_FRACTION),
+  });
   const archivedNames = new Set(backup.files.map(({ storedName }) => storedName));
   const missingNames = listCaseFiles(backup.caseData)
     .map(({ storedName }) => storedName)
@@ -38,19 +51,32 @@ export async function reviewBackup(
 
   // A half-deleted case must not be offered for replacement, because the next launch would remove the result.
   await removeIncompleteCases(device);
+  const deviceCase = await waitCancellably(loadCase(device, backup.caseData.details.id), () =>
+    reportProgress(VERIFY_FRACTION, 1),
+  );
+  const readableCase = getReadableCase(deviceCase);
+  const reportComparisonProgress = scaleProgress(reportProgress, VERIFY_FRACTION, 1);
   return {
     fileName: file.name,
     backup,
     missingFileDescriptions: describeStoredFiles(backup.caseData, missingNames),
-    deviceCase: await loadCase(device, backup.caseData.details.id),
+    deviceCaseStatus: deviceCase.status,
+    comparison: readableCase && {
+      deviceUpdatedAt: readableCase.details.updatedAt,
+      differences: await listCaseDifferences(readableCase, backup.caseData, reportComparisonProgress),
+    },
   };
 }
 
 /** Keeps the case's ids unless they are in use, so that a later backup of the same case is recognized. */
-async function getCaseToAdd(device: Device, caseData: CaseData): Promise<CaseData> {
-  const { status } = await loadCase(device, caseData.details.id);
+async function getCaseToAdd(
+  device: Device,
+  caseData: CaseData,
+  reportProgress: ReportProgress,
+): Promise<CaseData> {
+  const { status } = await waitCancellably(loadCase(device, caseData.details.id), () => reportProgress(0, 1));
   if (status === 'missing') return caseData;
-  return copyCase(caseData, `${caseData.details.name} (restored)`, createEditContext(device));
+  return copyCase(caseData, `${caseData.details.name} (restored)`, createEditContext(device), reportProgress);
 }
 
 /** Adds the backup's case, as a copy if it is already on the device. Resolves to the added case's id. */
@@ -59,14 +85,17 @@ export async function addCaseFromBackup(
   backup: VerifiedBackup,
   reportProgress: ReportProgress,
 ): Promise<string> {
-  const caseData = await getCaseToAdd(device, backup.caseData);
+  const caseData = await getCaseToAdd(
+    device,
+    backup.caseData,
+    scaleProgress(reportProgress, 0, STAGE_ENDS.copy),
+  );
   const caseId = caseData.details.id;
   const writeFiles = () =>
     backup.readFiles(
-      backup.files,
       ({ storedName }, bytes) => device.files.writeFile(caseId, storedName, bytes),
-      scaleProgress(reportProgress, 0, FILES_FRACTION),
+      scaleProgress(reportProgress, STAGE_ENDS.copy, STAGE_ENDS.files),
     );
-  await addCase(device, caseData, writeFiles, scaleProgress(reportProgress, FILES_FRACTION, 1));
+  await addCase(device, caseData, writeFiles, scaleProgress(reportProgress, STAGE_ENDS.files, 1));
   return caseId;
 }

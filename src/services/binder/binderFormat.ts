@@ -5,6 +5,7 @@ import type { ExportContext, ExportFormat } from '../../types/exportFormat';
 import type { WriteChunk } from '../../types/files';
 import { iterateChunks } from '../../utils/bytes';
 import { UserError } from '../../utils/errors';
+import { waitCancellably } from '../../utils/progress';
 import type { StampingResult } from '../../writers/binder/exhibitStamper';
 import { formatMissingCharacterWarning } from '../../writers/pdf/pdfFonts';
 import { writeZip } from '../../writers/zip';
@@ -32,7 +33,9 @@ async function exportBinder(
   const binder = createBinder(courtCase, settings);
   if (binder.exhibits.length === 0) throw new UserError('There are no exhibits to put in the binder.');
 
-  const { createBinderWriter } = await import('../../readers/documentChunk');
+  const { createBinderWriter } = await waitCancellably(import('../../readers/pdfChunk'), () =>
+    context.reportProgress(0, 1),
+  );
   const writer = createBinderWriter(
     binder,
     settings.output,

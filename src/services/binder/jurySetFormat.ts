@@ -4,6 +4,7 @@ import type { JurySetSettings } from '../../types/binder';
 import type { CourtCase, CourtExhibit } from '../../types/courtCase';
 import type { ExportContext, ExportFormat } from '../../types/exportFormat';
 import { UserError } from '../../utils/errors';
+import { waitCancellably } from '../../utils/progress';
 import { writeAndShareFile } from '../sharing';
 import { loadStampingContext } from './stampingContext';
 
@@ -29,7 +30,9 @@ async function exportJurySet(
     'These admitted exhibits have no file',
   );
 
-  const { writeJurySet } = await import('../../readers/documentChunk');
+  const { writeJurySet } = await waitCancellably(import('../../readers/pdfChunk'), () =>
+    context.reportProgress(0, 1),
+  );
   const stampingContext = await loadStampingContext(courtCase.caseId, context);
   const jurySet = { caption: courtCase.caption, exhibits, addsStickers: settings.addsStickers };
   await writeAndShareFile(context.device, {

@@ -1,4 +1,5 @@
 import type { ExportContext } from '../../types/exportFormat';
+import { waitCancellably } from '../../utils/progress';
 import type { StampingContext } from '../../writers/binder/exhibitStamper';
 import { loadPdfFontFiles } from '../exports/pdfFontFiles';
 import { readVerifiedFile } from '../storedFiles';
@@ -8,7 +9,7 @@ export async function loadStampingContext(
   { device, reportProgress }: ExportContext,
 ): Promise<StampingContext> {
   return {
-    fontFiles: await loadPdfFontFiles(device),
+    fontFiles: await waitCancellably(loadPdfFontFiles(device), () => reportProgress(0, 1)),
     readFile: (file) => readVerifiedFile(device, caseId, file).catch(() => null),
     reportProgress,
   };

@@ -3,11 +3,15 @@ import { copyCase } from '../../rules/case/copyCase';
 import type { Device } from '../../types/device';
 import type { ReportProgress } from '../../types/progress';
 import { UserError } from '../../utils/errors';
+import { getStageProgress } from '../../utils/progress';
 import { createEditContext } from '../editContext';
 import { addCase, runWithCaseLock } from './caseLifecycle';
 import { loadCase } from './loadCase';
 import { saveCase } from './saveCase';
 import type { StoredCase } from './storedCase';
+
+/** Copying the records, copying the files and saving the records. */
+const DUPLICATE_STAGE_COUNT = 3;
 
 function runWithIntactCase(
   device: Device,
@@ -30,16 +34,23 @@ export function renameCase(device: Device, caseId: string, name: string): Promis
 }
 
 export function duplicateCase(device: Device, caseId: string, reportProgress: ReportProgress): Promise<void> {
-  return runWithIntactCase(device, caseId, ({ caseData }) => {
-    const copy = copyCase(caseData, `${caseData.details.name} (copy)`, createEditContext(device));
-    return addCase(device, copy, async () => {
+  return runWithIntactCase(device, caseId, async ({ caseData }) => {
+    const name = `${caseData.details.name} (copy)`;
+    const copy = await copyCase(
+      caseData,
+      name,
+      createEditContext(device),
+      getStageProgress(reportProgress, 0, DUPLICATE_STAGE_COUNT),
+    );
+    async function copyFiles() {
       const files = listCaseFiles(caseData);
       for (const [index, { storedName }] of files.entries()) {
-        await reportProgress(index, files.length);
+        await reportProgress(1 + index / files.length, DUPLICATE_STAGE_COUNT);
         // A file that is missing from the original is missing from the copy, and shows the same placeholder.
         const bytes = await device.files.readFile(caseId, storedName);
         if (bytes) await device.files.writeFile(copy.details.id, storedName, bytes);
       }
-    });
+    }
+    await addCase(device, copy, copyFiles, getStageProgress(reportProgress, 2, DUPLICATE_STAGE_COUNT));
   });
 }

@@ -1,6 +1,7 @@
 import { listCaseFiles } from '../../rules/case/caseFiles';
 import type { CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
+import type { ReportProgress } from '../../types/progress';
 import { writeAndShareFile } from '../sharing';
 import { getHeadKey, getSetAsideHeadKey, listPageIds, parseCaseId } from './keys';
 import { saveCase } from './saveCase';
@@ -8,7 +9,11 @@ import { createUnsavedCase, type StoredCase } from './storedCase';
 import { readText } from './values';
 
 /** Saves `caseData` over a damaged case, after setting its head, pages and unnamed files aside. */
-export async function replaceDamagedCase(device: Device, caseData: CaseData): Promise<StoredCase> {
+export async function replaceDamagedCase(
+  device: Device,
+  caseData: CaseData,
+  reportProgress?: ReportProgress,
+): Promise<StoredCase> {
   const { storage, files } = device;
   const caseId = caseData.details.id;
 
@@ -21,7 +26,7 @@ export async function replaceDamagedCase(device: Device, caseData: CaseData): Pr
     pageIds: listPageIds(await storage.getAllKeys(), caseId),
     fileNames: (await files.listFileNames(caseId)).filter((fileName) => !namedFiles.has(fileName)),
   };
-  return saveCase(device, { ...createUnsavedCase(caseData), setAside }, caseData);
+  return saveCase(device, { ...createUnsavedCase(caseData), setAside }, caseData, reportProgress);
 }
 
 /** Shares every stored value of a case as text, each under its key. */

@@ -2,6 +2,8 @@ import { formatExportFileName } from '../../rules/papers/exportFileName';
 import type { ExportContext, ExportFormat } from '../../types/exportFormat';
 import type { Paper, PaperFileType } from '../../types/paper';
 import type { PaperDefinition, SourcePaperDefinition } from '../../types/paperDefinition';
+import type { ReportProgress } from '../../types/progress';
+import { waitCancellably } from '../../utils/progress';
 import { formatMissingCharacterWarning } from '../../writers/pdf/pdfFonts';
 import { writeAndShareFile } from '../sharing';
 import { loadPdfFontFiles } from './pdfFontFiles';
@@ -9,25 +11,28 @@ import { preparePaper } from './preparePaper';
 
 type EncodePaper = (paper: Paper, context: ExportContext) => Promise<Uint8Array>;
 
+function loadOfficeWriters(reportProgress: ReportProgress) {
+  return waitCancellably(import('../../writers/papers/officeChunk'), () => reportProgress(0, 1));
+}
+
 const PAPER_ENCODERS: Record<PaperFileType, EncodePaper> = {
   async pdf(paper, { device, reportProgress, reportWarning }) {
-    const { encodePdfPaper } = await import('../../readers/documentChunk');
-    const { bytes, missingCharacters } = await encodePdfPaper(
-      paper,
-      await loadPdfFontFiles(device),
-      reportProgress,
+    const [{ encodePdfPaper }, fontFiles] = await waitCancellably(
+      Promise.all([import('../../readers/pdfChunk'), loadPdfFontFiles(device)]),
+      () => reportProgress(0, 1),
     );
+    const { bytes, missingCharacters } = await encodePdfPaper(paper, fontFiles, reportProgress);
     const warning = formatMissingCharacterWarning(missingCharacters);
     if (warning) reportWarning(`${warning} The Word file keeps every character.`);
     return bytes;
   },
   async docx(paper, { reportProgress }) {
-    const { encodeDocxPaper } = await import('../../readers/documentChunk');
+    const { encodeDocxPaper } = await loadOfficeWriters(reportProgress);
     return encodeDocxPaper(paper, reportProgress);
   },
   async xlsx({ body, ...paper }, { reportProgress }) {
     if (body.kind !== 'table') throw new Error(`XLSX needs a table body, but body.kind is "${body.kind}".`);
-    const { encodeXlsxPaper } = await import('../../readers/documentChunk');
+    const { encodeXlsxPaper } = await loadOfficeWriters(reportProgress);
     return encodeXlsxPaper({ ...paper, body }, reportProgress);
   },
 };
@@ -46,6 +51,7 @@ export function createPaperFormat(
   ) {
     const { device, reportProgress } = context;
     const encodePaper = PAPER_ENCODERS[fileType];
+    await reportProgress(0, 1);
     const paper = await preparePaper(sourceDefinition, source, { device, caseId, subjectId }).buildPaper();
     const bytes = await encodePaper(paper, context);
     // The libraries' last step cannot be interrupted, so this delivers a Cancel pressed during it.

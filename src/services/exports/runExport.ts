@@ -1,7 +1,7 @@
 import { toCourtCase } from '../../rules/withholding/courtCase';
 import type { CaseData } from '../../types/caseData';
 import type { ExportContext, ExportFormat, ExportOptions } from '../../types/exportFormat';
-import { scaleProgress } from '../../utils/scaleProgress';
+import { scaleProgress } from '../../utils/progress';
 import { loadWithholding } from './loadWithholding';
 
 /** The part of the progress bar that filtering takes. */

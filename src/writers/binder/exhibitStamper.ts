@@ -6,7 +6,7 @@ import type { Binder, ReadExhibitFile } from '../../types/binder';
 import type { CourtExhibit } from '../../types/courtCase';
 import type { ReportProgress } from '../../types/progress';
 import { CancelledError } from '../../utils/errors';
-import { scaleProgress } from '../../utils/scaleProgress';
+import { scaleProgress, waitCancellably } from '../../utils/progress';
 import { embedPdfFonts, type PdfFontFiles } from '../pdf/pdfFonts';
 import { serializePdf } from '../pdf/serializePdf';
 import { importImagePage } from './sources/imageSource';
@@ -62,7 +62,7 @@ export function createExhibitStamper(
   async function importPages(pdf: PDF, exhibit: CourtExhibit): Promise<SourcePage[]> {
     const file = getPrintableFile(exhibit);
     if (!file) return [];
-    const bytes = await context.readFile(file);
+    const bytes = await waitCancellably(context.readFile(file), reportProgress);
     try {
       if (bytes && exhibit.file?.kind === 'pdf') return await importPdfPages(pdf, bytes, importOptions);
       if (bytes) return [await importImagePage(pdf, bytes)];

@@ -3,6 +3,7 @@ import { getJuryFile, listJurySetEntries } from '../../rules/binder/jurySet';
 import type { CaseCaption, CourtExhibit } from '../../types/courtCase';
 import type { WriteChunk } from '../../types/files';
 import { CancelledError, UserError } from '../../utils/errors';
+import { waitCancellably } from '../../utils/progress';
 import { flattenPdf } from '../flattenedPdf';
 import { removeImageMetadata } from '../imageMetadata';
 import { writeZip } from '../zip';
@@ -43,7 +44,7 @@ export function writeJurySet(
   async function getExhibitParts(exhibit: CourtExhibit): Promise<Uint8Array[] | null> {
     if (addsStickers && getPrintableFile(exhibit)) return writeStampedExhibit(stamper, exhibit);
     const file = getJuryFile(exhibit);
-    const storedBytes = file && (await context.readFile(file));
+    const storedBytes = file && (await waitCancellably(context.readFile(file), reportProgress));
     const bytes = storedBytes && (await removeMetadata(exhibit, storedBytes));
     return bytes && [bytes];
   }

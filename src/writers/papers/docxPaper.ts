@@ -119,6 +119,7 @@ export async function encodeDocxPaper(paper: Paper, reportProgress: ReportProgre
       },
     ],
   });
+  await reportProgress(0, 1);
   const bytes = await Packer.pack(document, 'uint8array');
   if (body.kind !== 'table') return bytes;
   return insertTableRows(

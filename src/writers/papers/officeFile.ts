@@ -6,7 +6,7 @@ import { unzipSync, Zip, ZipDeflate } from 'fflate';
 import type { PaperTable } from '../../types/paper';
 import type { ReportProgress } from '../../types/progress';
 import { concatenateBytes } from '../../utils/bytes';
-import { scaleProgress } from '../../utils/scaleProgress';
+import { scaleProgress } from '../../utils/progress';
 
 /** The part of the progress bar that formatting the rows takes. Compression takes the rest. */
 const FORMAT_FRACTION = 0.5;
@@ -28,6 +28,7 @@ export async function insertTableRows(
   createRowWriter: (readPart: ReadPart) => RowWriter,
   reportProgress: ReportProgress,
 ): Promise<Uint8Array> {
+  await reportProgress(0, 1);
   const xmlByPath: Record<string, string[]> = {};
   for (const [path, bytes] of Object.entries(unzipSync(template)))
     xmlByPath[path] = [utf8toStringLoose(bytes)];

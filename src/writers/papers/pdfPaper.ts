@@ -5,7 +5,7 @@ import type { Paper, PaperText } from '../../types/paper';
 import type { ReportProgress } from '../../types/progress';
 import { concatenateBytes } from '../../utils/bytes';
 import { UserError } from '../../utils/errors';
-import { scaleProgress } from '../../utils/scaleProgress';
+import { scaleProgress } from '../../utils/progress';
 import { drawCaption } from '../pdf/pdfCaption';
 import { embedPdfFonts, type PdfFontFiles, type PdfFonts } from '../pdf/pdfFonts';
 import { serializePdf } from '../pdf/serializePdf';

@@ -9,7 +9,7 @@ import {
   type PdfObject,
   type PdfRef,
 } from '@libpdf/core';
-import { zlibSync } from 'fflate';
+import { deflate } from 'pako';
 import type { ReportProgress } from '../../types/progress';
 import { memoizeByReference } from '../../utils/memoize';
 
@@ -82,7 +82,7 @@ function formatObject(object: PdfObject, numberReference: NumberReference): stri
 
 function compressStream(stream: PdfStream) {
   if (stream.has('Filter') || stream.data.length < MIN_COMPRESSED_BYTE_COUNT) return;
-  stream.setData(zlibSync(stream.data, { level: 1 }));
+  stream.setData(deflate(stream.data, { level: 1 }));
   stream.set('Filter', PdfName.of('FlateDecode'));
 }
 

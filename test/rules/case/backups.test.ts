@@ -1,5 +1,6 @@
 import { getBackupStatus } from '../../../src/rules/case/backupStatus';
 import { listCaseDifferences } from '../../../src/rules/case/caseDifferences';
+import { ignoreProgress } from '../../../src/utils/progress';
 import { buildCase, buildExhibit, buildStep, TEST_TIMESTAMP } from '../../builders/caseRecords';
 
 test.each([
@@ -35,8 +36,7 @@ test.each([
     ['8 only on this device: PX-1, PX-2, PX-3, PX-4, PX-5, PX-6 and 2 more'],
   ],
   ['reordered records', { steps: [...deviceCase.steps].reverse() }, ['In a different order']],
-])('describes a backup that differs by %s', (_description, changes, expectedLines) => {
-  expect(
-    listCaseDifferences(deviceCase, { ...deviceCase, ...changes }).flatMap(({ lines }) => lines),
-  ).toEqual(expectedLines);
+])('describes a backup that differs by %s', async (_description, changes, expectedLines) => {
+  const differences = await listCaseDifferences(deviceCase, { ...deviceCase, ...changes }, ignoreProgress);
+  expect(differences.flatMap(({ lines }) => lines)).toEqual(expectedLines);
 });

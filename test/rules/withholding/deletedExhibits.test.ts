@@ -64,7 +64,8 @@ test('the note stays withheld when the exhibit that took the number is renumbere
 });
 
 test('the note stays withheld in a duplicate of the case', async () => {
-  expect(await listExportedNotes(copyCase(deleteMemo(), 'Copy', buildEditContext()))).toEqual(['[withheld]']);
+  const copy = await copyCase(deleteMemo(), 'Copy', buildEditContext(), ignoreProgress);
+  expect(await listExportedNotes(copy)).toEqual(['[withheld]']);
 });
 
 test('the note is released when the document is back as a public exhibit', async () => {

@@ -6,6 +6,7 @@ import { buildBackupArchive } from '../../builders/backupArchive';
 import { buildWitness } from '../../builders/caseRecords';
 import { buildCaseWithFiles } from '../../builders/storedAttachments';
 import { ignoreProgress } from '../../standIns/testDevice';
+import { cancelAfter } from '../../standIns/cancellation';
 import {
   copyDeviceContents,
   createDeviceWithCase,
@@ -78,14 +79,28 @@ describe.each([
   ['a copy', addCaseFromBackup],
   ['a replacement', replaceCaseFromBackup],
 ])('%s', (_description, restoreCase) => {
-  test('changes nothing when cancelled after its first file', async () => {
+  test('changes nothing when cancelled at any progress report', async () => {
     const { device, backup } = await prepareRestore();
     const expectedContents = copyDeviceContents(device);
-    const reportProgress = async (completedCount) => {
-      if (completedCount > 0) throw new CancelledError();
-    };
-    await expect(restoreCase(device, backup, reportProgress)).rejects.toThrow(CancelledError);
-    expect(copyDeviceContents(device)).toEqual(expectedContents);
+    for (let allowedCount = 0; ; allowedCount++) {
+      const [{ status, reason }] = await Promise.allSettled([
+        restoreCase(device, backup, cancelAfter(allowedCount)),
+      ]);
+      if (status === 'fulfilled') return expect(allowedCount).toBeGreaterThan(0);
+      expect(reason).toBeInstanceOf(CancelledError);
+      expect(copyDeviceContents(device)).toEqual(expectedContents);
+    }
+  });
+
+  test('can be cancelled while its records are saved', async () => {
+    const { device, backup } = await prepareRestore();
+    const countPages = async () =>
+      (await device.storage.getAllKeys()).filter((key) => key.includes(':page:')).length;
+    const previousPageCount = await countPages();
+    async function cancelAfterFirstPage() {
+      if ((await countPages()) > previousPageCount) throw new CancelledError();
+    }
+    await expect(restoreCase(device, backup, cancelAfterFirstPage)).rejects.toThrow(CancelledError);
   });
 
   test('changes nothing when the disk is full', async () => {

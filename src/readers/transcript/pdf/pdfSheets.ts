@@ -41,7 +41,7 @@ async function openWithAllText(bytes: Uint8Array): Promise<PDFDocumentProxy> {
   const document = await openDocument(bytes);
   if (!(await hasWatermarks(document))) return document;
   await document.loadingTask.destroy();
-  const { flattenWatermarks } = await import('../../documentChunk');
+  const { flattenWatermarks } = await import('../../pdfChunk');
   return openDocument(await flattenWatermarks(bytes));
 }
 

@@ -26,11 +26,9 @@ export function useAttachFile({
     try {
       const file = await pickFile();
       if (!file) return;
-      const attachment = await runLongTask('Attaching file', async (reportProgress) => {
-        const storedAttachment = await storeAttachment(device, caseId, file);
-        await reportProgress(1, 1);
-        return storedAttachment;
-      });
+      const attachment = await runLongTask('Attaching file', (reportProgress) =>
+        storeAttachment(device, caseId, file, reportProgress),
+      );
       setValue('attachment', attachment);
       if (isBlank(getValues('title'))) {
         setValue('title', removeExtension(file.name));

@@ -1,6 +1,6 @@
 import '../../../utils/polyfills';
 import { PdfDict, PdfName, PdfStream, type PdfObject, type PDFPage } from '@libpdf/core';
-import { zlibSync } from 'fflate';
+import { deflate } from 'pako';
 import { concatenateBytes } from '../../../utils/bytes';
 import { getContentStream, createRectangleArray, formatOperands } from '../pdfObjects';
 import type { PlacedAppearance } from './annotations';
@@ -42,7 +42,7 @@ function joinContentStreams(importer: ObjectImporter, streams: readonly PdfStrea
     return new PdfStream(importKeys(importer, firstStream, ['Filter', 'DecodeParms']), firstStream.data);
   }
   const bytes = concatenateBytes(streams.flatMap((stream) => [stream.getDecodedData(), LINE_FEED]));
-  return PdfStream.fromDict({ Filter: PdfName.FlateDecode }, zlibSync(bytes, { level: 1 }));
+  return PdfStream.fromDict({ Filter: PdfName.FlateDecode }, deflate(bytes, { level: 1 }));
 }
 
 /** Imports a page's content with `appearances` drawn over it. */

@@ -1,9 +1,7 @@
-// The one entry, through import(), to every module that uses @libpdf/core or fflate. Metro moves a library
+// The one entry, through import(), to every module that uses @libpdf/core. Metro moves a library
 // that two import() targets share into a script that the web build loads at start-up.
 export { createBinderWriter } from '../writers/binder/binderWriter';
 export { writeJurySet } from '../writers/binder/jurySet';
-export { encodeDocxPaper } from '../writers/papers/docxPaper';
 export { encodePdfPaper } from '../writers/papers/pdfPaper';
-export { encodeXlsxPaper } from '../writers/papers/xlsxPaper';
 export { inspectPdf } from './attachments/inspectPdf';
 export { flattenWatermarks } from './transcript/pdf/flattenWatermarks';

@@ -1,0 +1,31 @@
+import { decodeCase } from '../../src/readers/backupRecords';
+import { ignoreProgress } from '../../src/utils/progress';
+import { encodeCase } from '../../src/writers/backup';
+import { buildCase, buildWitness } from '../builders/caseRecords';
+
+const CASE = buildCase({
+  witnesses: [buildWitness({ name: 'Inés\n{"id":1},\n]' }), buildWitness({ name: 'Dana Lee' })],
+});
+
+const decodeText = (text) => decodeCase(Buffer.from(text), ignoreProgress);
+const encodeText = async () => Buffer.from(await encodeCase(CASE, ignoreProgress)).toString();
+
+test('the written records are standard JSON', async () => {
+  expect(JSON.parse(await encodeText())).toEqual(CASE);
+});
+
+test.each([
+  ['one record on each line', encodeText],
+  ['a single line', () => JSON.stringify(CASE)],
+  ['indented lines', () => JSON.stringify(CASE, null, 2)],
+])('reads a case written as %s', async (_description, createText) => {
+  expect(await decodeText(await createText())).toEqual(CASE);
+});
+
+test.each([
+  ['a record that is not JSON', '"Dana Lee"', '"Dana Lee'],
+  ['a record with an invalid field', '"Dana Lee"', '7'],
+  ['no comma between two records', '},\n{', '}\n{'],
+])('refuses %s', async (_description, originalText, damagedText) => {
+  expect(await decodeText((await encodeText()).replace(originalText, damagedText))).toBeNull();
+});
