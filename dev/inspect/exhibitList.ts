@@ -14,6 +14,7 @@ import { findRecord, findRecords } from '../../src/rules/records';
 import type { AcceptedRow, OmittedRow } from '../../src/types/exhibitList';
 import { toCalendarDate } from '../../src/utils/calendarDates';
 import { UserError } from '../../src/utils/errors';
+import { ignoreProgress } from '../../src/utils/progress';
 
 function describeExhibit({ exhibit, warnings }: AcceptedRow, plan: ImportPlan) {
   return {
@@ -47,7 +48,7 @@ export async function runCommand([filePath]: string[]) {
     byteSize: (await stat(filePath)).size,
     readBytes: () => readFile(filePath),
   };
-  const [table, ...otherTables] = await readExhibitList(file, async () => {});
+  const [table, ...otherTables] = await readExhibitList(file, ignoreProgress);
   const mappingError = getMappingError(table);
   if (mappingError) throw new UserError(mappingError);
 
@@ -55,7 +56,7 @@ export async function runCommand([filePath]: string[]) {
   const context = { now: time.toISOString(), today: toCalendarDate(time), createId: randomUUID };
   const caseData = createEmptyCase('inspect', context.now);
   const options = getDefaultImportOptions(caseData);
-  const plan = planImport(caseData, table, options, context);
+  const plan = await planImport(caseData, table, options, context, ignoreProgress);
   return {
     exhibits: plan.rows.filter(isAcceptedRow).map((row) => describeExhibit(row, plan)),
     rejected: listOmittedRows(plan, 'rejected'),

@@ -9,7 +9,7 @@ import { buildCase, buildEditContext } from './caseRecords';
 export async function importList(content, { caseData = buildCase(), ...optionOverrides } = {}) {
   const tables = await readExhibitList(createPickedFile('list', content), ignoreProgress);
   const options = { ...getDefaultImportOptions(caseData), ...optionOverrides };
-  const plan = planImport(caseData, tables[0], options, buildEditContext());
+  const plan = await planImport(caseData, tables[0], options, buildEditContext(), ignoreProgress);
   const acceptedRows = plan.rows.filter(isAcceptedRow);
   return {
     tables,

@@ -1,6 +1,8 @@
 import { MAX_LIST_ROWS } from '../../constants/exhibitList';
 import { getSectionParty } from '../../rules/importing/listNumbers';
 import type { ListColumn, ListRow, ListTable } from '../../types/exhibitList';
+import type { ReportProgress } from '../../types/progress';
+import { mapWithProgress } from '../../utils/progress';
 import { classifyRows, isTotalRow } from './classifyRows';
 import { findHeader, readLaterHeader, type Header } from './findHeader';
 import { guessColumns } from './guessColumns';
@@ -27,13 +29,18 @@ function getHeaderKey(columns: readonly ListColumn[]): string {
     .replace(/\|+$/, '');
 }
 
-function splitIntoBlocks(rows: readonly SourceRow[], firstHeader: Header | null): Block[] {
+async function splitIntoBlocks(
+  rows: readonly SourceRow[],
+  firstHeader: Header | null,
+  reportProgress: ReportProgress,
+): Promise<Block[]> {
+  const headers = await mapWithProgress(rows, (_row, index) => readLaterHeader(rows, index), reportProgress);
   let block: Block = { columns: firstHeader?.columns ?? [], rows: [] };
   const blocksByHeader = new Map([[getHeaderKey(block.columns), block]]);
   let nextIndex = firstHeader?.endIndex ?? 0;
   rows.forEach((row, index) => {
     if (index < nextIndex) return;
-    const header = readLaterHeader(rows, index);
+    const header = headers[index];
     if (!header) return void block.rows.push(row);
     const headerKey = getHeaderKey(header.columns);
     block = blocksByHeader.get(headerKey) ?? { columns: header.columns, rows: [] };
@@ -90,7 +97,10 @@ function assignSectionParties(rows: ListRow[], caption: string | undefined): voi
 }
 
 /** Finds the header, guesses the columns, and accounts for every row that is not empty or a header. */
-export function buildListTable(source: SourceTable): ListTable {
+export async function buildListTable(
+  source: SourceTable,
+  reportProgress: ReportProgress,
+): Promise<ListTable> {
   const sourceRows = cleanRows(source.rows);
   const header = findHeader(sourceRows);
   const columns: ListColumn[] = [];
@@ -98,7 +108,7 @@ export function buildListTable(source: SourceTable): ListTable {
     .slice(0, header?.startIndex ?? 0)
     .map(({ rowNumber, cells }) => ({ rowNumber, cells, skipReason: 'Above the header.' }));
 
-  for (const block of splitIntoBlocks(sourceRows, header)) {
+  for (const block of await splitIntoBlocks(sourceRows, header, reportProgress)) {
     const blockColumns = guessBlockColumns(block, source);
     const targetIndexes = mergeColumns(columns, blockColumns);
     for (const row of classifyRows(block.rows, blockColumns, source.cellCountRule)) {

@@ -19,6 +19,7 @@ interface Dialect {
 const NO_QUOTE = '\0';
 const CONCORDANCE_QUOTE = 'þ';
 const SAMPLE_LENGTH = 50_000;
+const MIN_HEADER_ONLY_REGULARITY = 0.6;
 
 // "PX-1 Supply agreement", "Exhibit 2: Invoice", "3. Email"
 const NUMBERED_LINE_PATTERN =
@@ -78,21 +79,34 @@ function measureRegularity(rows: readonly SourceRow[]): number {
   return Math.max(0, ...rowCountsByWidth.values()) / (rows.length + 1);
 }
 
+function scoreDialect(dialect: Dialect, rows: readonly SourceRow[]): number {
+  const isHeaderOnly = HEADER_ONLY_DIALECTS.includes(dialect);
+  const regularity = measureRegularity(rows);
+  if (isHeaderOnly && regularity <= MIN_HEADER_ONLY_REGULARITY) return 0;
+  const fieldCount = scoreHeader(findHeader(rows));
+  if (fieldCount >= 2) return fieldCount;
+  return isHeaderOnly ? 0 : fieldCount + regularity;
+}
+
+function findBestCandidate(candidates: readonly { dialect: Dialect; rows: SourceRow[] }[]) {
+  return candidates
+    .map(({ dialect, rows }) => ({ dialect, score: scoreDialect(dialect, rows) }))
+    .reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
+}
+
 /** Papa Parse's own guess reads ten rows, which title rows defeat. The right dialect is the one that yields a header. */
 function chooseDialect(text: string): Dialect {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const candidates = [...listDeclaredDialects(sample), ...DIALECTS, ...HEADER_ONLY_DIALECTS].map(
-    (dialect) => {
-      const rows = cleanRows(parseRows(sample, dialect, HEADER_SEARCH_ROWS).rows);
-      const fieldCount = scoreHeader(findHeader(rows));
-      const regularity = measureRegularity(rows);
-      if (HEADER_ONLY_DIALECTS.includes(dialect)) {
-        return { dialect, score: fieldCount >= 2 && regularity > 0.6 ? fieldCount : 0 };
-      }
-      return { dialect, score: fieldCount >= 2 ? fieldCount : fieldCount + regularity };
-    },
+    (dialect) => ({
+      dialect,
+      rows: cleanRows(parseRows(sample, dialect, HEADER_SEARCH_ROWS).rows),
+    }),
   );
-  return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best)).dialect;
+  // A header search that finds nothing is slow, and a dialect that divides no row cannot yield two fields.
+  const dividingCandidates = candidates.filter(({ rows }) => rows.some(({ cells }) => cells.length > 1));
+  const best = dividingCandidates.length > 0 ? findBestCandidate(dividingCandidates) : null;
+  return (best && best.score >= 2 ? best : findBestCandidate(candidates)).dialect;
 }
 
 /** Concordance writes a line break as ®. For Excel, a CSV holds `'=text` for `=text`, and `="007"` for `007`. */

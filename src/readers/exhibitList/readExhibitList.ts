@@ -8,13 +8,15 @@ import type { ReportProgress } from '../../types/progress';
 import { toBinaryString } from '../../utils/bytes';
 import { formatByteSize } from '../../utils/byteSize';
 import { UserError } from '../../utils/errors';
+import { getStageProgress, scaleProgress } from '../../utils/progress';
 import { buildListTable } from './buildListTable';
 import { readDelimitedText } from './delimitedText';
 import type { SourceTable } from './sourceTable';
 import { readWordTables } from './wordTables';
 import { readWorkbook } from './workbook';
 
-const STAGE_COUNT = 3;
+/** The part of the progress bar that reading the cells takes. Finding the tables in them takes the rest. */
+const READ_FRACTION = 0.7;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const LEGACY_OFFICE_SIGNATURE = '\xd0\xcf\x11\xe0';
 
@@ -27,9 +29,10 @@ function assertSizeLimit(size: number): void {
 }
 
 /** Goes by content, because programs save CSV and HTML under the name .xls. */
-async function readSourceTables(bytes: Uint8Array): Promise<SourceTable[]> {
+async function readSourceTables(bytes: Uint8Array, reportProgress: ReportProgress): Promise<SourceTable[]> {
   const signature = toBinaryString(bytes.subarray(0, 4));
-  if (signature === ZIP_SIGNATURE) return (await readWordTables(bytes)) ?? readWorkbook(bytes);
+  if (signature === ZIP_SIGNATURE)
+    return (await readWordTables(bytes, reportProgress)) ?? readWorkbook(bytes);
   if (signature === LEGACY_OFFICE_SIGNATURE) return readWorkbook(bytes);
   if (signature === '%PDF') {
     throw new UserError(
@@ -65,10 +68,10 @@ function scoreTable(table: ListTable): number {
   return keyFieldCount * 3 + new Set(mappedColumns.map(({ field }) => field)).size;
 }
 
-function buildListTables(sources: readonly SourceTable[]): [ListTable, ...ListTable[]] {
-  const [bestTable, ...otherTables] = sources
-    .map(buildListTable)
-    .sort((first, second) => scoreTable(second) - scoreTable(first));
+function rankTables(tables: readonly ListTable[]): [ListTable, ...ListTable[]] {
+  const [bestTable, ...otherTables] = [...tables].sort(
+    (first, second) => scoreTable(second) - scoreTable(first),
+  );
   if (!bestTable || countExhibitRows(bestTable) === 0) {
     throw new UserError(
       bestTable?.rows.length
@@ -86,12 +89,17 @@ export async function readExhibitList(
 ): Promise<[ListTable, ...ListTable[]]> {
   const isPasted = typeof source === 'string';
   assertSizeLimit(isPasted ? source.length : source.byteSize);
-  await reportProgress(1, STAGE_COUNT);
   const sourceTables = isPasted
     ? [readDelimitedText(source)]
-    : await readSourceTables(await source.readBytes());
-  await reportProgress(2, STAGE_COUNT);
-  const tables = buildListTables(sourceTables);
-  await reportProgress(3, STAGE_COUNT);
-  return tables;
+    : await readSourceTables(await source.readBytes(), scaleProgress(reportProgress, 0, READ_FRACTION));
+
+  const reportTableProgress = scaleProgress(reportProgress, READ_FRACTION, 1);
+  const tables: ListTable[] = [];
+  for (const [index, sourceTable] of sourceTables.entries()) {
+    await reportTableProgress(index, sourceTables.length);
+    tables.push(
+      await buildListTable(sourceTable, getStageProgress(reportTableProgress, index, sourceTables.length)),
+    );
+  }
+  return rankTables(tables);
 }

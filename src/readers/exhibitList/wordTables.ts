@@ -1,6 +1,8 @@
 import '../../utils/polyfills';
 import { ensureString } from 'ensure-string';
+import type { ReportProgress } from '../../types/progress';
 import { UserError } from '../../utils/errors';
+import { waitCancellably } from '../../utils/progress';
 import { readZipEntries } from '../zip';
 import { assertColumnLimit, type SourceRow, type SourceTable } from './sourceTable';
 import { createParagraphNumberer } from './wordNumbering';
@@ -11,6 +13,7 @@ import {
   getProperty,
   getTagName,
   listChildren,
+  parseDocumentXml,
   parseXml,
   type XmlNode,
 } from './wordXml';
@@ -113,8 +116,11 @@ function readTableRows(table: XmlNode, readParagraph: ReadParagraph): SourceRow[
  * Returns null when the zip is no Word document. Consecutive tables of one width are one list, split by pages
  * or headings, so they are joined, with the paragraph between them as a section row.
  */
-export async function readWordTables(bytes: Uint8Array): Promise<SourceTable[] | null> {
-  const parts = await unzipParts(bytes);
+export async function readWordTables(
+  bytes: Uint8Array,
+  reportProgress: ReportProgress,
+): Promise<SourceTable[] | null> {
+  const parts = await waitCancellably(unzipParts(bytes), () => reportProgress(0, 1));
   if (!parts['word/document.xml']) return null;
   const parsePart = (name: (typeof PART_NAMES)[number]) => parseXml(ensureString(parts[name] ?? ''));
   const getParagraphNumber = createParagraphNumberer(
@@ -124,9 +130,10 @@ export async function readWordTables(bytes: Uint8Array): Promise<SourceTable[] |
   const readParagraph: ReadParagraph = (paragraph) =>
     `${getParagraphNumber(paragraph)} ${readText(paragraph)}`.trim();
 
+  const document = await parseDocumentXml(ensureString(parts['word/document.xml']), reportProgress);
   const tables: SourceTable[] = [];
   let heading = '';
-  for (const block of listBlocks(parsePart('word/document.xml'))) {
+  for (const block of listBlocks(document)) {
     if ('w:p' in block) {
       heading = readParagraph(block) || heading;
       continue;

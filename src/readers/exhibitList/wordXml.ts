@@ -1,11 +1,13 @@
 import { XMLParser } from 'fast-xml-parser';
+import type { ReportProgress } from '../../types/progress';
 
 /** An element in fast-xml-parser's ordered form: `{ 'w:p': children, ':@': attributes }`, or `{ '#text': text }`. */
 export type XmlNode = Record<string, unknown>;
 
 const ATTRIBUTES_KEY = ':@';
 
-export function parseXml(xml: string): XmlNode {
+/** The content of an element that matches one of `stopNodes` is left as unparsed text. */
+export function parseXml(xml: string, stopNodes: string[] = []): XmlNode {
   const parser = new XMLParser({
     preserveOrder: true,
     ignoreAttributes: false,
@@ -13,8 +15,20 @@ export function parseXml(xml: string): XmlNode {
     parseTagValue: false,
     trimValues: false,
     htmlEntities: true,
+    stopNodes,
   });
   return { root: parser.parse(xml) };
+}
+
+/** Parses each table row by itself, because one call for a long table would block Cancel. */
+export async function parseDocumentXml(xml: string, reportProgress: ReportProgress): Promise<XmlNode> {
+  const document = parseXml(xml, ['*.w:tr']);
+  const rows = findElements(document, 'w:tr');
+  for (const [index, row] of rows.entries()) {
+    await reportProgress(index, rows.length);
+    row['w:tr'] = listChildren(parseXml(String(listChildren(row)[0]?.['#text'] ?? '')));
+  }
+  return document;
 }
 
 export function getTagName(node: XmlNode): string {

@@ -1,4 +1,6 @@
 import type { PickedFile } from '../../types/files';
+import type { ReportProgress } from '../../types/progress';
+import { mapWithProgress } from '../../utils/progress';
 import { parseParty } from '../importing/listChoices';
 import { getSectionParty } from '../importing/listNumbers';
 import type { NumberedCase } from '../numbering/numberIndex';
@@ -23,13 +25,15 @@ export function matchFiles(
   caseData: NumberedCase,
   files: readonly (PickedFile & { path?: string })[],
   barePrefix: string,
-): NamedFile[] {
+  reportProgress: ReportProgress,
+): Promise<NamedFile[]> {
   const casePrefixes = listPrefixes(caseData);
   const matchersByPrefix = new Map<string, (fileName: string) => NameMatch>();
-  return files.map((file, index) => {
+  function matchFile(file: (typeof files)[number], index: number): NamedFile {
     const prefix = getDirectoryPrefix(file.path ?? '', casePrefixes) ?? barePrefix;
     const matchFileName = matchersByPrefix.get(prefix) ?? createFileNameMatcher(caseData, prefix);
     matchersByPrefix.set(prefix, matchFileName);
     return { ...matchFileName(file.name), id: String(index), file };
-  });
+  }
+  return mapWithProgress(files, matchFile, reportProgress);
 }

@@ -3,7 +3,9 @@ import type { EditContext } from '../../types/edit';
 import type { AcceptedRow, ImportOptions, ListTable, PlannedRow } from '../../types/exhibitList';
 import type { Issue } from '../../types/issue';
 import type { NumberSeries } from '../../types/numberSeries';
+import type { ReportProgress } from '../../types/progress';
 import type { Witness } from '../../types/witness';
+import { mapWithProgress } from '../../utils/progress';
 import { inferNewSeries, resolveNumberCell } from './assignNumbers';
 import { hasField, isManifest, isNumberField } from './listColumns';
 import { detectDateOrder } from './listDates';
@@ -41,12 +43,13 @@ export function isAcceptedRow(row: PlannedRow): row is AcceptedRow {
 }
 
 /** Works out what importing `table` would do, and changes nothing. */
-export function planImport(
+export async function planImport(
   caseData: CaseData,
   table: ListTable,
   options: ImportOptions,
   context: EditContext,
-): ImportPlan {
+  reportProgress: ReportProgress,
+): Promise<ImportPlan> {
   const { columns } = table;
   const dataRows = table.rows.filter(({ skipReason, rejectReason }) => !skipReason && !rejectReason);
   const dateOrders = columns.map(({ field }, index) =>
@@ -65,8 +68,11 @@ export function planImport(
       return order && order !== 'ambiguous' ? order : options.dateOrder;
     },
   };
+  await reportProgress(0, 1);
   const numberCells = readNumberCells(caseData, columns, dataRows, options.barePrefix);
-  const rows = table.rows.map(createRowPlanner({ caseData, options, context, settings, numberCells }));
+  await reportProgress(0, 1);
+  const planRow = createRowPlanner({ caseData, options, context, settings, numberCells });
+  const rows = await mapWithProgress(table.rows, planRow, reportProgress);
 
   // Rejected rows leave nothing behind: no series style, issue or witness.
   const acceptedRows = rows.filter(isAcceptedRow);
@@ -85,6 +91,7 @@ export function planImport(
     acceptedRows.flatMap(({ exhibit }) => [...exhibit.issueIds, exhibit.sponsorWitnessId]),
   );
 
+  await reportProgress(1, 1);
   return {
     rows,
     newSeries,

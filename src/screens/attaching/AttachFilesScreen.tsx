@@ -11,38 +11,61 @@ import { useLongTask } from '../../components/LongTaskProvider';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { showErrorToast } from '../../components/toast';
+import { matchFiles } from '../../rules/attaching/matchFiles';
 import { expandZips } from '../../services/attachments/bulkAttachments';
+import { useCaseStore } from '../../stores/StoreProvider';
 import type { PickedFile } from '../../types/files';
 import type { ScreenProps } from '../../types/navigation';
+import type { ReportProgress } from '../../types/progress';
+import { scaleProgress } from '../../utils/progress';
 import { formatCount } from '../../utils/text';
 import { useDroppedFiles } from '../importing/droppedFiles';
 import { AttachPreview } from './AttachPreview';
+import type { FileMatches } from './useAttachmentPlan';
 
 const EXAMPLE_FILE_NAMES = ['PX-12 Lease.pdf', 'Exhibit 12.pdf', '012.jpg', 'ABC000100.pdf'];
+/** The part of the progress bar that listing the zips takes. Matching the names takes the rest. */
+const LISTING_FRACTION = 0.5;
 
 interface FileSelection {
   id: string;
-  files: PickedFile[];
+  matches: FileMatches;
   failures: string[];
 }
 
 export function AttachFilesScreen({ navigation }: ScreenProps<'AttachFiles'>) {
   const device = useDevice();
   const runLongTask = useLongTask();
-  const [{ id, files, failures }, setSelection] = useState<FileSelection>({
-    id: '',
-    files: [],
-    failures: [],
-  });
+  const caseStore = useCaseStore();
+  const [selection, setSelection] = useState<FileSelection | null>(null);
+  const fileCount = selection?.matches.plan.length ?? 0;
+
+  async function selectFiles(
+    pickedFiles: PickedFile[],
+    reportProgress: ReportProgress,
+  ): Promise<FileSelection> {
+    const { caseData } = caseStore.getState();
+    const barePrefix = caseData.details.defaultPrefix;
+    const { files, failures } = await expandZips(
+      pickedFiles,
+      scaleProgress(reportProgress, 0, LISTING_FRACTION),
+    );
+    const plan = await matchFiles(
+      caseData,
+      files,
+      barePrefix,
+      scaleProgress(reportProgress, LISTING_FRACTION, 1),
+    );
+    return { id: device.createId(), matches: { caseData, settings: { files, barePrefix }, plan }, failures };
+  }
 
   async function loadFiles(source: PickedFile[] | Promise<PickedFile[]>) {
     try {
       const pickedFiles = await source;
       if (pickedFiles.length === 0) return;
-      const selection = await runLongTask('Listing the files', (reportProgress) =>
-        expandZips(pickedFiles, reportProgress),
+      setSelection(
+        await runLongTask('Listing the files', (reportProgress) => selectFiles(pickedFiles, reportProgress)),
       );
-      setSelection({ ...selection, id: device.createId() });
     } catch (error) {
       showErrorToast(error, 'Couldn’t open those files.');
     }
@@ -55,20 +78,20 @@ export function AttachFilesScreen({ navigation }: ScreenProps<'AttachFiles'>) {
     <Screen>
       <DetailHeader
         title="Attach files"
-        subtitle={files.length > 0 ? `${formatCount(files.length, 'file')} chosen` : undefined}
+        subtitle={fileCount > 0 ? `${formatCount(fileCount, 'file')} chosen` : undefined}
         onBack={navigation.goBack}
       />
-      {files.length > 0 ? (
+      {selection && fileCount > 0 ? (
         <AttachPreview
-          key={id}
-          files={files}
-          zipFailures={failures}
+          key={selection.id}
+          matches={selection.matches}
+          zipFailures={selection.failures}
           onChooseMore={pickFiles}
           onDone={navigation.goBack}
         />
       ) : (
         <ScrollPage>
-          <ListNotice tone="danger" message="No files could be read." items={failures} />
+          <ListNotice tone="danger" message="No files could be read." items={selection?.failures ?? []} />
           <Card title="Many files at once">
             <AppText variant="detail" color="secondary">
               Choose PDFs, photos and other files, or a zip of them. Each goes to the exhibit whose number or

@@ -13,7 +13,6 @@ import type { PlannedFile } from '../../rules/attaching/planAttachments';
 import { formatBatesRange } from '../../rules/exhibits/bates';
 import { storeAttachments, type StoreResult } from '../../services/attachments/bulkAttachments';
 import type { Exhibit } from '../../types/exhibit';
-import type { PickedFile } from '../../types/files';
 import { formatCount } from '../../utils/text';
 import { EXHIBIT_SOURCE } from '../forms/pickerSources';
 import { PreviewLayout } from '../importing/PreviewLayout';
@@ -21,10 +20,10 @@ import { useImportEdit } from '../importing/useImportEdit';
 import { AttachOptionsCard } from './AttachOptionsCard';
 import { AttachResult } from './AttachResult';
 import { PlannedFileItem } from './PlannedFileItem';
-import { useAttachmentPlan } from './useAttachmentPlan';
+import { useAttachmentPlan, type FileMatches } from './useAttachmentPlan';
 
 interface AttachPreviewProps {
-  files: readonly PickedFile[];
+  matches: FileMatches;
   zipFailures: readonly string[];
   onChooseMore: () => void;
   onDone: () => void;
@@ -36,12 +35,12 @@ function describeRenumberedMatch({ file, exhibit, number, formerHolder }: Planne
     : [];
 }
 
-export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: AttachPreviewProps) {
+export function AttachPreview({ matches, zipFailures, onChooseMore, onDone }: AttachPreviewProps) {
   const device = useDevice();
   const runLongTask = useLongTask();
   const { caseData, status, runEdit } = useImportEdit();
-  const planState = useAttachmentPlan(caseData, files);
-  const { plan, options, changeOptions, barePrefix } = planState;
+  const planState = useAttachmentPlan(caseData, matches);
+  const { plan, isCurrent, options, changeOptions, barePrefix } = planState;
   const [result, setResult] = useState<StoreResult | null>(null);
   const picker = useItemSheet<PlannedFile>();
 
@@ -114,7 +113,7 @@ export function AttachPreview({ files, zipFailures, onChooseMore, onDone }: Atta
             label={
               status === 'saving' ? 'Saving…' : `Attach ${formatCount(plan.filesToStore.length, 'file')}`
             }
-            disabled={status === 'saving'}
+            disabled={status === 'saving' || !isCurrent}
             onPress={attachFiles}
           />
         ) : (

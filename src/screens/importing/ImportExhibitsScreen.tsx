@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -11,7 +11,8 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { useFilePicker } from '../../components/useFilePicker';
-import type { ListTable } from '../../types/exhibitList';
+import { preloadListReader, previewList, type ListPreview } from '../../services/listImport';
+import { useCaseStore } from '../../stores/StoreProvider';
 import type { PickedFile } from '../../types/files';
 import type { ScreenProps } from '../../types/navigation';
 import { CancelledError, getUserMessage } from '../../utils/errors';
@@ -25,26 +26,27 @@ const PASTE_FIELD_HEIGHT = 140;
 interface LoadedList {
   id: string;
   name: string;
-  tables: [ListTable, ...ListTable[]];
+  preview: ListPreview;
 }
 
 export function ImportExhibitsScreen({ navigation }: ScreenProps<'ImportExhibits'>) {
   const device = useDevice();
+  const caseStore = useCaseStore();
   const runLongTask = useLongTask();
   const [list, setList] = useState<LoadedList | null>(null);
   const [pastedText, setPastedText] = useState('');
   const [errorMessage, setErrorMessage] = useState('');
+  useEffect(() => void preloadListReader(), []);
 
   async function loadList(source: PickedFile | string | undefined) {
     if (source === undefined) return;
     const name = typeof source === 'string' ? 'Pasted rows' : source.name;
     try {
-      const tables = await runLongTask('Reading the list', async (reportProgress) => {
-        const { readExhibitList } = await import('../../readers/exhibitList/readExhibitList');
-        return readExhibitList(source, reportProgress);
-      });
+      const preview = await runLongTask('Reading the list', (reportProgress) =>
+        previewList(device, caseStore.getState().caseData, source, reportProgress),
+      );
       setErrorMessage('');
-      setList({ id: device.createId(), name, tables });
+      setList({ id: device.createId(), name, preview });
     } catch (error) {
       if (error instanceof CancelledError) return;
       setList(null);
@@ -64,7 +66,7 @@ export function ImportExhibitsScreen({ navigation }: ScreenProps<'ImportExhibits
       {list ? (
         <ImportPreview
           key={list.id}
-          tables={list.tables}
+          preview={list.preview}
           onChooseAnother={() => setList(null)}
           onImported={() => setPastedText('')}
         />

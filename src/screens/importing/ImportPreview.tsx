@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -7,9 +7,10 @@ import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { Notice } from '../../components/Notice';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { applyImport } from '../../rules/importing/applyImport';
-import { getDefaultImportOptions, getMappingError, planImport } from '../../rules/importing/planImport';
+import { getMappingError, planImport } from '../../rules/importing/planImport';
 import { createEditContext } from '../../services/editContext';
-import type { ListTable } from '../../types/exhibitList';
+import type { ListPreview } from '../../services/listImport';
+import { UserError } from '../../utils/errors';
 import { formatCount } from '../../utils/text';
 import { ColumnsCard } from './ColumnsCard';
 import { ImportOptionsCard } from './ImportOptionsCard';
@@ -18,33 +19,35 @@ import { PlannedRowItem } from './PlannedRowItem';
 import { PreviewLayout } from './PreviewLayout';
 import { summarizePlan } from './summarizePlan';
 import { useImportEdit } from './useImportEdit';
+import { useLatestPlan } from './useLatestPlan';
 
 interface ImportPreviewProps {
-  /** The likeliest exhibit list first. */
-  tables: [ListTable, ...ListTable[]];
+  preview: ListPreview;
   onChooseAnother: () => void;
   onImported: () => void;
 }
 
-export function ImportPreview({ tables, onChooseAnother, onImported }: ImportPreviewProps) {
+export function ImportPreview({ preview, onChooseAnother, onImported }: ImportPreviewProps) {
   const device = useDevice();
   const isDesktop = useLayoutSize() === 'desktop';
   const { caseData, status, runEdit, resetEdit } = useImportEdit();
-  const [table, setTable] = useState(tables[0]);
-  const [options, setOptions] = useState(() => getDefaultImportOptions(caseData));
-
-  const plan = useMemo(
-    () => planImport(caseData, table, options, createEditContext(device)),
-    [caseData, table, options, device],
+  const { plan, isCurrent, settings, changeSettings } = useLatestPlan(
+    preview,
+    caseData,
+    ({ table, options }, reportProgress) =>
+      planImport(caseData, table, options, createEditContext(device), reportProgress),
   );
+  const { tables } = preview;
+  const { table, options } = settings;
   const summary = useMemo(() => summarizePlan(caseData, plan), [caseData, plan]);
   const mappingError = getMappingError(table);
   const countText = formatCount(summary.importedCount, 'exhibit');
 
   async function importRows() {
     const isSaved = await runEdit(`Imported ${countText}`, (currentCase, context) => {
-      const currentPlan = currentCase === caseData ? plan : planImport(currentCase, table, options, context);
-      return applyImport(currentCase, currentPlan, context);
+      if (currentCase !== caseData)
+        throw new UserError('The case has changed. Check the preview and import again.');
+      return applyImport(currentCase, plan, context);
     });
     if (isSaved) onImported();
   }
@@ -72,7 +75,9 @@ export function ImportPreview({ tables, onChooseAnother, onImported }: ImportPre
               hint="One is imported at a time."
               labels={Object.fromEntries(tables.map(({ name }) => [name, name]))}
               value={table.name}
-              onChange={(chosenName) => setTable(tables.find(({ name }) => name === chosenName) ?? table)}
+              onChange={(chosenName) =>
+                changeSettings({ table: tables.find(({ name }) => name === chosenName) ?? table })
+              }
             />
           </Card>
         )}
@@ -87,21 +92,21 @@ export function ImportPreview({ tables, onChooseAnother, onImported }: ImportPre
             <ImportOptionsCard
               options={options}
               relevantOptions={summary.relevantOptions}
-              onChange={setOptions}
+              onChange={(nextOptions) => changeSettings({ options: nextOptions })}
             />
           </>
         )}
         <ColumnsCard
           table={table}
           isFolded={!isDesktop && !getMappingError(tables[0])}
-          onChange={(columns) => setTable({ ...table, columns })}
+          onChange={(columns) => changeSettings({ table: { ...table, columns } })}
         />
       </PreviewLayout>
       <ActionBar>
         {summary.importedCount > 0 ? (
           <Button
             label={status === 'saving' ? 'Importing…' : `Import ${countText}`}
-            disabled={status === 'saving'}
+            disabled={status === 'saving' || !isCurrent}
             onPress={importRows}
           />
         ) : (

@@ -4,6 +4,7 @@ import type { Device } from '../../types/device';
 import type { PickedFile } from '../../types/files';
 import type { ReportProgress } from '../../types/progress';
 import { CancelledError, getUserMessage, UserError } from '../../utils/errors';
+import { getStageProgress } from '../../utils/progress';
 import { storeTranscriptPages } from './transcriptFiles';
 
 export interface RefusedFile {
@@ -33,9 +34,7 @@ export async function readTranscriptFiles(
 
   for (const [index, file] of files.entries()) {
     try {
-      const parsed = await readTranscript(file, (completedCount, totalCount) =>
-        reportProgress(index + completedCount / totalCount, files.length),
-      );
+      const parsed = await readTranscript(file, getStageProgress(reportProgress, index, files.length));
       const citablePages = parsed.pages.filter(({ lines }) => lines.length > 0);
       const textFile = await storeTranscriptPages(device, caseData.details.id, citablePages).catch(
         (cause: unknown) => {
@@ -52,6 +51,7 @@ export async function readTranscriptFiles(
         reason: getUserMessage(error, 'Couldn’t read this file. Choose it again.'),
       });
     }
+    await reportProgress(index + 1, files.length);
   }
   return { imports, refusedFiles };
 }

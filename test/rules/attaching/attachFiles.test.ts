@@ -2,6 +2,7 @@ import { applyAttachments } from '../../../src/rules/attaching/applyAttachments'
 import { createFileNameMatcher } from '../../../src/rules/attaching/fileNameMatching';
 import { matchFiles } from '../../../src/rules/attaching/matchFiles';
 import { planAttachments } from '../../../src/rules/attaching/planAttachments';
+import { ignoreProgress } from '../../../src/utils/progress';
 import { buildCase, buildEditContext, buildExhibit } from '../../builders/caseRecords';
 
 const CASE = buildCase({
@@ -76,10 +77,9 @@ test('names the exhibit that had a file’s number before a renumbering', () => 
 
 test.each(['DX/1.pdf', 'Trial/Defendant’s Exhibits/1.pdf'])(
   'takes the prefix of the zip entry %s from its directory',
-  (path) => {
-    expect(matchFiles(CASE, [{ name: '1.pdf', path }], 'PX')[0].candidates).toMatchObject([
-      { label: 'DX-1' },
-    ]);
+  async (path) => {
+    const [{ candidates }] = await matchFiles(CASE, [{ name: '1.pdf', path }], 'PX', ignoreProgress);
+    expect(candidates).toMatchObject([{ label: 'DX-1' }]);
   },
 );
 
