@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -12,7 +12,7 @@ import { Tile } from '../../components/Tile';
 import { CONFIDENTIALITY_LABELS } from '../../constants/labels';
 import type { PendingImport } from '../../rules/transcripts/pendingImport';
 import { formatPageSpan } from '../../rules/transcripts/transcriptLookup';
-import { useCaseData } from '../../stores/StoreProvider';
+import { useCaseStore } from '../../stores/StoreProvider';
 import type { Transcript } from '../../types/transcript';
 import { WitnessLinkField } from '../forms/linkFields';
 import { PagePreview } from './PagePreview';
@@ -33,7 +33,9 @@ export const PendingImportCard = memo(function PendingImportCard({
   onRemove,
 }: PendingImportCardProps) {
   const { fileName, transcript, newWitnessName, previewPages, warnings } = pendingImport;
-  const hasWitnesses = useCaseData((caseData) => caseData.witnesses.length > 0);
+  const caseStore = useCaseStore();
+  // Read once, so that the witnesses which the import adds don't give every card a new field as it closes.
+  const [hasWitnesses] = useState(() => caseStore.getState().caseData.witnesses.length > 0);
   const changeTranscript = (changes: Partial<Transcript>) =>
     onChange({ ...pendingImport, transcript: { ...transcript, ...changes } });
 

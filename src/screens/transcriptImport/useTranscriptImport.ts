@@ -51,11 +51,14 @@ export function useTranscriptImport() {
 
   async function saveImports(): Promise<boolean> {
     setIsBusy(true);
-    const isSaved = await tryEditCase({
-      label: `Imported ${formatCount(imports.length, 'transcript')}`,
-      rule: (caseData, context) => addTranscripts(caseData, imports, context),
-      offersUndo: true,
-    });
+    const isSaved = await runLongTask('Saving', (reportProgress) =>
+      tryEditCase({
+        label: `Imported ${formatCount(imports.length, 'transcript')}`,
+        rule: (caseData, context) => addTranscripts(caseData, imports, context),
+        offersUndo: true,
+        reportProgress,
+      }),
+    ).catch(() => false);
     // After a save the screen closes, and must not take a second tap meanwhile.
     if (!isSaved) setIsBusy(false);
     return isSaved;
