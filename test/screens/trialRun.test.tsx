@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { logRecordEntry } from '../../src/rules/trial/recordEntries';
 import { startClock } from '../../src/rules/trial/clockEdits';
-import { buildCase, buildEditContext, buildStep } from '../builders/caseRecords';
+import { buildCase, buildEditContext, buildExhibit, buildStep, buildWitness } from '../builders/caseRecords';
 import { writeCaseFiles } from '../builders/storedAttachments';
 import { buildTrialCase } from '../builders/trialCase';
 import { createTestDevice } from '../standIns/testDevice';
@@ -73,6 +73,26 @@ describe('Run mode', () => {
     await pressControl('Offer');
     const { recordEntries, witnesses } = await readStoredCase();
     expect(recordEntries).toMatchObject([{ kind: 'offered', witnessId: witnesses[0].id }]);
+  });
+
+  describe('with a witness who has links and no saved outline', () => {
+    beforeEach(async () => {
+      const exhibit = buildExhibit({ servedObjection: 'FRE 802' });
+      const witness = buildWitness({ exhibitIds: [exhibit.id] });
+      const steps = [buildStep({ witnessId: witness.id })];
+      await renderCase(buildCase({ exhibits: [exhibit], witnesses: [witness], steps }), { tab: 'Trial Run' });
+      await pressControl('Run mode');
+    });
+
+    test('shows a generated outline, whose "Other" heading cannot be ticked', async () => {
+      await screen.findByRole('checkbox', { name: /PX-1 Contract/ });
+      expect(screen.queryByRole('checkbox', { name: /Other/ })).toBeNull();
+    });
+
+    test('shows the objection served to an exhibit', async () => {
+      await pressControl(/PX-1/);
+      expect(await screen.findByText('FRE 802')).toBeOnTheScreen();
+    });
   });
 
   test('asks which transcript an unnamed cite means', async () => {

@@ -1,9 +1,12 @@
 import type { CaseData } from '../../types/caseData';
 import type { EditContext } from '../../types/edit';
 import type { Exhibit } from '../../types/exhibit';
+import type { Witness } from '../../types/witness';
 import type { FieldErrors } from '../../utils/errors';
+import { groupItems } from '../../utils/groupItems';
 import { isBlank } from '../../utils/text';
 import { getBatesError } from './bates';
+import { isOpposingExhibit } from './exhibitParty';
 import { findExhibitByNumber, getNumberKey } from '../numbering/exhibitNumbers';
 import { upsertRecords } from '../links';
 import { createRecordEntry, getStatusChangeKind } from '../trial/recordEntries';
@@ -22,6 +25,22 @@ export function validateExhibit(exhibits: readonly Exhibit[], exhibit: Exhibit):
   return errors;
 }
 
+/** We use an exhibit with the witness who sponsors it, so a new sponsor links it. `caseData` is before the edit. */
+function listNewSponsors(caseData: CaseData, exhibits: readonly Exhibit[]): Witness[] {
+  const sponsoredExhibits = exhibits.filter(
+    (exhibit) =>
+      exhibit.sponsorWitnessId !== findRecord(caseData.exhibits, exhibit.id)?.sponsorWitnessId &&
+      !isOpposingExhibit(caseData, exhibit),
+  );
+  return [...groupItems(sponsoredExhibits, ({ sponsorWitnessId }) => sponsorWitnessId)].flatMap(
+    ([witnessId, group]) => {
+      const witness = findRecord(caseData.witnesses, witnessId);
+      if (!witness) return [];
+      return { ...witness, exhibitIds: [...new Set([...witness.exhibitIds, ...group.map(({ id }) => id)])] };
+    },
+  );
+}
+
 /** Every form, bulk edit and import writes exhibits through this, so that status and record never disagree. */
 export function upsertExhibits(
   caseData: CaseData,
@@ -34,10 +53,11 @@ export function upsertExhibits(
     const entry = createRecordEntry(caseData, { exhibitId: id, kind }, context);
     return { ...entry, isUndated: entry.trialDay === null };
   });
-  const next = upsertRecords(
+  let next = upsertRecords(
     caseData,
     'exhibits',
     exhibits.map((exhibit) => ({ ...exhibit, updatedAt: context.now })),
   );
+  next = upsertRecords(next, 'witnesses', listNewSponsors(caseData, exhibits));
   return upsertRecords(next, 'recordEntries', entries);
 }

@@ -13,6 +13,7 @@ import { createLinkResolver } from './listLinks';
 import { readNumberCells } from './listNumbers';
 import { createRowPlanner } from './planRow';
 import type { ValueSettings } from './rowValues';
+import { assignSponsorSides } from './sponsorSides';
 
 export interface ImportPlan {
   /** In file order. */
@@ -96,7 +97,11 @@ export async function planImport(
     rows,
     newSeries,
     newIssues: links.newIssues.filter(({ id }) => linkedIds.has(id)),
-    newWitnesses: links.newWitnesses.filter(({ id }) => linkedIds.has(id)),
+    newWitnesses: assignSponsorSides(
+      caseData,
+      links.newWitnesses.filter(({ id }) => linkedIds.has(id)),
+      acceptedRows.map(({ exhibit }) => exhibit),
+    ),
     assignsNumbers: numberCells.size === 0 && newRows.length > 0,
     relevantOptions: {
       barePrefix: numberCells.size === 0 || [...numberCells.values()].some(({ isBare }) => isBare),

@@ -1,6 +1,7 @@
 import { APPEARANCE_LABELS, CALL_PLAN_LABELS, PARTY_LABELS } from '../../constants/labels';
 import type { CourtWitness } from '../../types/courtCase';
 import type { CourtPaperDefinition, DataColumn } from '../../types/paperDefinition';
+import { getSurname } from '../witnesses/witnessNames';
 import { buildTable } from './columns';
 
 const COLUMNS: DataColumn<CourtWitness>[] = [
@@ -26,6 +27,8 @@ const SUBJECTS = [
   { id: 'all', label: 'All witnesses' },
 ];
 
+const getSortKey = (name: string) => `${getSurname(name)} ${name}`;
+
 export const WITNESS_LIST: CourtPaperDefinition = {
   key: 'witnessList',
   audience: 'court',
@@ -40,10 +43,10 @@ export const WITNESS_LIST: CourtPaperDefinition = {
   withheld: { kinds: ['role'], explanation: 'A role that names a confidential exhibit reads “[withheld]”.' },
   buildPaper({ caption, witnesses, paperLayouts }, { paperKey, subjectId }) {
     const listsAll = subjectId === 'all';
-    // Sorted by name, because the order of entry can reveal the order of proof.
+    // Sorted by surname, because the order of entry can reveal the order of proof.
     const items = witnesses
       .filter(({ isListed }) => listsAll || isListed)
-      .sort((first, second) => first.name.localeCompare(second.name, 'en'));
+      .sort((first, second) => getSortKey(first.name).localeCompare(getSortKey(second.name), 'en'));
     return {
       caption,
       title:

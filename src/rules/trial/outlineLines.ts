@@ -1,4 +1,5 @@
 import { countOccurrences } from '../../utils/collections';
+import { OTHER_ISSUE } from '../witnesses/linkedItems';
 
 export interface OutlineLine {
   /** Unique within the outline. */
@@ -44,7 +45,7 @@ function createLineKeys(hashes: readonly string[]): Pick<OutlineLine, 'id' | 'ke
   });
 }
 
-/** Returns the non-blank lines. A line that is exactly one of `issueCodes` is a heading. */
+/** Returns the non-blank lines. A line that is exactly one of `issueCodes`, or "Other", is a heading. */
 export function parseOutlineLines(outline: string, issueCodes: readonly string[]): OutlineLine[] {
   const texts = outline
     .split(/[\r\n]+/)
@@ -54,6 +55,6 @@ export function parseOutlineLines(outline: string, issueCodes: readonly string[]
   const hashes = texts.map((text) => hashText(text.replace(NUMBERING_PATTERN, '')));
   return createLineKeys(hashes).map((identity, index) => {
     const text = texts[index] ?? '';
-    return { ...identity, text, isHeading: issueCodes.includes(text) };
+    return { ...identity, text, isHeading: text === OTHER_ISSUE.code || issueCodes.includes(text) };
   });
 }

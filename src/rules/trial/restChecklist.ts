@@ -4,6 +4,7 @@ import type { Issue } from '../../types/issue';
 import type { Witness } from '../../types/witness';
 import { sortExhibits } from '../numbering/exhibitNumbers';
 import { getExhibitRecord } from './exhibitRecord';
+import { isOpposingExhibit } from '../exhibits/exhibitParty';
 import { isActiveExhibit } from '../exhibits/exhibitStatus';
 
 export interface RestChecklist {
@@ -15,14 +16,13 @@ export interface RestChecklist {
 }
 
 /** Exhibits that we linked to one of our steps or witnesses, or that our side expects to offer. */
-function collectPlannedExhibitIds({ steps, witnesses, exhibits, details }: CaseData): Set<string> {
-  const isOurOffer = ({ offeringParty }: Exhibit) =>
-    !offeringParty || !details.ourSide || offeringParty === 'joint' || offeringParty === details.ourSide;
+function collectPlannedExhibitIds(caseData: CaseData): Set<string> {
+  const { steps, witnesses, exhibits } = caseData;
   return new Set([
     ...steps.flatMap((step) => (step.chargedSide === 'them' ? [] : step.exhibitIds)),
     ...witnesses.flatMap(({ exhibitIds }) => exhibitIds),
     ...exhibits
-      .filter((exhibit) => exhibit.plannedUse === 'expect' && isOurOffer(exhibit))
+      .filter((exhibit) => exhibit.plannedUse === 'expect' && !isOpposingExhibit(caseData, exhibit))
       .map(({ id }) => id),
   ]);
 }

@@ -1,16 +1,12 @@
 import type { CaseData } from '../../types/caseData';
 import type { CourtExhibit, CourtFile, CourtRuling } from '../../types/courtCase';
-import type { Attachment, Exhibit, OfferingParty } from '../../types/exhibit';
+import type { Attachment, Exhibit } from '../../types/exhibit';
 import { isBlank } from '../../utils/text';
 import { isConfidential } from '../confidentiality';
+import { getListingParty } from '../exhibits/exhibitParty';
 import { isRuledStatus } from '../exhibits/exhibitStatus';
-import { getPrefixParty } from '../numbering/series';
 import { findRecord } from '../records';
 import { getExhibitRecord } from '../trial/exhibitRecord';
-
-function getListingParty({ details }: CaseData, { offeringParty, prefix }: Exhibit): OfferingParty {
-  return offeringParty ?? getPrefixParty(prefix) ?? details.ourSide ?? 'plaintiff';
-}
 
 function getCourtDescription(exhibit: Exhibit): string {
   if (!isBlank(exhibit.neutralDescription)) return exhibit.neutralDescription;

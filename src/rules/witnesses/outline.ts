@@ -2,8 +2,10 @@ import { EXHIBIT_STATUS_LABELS } from '../../constants/labels';
 import type { CaseData } from '../../types/caseData';
 import type { Clip } from '../../types/clip';
 import type { Exhibit } from '../../types/exhibit';
+import { isBlank } from '../../utils/text';
 import { formatCiteRange } from '../cites/cites';
 import { isActiveExhibit } from '../exhibits/exhibitStatus';
+import { findRecord } from '../records';
 import { groupItemsByIssue, listWitnessItems, type WitnessLinks } from './linkedItems';
 
 function collapseWhitespace(text: string): string {
@@ -41,4 +43,11 @@ export function generateOutline(
       return [issue.code, ...lines.map((line) => `• ${line}`)].join('\n');
     })
     .join('\n\n');
+}
+
+/** Returns the witness's saved outline, or else one generated from their links. */
+export function getExaminationOutline(caseData: CaseData, witnessId: string | null): string {
+  const witness = findRecord(caseData.witnesses, witnessId);
+  if (!witness) return '';
+  return isBlank(witness.outline) ? generateOutline(caseData, witness) : witness.outline;
 }

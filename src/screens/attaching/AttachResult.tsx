@@ -31,12 +31,9 @@ export function AttachResult({ plan, result, onChooseMore, onDone, children }: A
           <Notice message="You canceled the rest. Choose the same files again to continue." />
         )}
         {children}
+        <ListNotice message="Not matched to an exhibit:" items={skippedFiles.map(({ file }) => file.name)} />
         <ListNotice
-          message="These files were not matched:"
-          items={skippedFiles.map(({ file }) => file.name)}
-        />
-        <ListNotice
-          message="No file was found for these exhibits:"
+          message="No file was found for:"
           items={plan.exhibitsWithoutFile.map(({ label, title }) => `${label} ${title}`)}
         />
       </ScrollPage>

@@ -19,6 +19,12 @@ function formatPreviewText(cells: readonly string[]): string {
   return joinFacts(cells).slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ');
 }
 
+/** A bare row number says nothing alone, so it shares its line with the next cell. */
+function mergeRowNumber([firstCell = '', ...otherCells]: readonly string[]): string[] {
+  if (!/^\d{1,3}$/.test(firstCell) || !otherCells[0]) return [firstCell, ...otherCells];
+  return [`${firstCell}. ${otherCells[0]}`, ...otherCells.slice(1)];
+}
+
 interface PaperContentsProps {
   definition: PaperDefinition;
   paper: Paper;
@@ -29,7 +35,7 @@ interface PaperContentsProps {
 export function PaperContents({ definition, paper, onEditColumns }: PaperContentsProps) {
   const styles = useStyles();
   const { body, notes } = paper;
-  const rows = listPaperRows(paper);
+  const rows = listPaperRows(paper).map(mergeRowNumber);
   return (
     <>
       {body.kind === 'table' && (
@@ -69,7 +75,7 @@ export function PaperContents({ definition, paper, onEditColumns }: PaperContent
                 <AppText variant={otherCells.length > 0 ? 'label' : 'detail'} numberOfLines={3}>
                   {formatPreviewText([firstCell])}
                 </AppText>
-                {otherCells.length > 0 && (
+                {otherCells.some(Boolean) && (
                   <AppText variant="detail" color="secondary" numberOfLines={3}>
                     {formatPreviewText(otherCells)}
                   </AppText>

@@ -31,7 +31,7 @@ export function ImportResult({ countText, rejections, onImportAnotherSheet }: Im
             <Button label="Import another sheet" variant="outline" onPress={onImportAnotherSheet} />
           )}
         </Card>
-        <ListNotice tone="danger" message="These rows were not imported:" items={rejections} />
+        <ListNotice tone="danger" message="Not imported:" items={rejections} />
       </ScrollPage>
       <ActionBar>
         <Button label="Attach files" icon="attach" onPress={() => navigation.replace('AttachFiles')} />

@@ -3,6 +3,8 @@ import { createLinkResolver } from '../../../src/rules/importing/listLinks';
 import { buildCase, buildExhibit, buildIssue, buildWitness } from '../../builders/caseRecords';
 import { importList } from '../../builders/exhibitLists';
 
+const JOINT_LIST = 'Ex.,Title,Witness\nPX-1,Lease,Dana Lee\nDX-1,Invoice,Sam Ortiz';
+
 const buildCaseWith = (...exhibits) => buildCase({ exhibits: exhibits.map(buildExhibit) });
 
 describe('a first import', () => {
@@ -93,6 +95,22 @@ describe('a first import', () => {
       issues: [{ code: 'Breach' }, { code: 'Notice' }],
       witnesses: [{ name: 'Dana Lee' }],
     });
+  });
+
+  test.each([
+    ['plaintiff', ['ours', 'opposing']],
+    ['defendant', ['opposing', 'ours']],
+    [null, ['neutral', 'neutral']],
+  ])('when our side is %s, the sponsors of PX-1 and DX-1 are %j', async (ourSide, expectedSides) => {
+    const { nextCase } = await importList(JOINT_LIST, { caseData: buildCase({ details: { ourSide } }) });
+    expect(nextCase.witnesses.map(({ side }) => side)).toEqual(expectedSides);
+  });
+
+  test('links our exhibits, and not the other side’s, to their sponsors', async () => {
+    const { nextCase } = await importList(JOINT_LIST, {
+      caseData: buildCase({ details: { ourSide: 'plaintiff' } }),
+    });
+    expect(nextCase.witnesses.map(({ exhibitIds }) => exhibitIds)).toEqual([[nextCase.exhibits[0].id], []]);
   });
 
   test('takes the order of day and month from the column', async () => {

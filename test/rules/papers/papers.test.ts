@@ -11,15 +11,15 @@ import {
 } from '../../builders/caseRecords';
 import { buildPaper, listSections } from './paperTestSupport';
 
-test('our witness list holds our witnesses and others that we plan to call, by name', async () => {
+test('our witness list holds our witnesses and others that we plan to call, by surname', async () => {
   const witnesses = [
-    buildWitness({ name: 'Zoe Park', role: 'Buyer', appearance: 'live' }),
+    buildWitness({ name: 'Abe Park', role: 'Buyer', appearance: 'live' }),
     buildWitness({ name: 'Al Ortiz', side: 'opposing', callPlan: 'may' }),
     buildWitness({ name: 'Bo Chen', side: 'opposing' }),
   ];
   expect((await buildPaper('witnessList', { witnesses }, { subjectId: 'listed' })).rows).toEqual([
     ['1', 'Al Ortiz', '', 'May call', ''],
-    ['2', 'Zoe Park', 'Buyer', '', 'Live'],
+    ['2', 'Abe Park', 'Buyer', '', 'Live'],
   ]);
 });
 

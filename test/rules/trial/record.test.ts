@@ -157,6 +157,7 @@ describe('before you rest', () => {
   test.each([
     [{ plannedUse: 'expect', offeringParty: 'plaintiff' }, 1],
     [{ plannedUse: 'expect', offeringParty: 'defendant' }, 0],
+    [{ plannedUse: 'expect', prefix: 'DX' }, 0],
     [{ plannedUse: 'may' }, 0],
   ])('for the plaintiff, an unlinked exhibit with %j gives %i planned', (overrides, expectedCount) => {
     const caseData = buildCase({ details: { ourSide: 'plaintiff' }, exhibits: [buildExhibit(overrides)] });

@@ -12,7 +12,7 @@ interface ExhibitNotesProps {
 
 /** What counsel needs to lay a foundation and meet an objection. */
 export function ExhibitNotes({
-  exhibit: { foundationNotes, authNotes, objectionResponses },
+  exhibit: { foundationNotes, authNotes, objectionResponses, servedObjection },
 }: ExhibitNotesProps) {
   const styles = useStyles();
   return (
@@ -22,6 +22,11 @@ export function ExhibitNotes({
           {isBlank(foundationNotes) ? 'None.' : foundationNotes}
         </AppText>
       </LabeledField>
+      {!isBlank(servedObjection) && (
+        <LabeledField label="Served objection">
+          <AppText style={styles.note}>{servedObjection}</AppText>
+        </LabeledField>
+      )}
       {objectionResponses.length > 0 && (
         <LabeledField label="Objection responses">
           {objectionResponses.map(({ objection, response }, index) => (

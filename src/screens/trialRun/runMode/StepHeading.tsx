@@ -8,10 +8,11 @@ import { STEP_TYPE_LABELS } from '../../../constants/labels';
 import { RADIUS, SPACE } from '../../../constants/scales';
 import { findRecord, findRecords } from '../../../rules/records';
 import { createClipLink } from '../../../rules/trial/citeLinks';
+import { getExaminationOutline } from '../../../rules/witnesses/outline';
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { AppNavigation } from '../../../types/navigation';
 import type { TrialStep } from '../../../types/trialStep';
-import { isBlank, joinFacts } from '../../../utils/text';
+import { joinFacts } from '../../../utils/text';
 import { CourtDayRow } from '../courtDay/CourtDayRow';
 import { EvidenceButtons, type EvidenceTarget } from './EvidenceButtons';
 
@@ -26,6 +27,7 @@ export function StepHeading({ step, onResume, onOpenEvidence }: StepHeadingProps
   const styles = useStyles();
   const navigation = useNavigation<AppNavigation>();
   const witness = useCaseData((caseData) => findRecord(caseData.witnesses, step.witnessId));
+  const hasOutline = useCaseData((caseData) => getExaminationOutline(caseData, step.witnessId) !== '');
   const exhibits = useCaseData((caseData) => caseData.exhibits);
   const clips = useCaseData((caseData) => caseData.clips);
   const transcripts = useCaseData((caseData) => caseData.transcripts);
@@ -58,11 +60,11 @@ export function StepHeading({ step, onResume, onOpenEvidence }: StepHeadingProps
           onOpen={onOpenEvidence}
         />
       )}
-      {witness && isBlank(witness.outline) && (
+      {witness && !hasOutline && (
         <Notice
           tone="teal"
           icon="list-outline"
-          message={`${witness.name} has no saved outline.`}
+          message={`${witness.name} has no outline, exhibits or clips.`}
           actions={[
             {
               label: 'Open witness profile',

@@ -40,9 +40,11 @@ export function StopwatchButton({ step }: StopwatchButtonProps) {
         <AppText isFigure variant="heading" color={isOverPlan ? 'danger' : 'text'}>
           {formatStopwatch(elapsedMs)}
         </AppText>
-        <AppText variant="caption" color="secondary">
-          {isOverPlan ? 'over' : 'of'} {step.plannedMin} min
-        </AppText>
+        {step.plannedMin > 0 && (
+          <AppText variant="caption" color="secondary">
+            {isOverPlan ? 'over' : 'of'} {step.plannedMin} min
+          </AppText>
+        )}
       </View>
     </Touchable>
   );

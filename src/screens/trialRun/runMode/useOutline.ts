@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDevice } from '../../../components/DeviceContext';
-import { findRecord } from '../../../rules/records';
 import { parseOutlineLines, type OutlineLine } from '../../../rules/trial/outlineLines';
 import {
   findNextLine,
@@ -11,6 +10,7 @@ import {
   setPositionKeys,
   toggleOutlineTick,
 } from '../../../rules/trial/outlineProgress';
+import { getExaminationOutline } from '../../../rules/witnesses/outline';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { TrialStep } from '../../../types/trialStep';
@@ -24,7 +24,7 @@ export function useOutline(step: TrialStep) {
   const { playHapticFeedback } = useDevice();
   const { tryEditCase } = useCaseEdits();
   const issues = useCaseData((caseData) => caseData.issues);
-  const outline = useCaseData((caseData) => findRecord(caseData.witnesses, witnessId)?.outline ?? '');
+  const outline = useCaseData((caseData) => getExaminationOutline(caseData, witnessId));
   const tickKeys = useCaseData((caseData) => getTickKeys(caseData.steps, witnessId));
   const lines = useMemo(
     () =>
