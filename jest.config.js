@@ -29,6 +29,8 @@ const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
 const moduleNameMapper = { '^@zip.js/zip.js/lib/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/lib/$1' };
 
 function createPhoneProject(platform) {
+  // jest-expo's caller, with React Compiler on as it is in the app.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -36,7 +38,7 @@ function createPhoneProject(platform) {
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['<rootDir>/test/setup/nativeMocks.ts'],
-    transform: { ...FONT_TRANSFORM, '\\.mjs$': SWC_TRANSFORM },
+    transform: { ...FONT_TRANSFORM, '\\.mjs$': SWC_TRANSFORM, '\\.[jt]sx?$': ['babel-jest', { caller }] },
     moduleNameMapper,
     transformIgnorePatterns,
   };

@@ -1,9 +1,9 @@
 import { use } from 'react';
-import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { COLOR_NAMES, resolveColor, type ColorRole, type Tone } from '../constants/palette';
 import { TEXT_STYLES } from '../constants/scales';
 import { FontScaleLimitContext } from './FixedBar';
-import { defineStyles } from './theme';
+import { defineStyles, FontScaleContext } from './theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -13,20 +13,20 @@ interface AppTextProps extends TextProps {
 }
 
 /** Larger text gets more lines, so that it is truncated after about the same number of words. */
-function scaleLineLimit(numberOfLines: number | undefined, maxFontScale: number): number | undefined {
+function scaleLineLimit(numberOfLines: number | undefined, fontScale: number): number | undefined {
   if (!numberOfLines) return undefined;
-  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
   return Math.max(numberOfLines, Math.round(numberOfLines * fontScale));
 }
 
 export function AppText({ variant = 'body', color = 'text', isFigure, style, ...textProps }: AppTextProps) {
   const colorStyles = useColorStyles();
   const maxFontScale = use(FontScaleLimitContext) ?? textProps.maxFontSizeMultiplier;
+  const fontScale = Math.min(use(FontScaleContext), maxFontScale ?? Infinity);
   return (
     <Text
       {...textProps}
       maxFontSizeMultiplier={maxFontScale}
-      numberOfLines={scaleLineLimit(textProps.numberOfLines, maxFontScale ?? Infinity)}
+      numberOfLines={scaleLineLimit(textProps.numberOfLines, fontScale)}
       style={[styles[variant], isFigure && styles.figure, colorStyles[color], style]}
     />
   );

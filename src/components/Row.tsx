@@ -1,10 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { getActiveOutline } from '../constants/palette';
 import { ELEVATION, RADIUS, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { CheckboxIcon } from './CheckboxIcon';
-import { defineStyles } from './theme';
+import { defineStyles, FontScaleContext } from './theme';
 import { Touchable } from './Touchable';
 
 /** With less room than this at the default font size, the text wraps onto a line of its own. */
@@ -44,12 +44,18 @@ export function Row({
   children,
 }: RowProps) {
   const styles = useStyles();
-  const contentStyle = [styles.content, variant === 'card' && styles.cardContent];
+  const fontScale = use(FontScaleContext);
+  const surfaceStyle = [variant === 'card' && styles.card, isActive && styles.active];
+  const contentStyle = [
+    styles.content,
+    variant === 'card' && styles.cardContent,
+    actions ? styles.besideActions : surfaceStyle,
+  ];
   const content = (
     <>
       {isChecked !== undefined && <CheckboxIcon isChecked={isChecked} size={24} />}
       {leading}
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="label" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
@@ -64,21 +70,24 @@ export function Row({
     </>
   );
 
+  const body = onPress ? (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      style={contentStyle}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={contentStyle}>{content}</View>
+  );
+
+  if (!actions) return body;
   return (
-    <View style={[styles.row, variant === 'card' && styles.card, isActive && styles.active]}>
-      {onPress ? (
-        <Touchable
-          role={isChecked === undefined ? 'button' : 'checkbox'}
-          aria-checked={isChecked}
-          onPress={() => onPress()}
-          onLongPress={onLongPress}
-          style={contentStyle}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={contentStyle}>{content}</View>
-      )}
+    <View style={[styles.row, surfaceStyle]}>
+      {body}
       {actions}
     </View>
   );
@@ -89,7 +98,6 @@ const useStyles = defineStyles((palette) => ({
   card: { backgroundColor: palette.card, boxShadow: ELEVATION.card },
   active: { boxShadow: getActiveOutline(palette) },
   content: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
@@ -99,6 +107,7 @@ const useStyles = defineStyles((palette) => ({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
+  besideActions: { flex: 1 },
   cardContent: { paddingHorizontal: SPACE.md },
   title: { lineHeight: 18 },
   text: { flexGrow: 1, flexShrink: 1, gap: 2 },

@@ -5,6 +5,9 @@ import { memoizeByReference } from '../utils/memoize';
 
 export const PaletteContext = createContext(LIGHT_PALETTE);
 
+/** The system's font scale, for parts that are too numerous to each subscribe to the window's dimensions. */
+export const FontScaleContext = createContext(1);
+
 export function usePalette(): Palette {
   return use(PaletteContext);
 }
@@ -18,3 +21,8 @@ export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return getStyleSheet(usePalette());
   };
 }
+
+/** The background of each tone. */
+export const useToneFills = defineStyles(({ tones }) =>
+  Object.fromEntries(Object.entries(tones).map(([tone, { fill }]) => [tone, { backgroundColor: fill }])),
+);

@@ -1,8 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
-import { PixelRatio } from 'react-native';
 import { AppText } from '../../src/components/AppText';
-
-afterEach(() => jest.restoreAllMocks());
+import { FontScaleContext } from '../../src/components/theme';
 
 test.each([
   { fontScale: 0.7, maxScale: undefined, expectedLineCount: 2 },
@@ -12,11 +10,12 @@ test.each([
 ])(
   'a limit of 2 lines becomes $expectedLineCount at font scale $fontScale with maximum $maxScale',
   ({ fontScale, maxScale, expectedLineCount }) => {
-    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
     render(
-      <AppText numberOfLines={2} maxFontSizeMultiplier={maxScale}>
-        Contract
-      </AppText>,
+      <FontScaleContext value={fontScale}>
+        <AppText numberOfLines={2} maxFontSizeMultiplier={maxScale}>
+          Contract
+        </AppText>
+      </FontScaleContext>,
     );
     expect(screen.getByText('Contract')).toHaveProp('numberOfLines', expectedLineCount);
   },

@@ -15,6 +15,8 @@ import { CoverScreen } from './cover/CoverScreen';
  * and keeps its state. On a mirrored screen it is unmounted, so that none of its sheets or shortcuts can open.
  */
 export function MirrorGuard({ children }: PropsWithChildren) {
+  // React Navigation changes a route's nested state in place, which React Compiler would not see.
+  'use no memo';
   const isMirrored = useMirrorState((state) => state.isMirrored);
   const isCovered = useMirrorState((state) => state.isCovered);
   const navigation = useNavigation();

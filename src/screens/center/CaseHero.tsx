@@ -3,10 +3,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { useDevice } from '../../components/DeviceContext';
 import { IconButton } from '../../components/IconButton';
 import { Inline } from '../../components/Inline';
 import { usePalette } from '../../components/theme';
+import { useCurrentTime } from '../../components/useCurrentTime';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { RADIUS, SPACE } from '../../constants/scales';
 import { formatTrialCountdown } from '../../rules/case/trialDate';
@@ -16,10 +16,12 @@ import type { AppNavigation } from '../../types/navigation';
 import { toCalendarDate } from '../../utils/calendarDates';
 import { ReadinessRing } from './ReadinessRing';
 
+const REFRESH_INTERVAL_MS = 60_000;
+
 export function CaseHero() {
   const palette = usePalette();
   const navigation = useNavigation<AppNavigation>();
-  const today = toCalendarDate(useDevice().getCurrentTime());
+  const today = toCalendarDate(new Date(useCurrentTime(REFRESH_INTERVAL_MS)));
   // The desktop sidebar already holds All cases and Courtroom Board.
   const hasSidebar = useLayoutSize() === 'desktop';
   const { name, court, trialDate } = useCaseData((caseData) => caseData.details);

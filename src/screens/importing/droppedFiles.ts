@@ -7,13 +7,13 @@ import type { AppNavigation } from '../../types/navigation';
 const LIST_FILE_PATTERN = /\.(xls[xm]?|ods|[ct]sv|txt|dat|docx)$/i;
 
 /** Route params must be strings, so files dropped on the binder wait here for the screen that reads them. */
-let pendingFiles: PickedFile[] = [];
+const pendingFiles: PickedFile[] = [];
 
 /** Returns the binder's drop handler. One list file opens the import, and anything else Attach files. */
 export function useImportDroppedFiles(): (files: PickedFile[]) => void {
   const navigation = useNavigation<AppNavigation>();
   return (files) => {
-    pendingFiles = files;
+    pendingFiles.push(...files);
     const isList = files.length === 1 && files.every(({ name }) => LIST_FILE_PATTERN.test(name));
     navigation.navigate(isList ? 'ImportExhibits' : 'AttachFiles');
   };
@@ -24,8 +24,7 @@ export function useDroppedFiles(onDrop: (files: PickedFile[]) => void): void {
   useFileDrop(onDrop);
   const handleDrop = useEffectEvent(onDrop);
   useEffect(() => {
-    const files = pendingFiles;
-    pendingFiles = [];
+    const files = pendingFiles.splice(0);
     if (files.length > 0) handleDrop(files);
   }, []);
 }

@@ -10,7 +10,7 @@ import { formatTimeLeft, getRunningInterval } from '../../../rules/trial/clockTo
 import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { listKeys } from '../../../utils/collections';
-import { useCurrentTime } from '../useCurrentTime';
+import { useCurrentTime } from '../../../components/useCurrentTime';
 
 const STATE_LABELS = { ...CHARGED_SIDE_LABELS, off: 'Off' };
 

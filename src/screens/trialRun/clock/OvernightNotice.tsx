@@ -10,7 +10,7 @@ import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { formatCalendarDate, formatTimestamp, toCalendarDate } from '../../../utils/calendarDates';
 import { StartCourtDaySheet } from '../courtDay/StartCourtDaySheet';
-import { useCurrentTime } from '../useCurrentTime';
+import { useCurrentTime } from '../../../components/useCurrentTime';
 import { StopTimeSheet } from './StopTimeSheet';
 
 const REFRESH_INTERVAL_MS = 5_000;

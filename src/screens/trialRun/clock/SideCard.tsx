@@ -18,7 +18,7 @@ import {
 import { useCaseData } from '../../../stores/StoreProvider';
 import type { ClockSide } from '../../../types/trialClock';
 import { formatHoursAndMinutes, formatStopwatch } from '../../../utils/durations';
-import { useCurrentTime } from '../useCurrentTime';
+import { useCurrentTime } from '../../../components/useCurrentTime';
 import { ClockFigureSheet, type ClockFigure } from './ClockFigureSheet';
 
 interface SideCardProps {

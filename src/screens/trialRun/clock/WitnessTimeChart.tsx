@@ -7,7 +7,7 @@ import { RADIUS, SPACE } from '../../../constants/scales';
 import { listWitnessTimes } from '../../../rules/trial/clockTotals';
 import { useCaseData } from '../../../stores/StoreProvider';
 import { formatHoursAndMinutes } from '../../../utils/durations';
-import { useCurrentTime } from '../useCurrentTime';
+import { useCurrentTime } from '../../../components/useCurrentTime';
 
 const REFRESH_INTERVAL_MS = 15_000;
 /** Leaves room for the longest bar's label. */

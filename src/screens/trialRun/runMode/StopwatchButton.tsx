@@ -8,7 +8,7 @@ import { getStopwatchMs, startStopwatch, stopStopwatch } from '../../../rules/tr
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import type { TrialStep } from '../../../types/trialStep';
 import { formatStopwatch, roundToMinutes } from '../../../utils/durations';
-import { useCurrentTime } from '../useCurrentTime';
+import { useCurrentTime } from '../../../components/useCurrentTime';
 
 interface StopwatchButtonProps {
   step: TrialStep;

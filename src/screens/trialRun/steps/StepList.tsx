@@ -55,6 +55,8 @@ export function StepList({ activeStepId, onOpenStep }: StepListProps) {
       <VirtualList
         ref={listRef}
         data={steps}
+        // The dragged row holds the gesture, so it must stay mounted after it has scrolled away.
+        maxItemsInRecyclePool={Infinity}
         renderItem={({ item, index }) => (
           <StepRow
             step={item}
