@@ -49,7 +49,7 @@ export function LongTaskProvider({ children }: PropsWithChildren) {
   return (
     <LongTaskContext value={runLongTask}>
       {/* If this view were flattened, changing aria-hidden would detach every native screen in it. */}
-      <View collapsable={false} aria-hidden={progress !== null} style={styles.app}>
+      <View collapsable={false} aria-hidden={progress !== null} inert={progress !== null} style={styles.app}>
         {children}
       </View>
       {progress && <ProgressOverlay {...progress} />}

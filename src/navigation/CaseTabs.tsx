@@ -6,11 +6,13 @@ import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabPill } from './TabPill';
 import { TABS } from './tabs';
 import { TabSidebar } from './TabSidebar';
+import { useMountedTabCount } from './useMountedTabCount';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function CaseTabs() {
   const isPhone = useLayoutSize() === 'phone';
+  const mountedTabCount = useMountedTabCount();
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -26,8 +28,13 @@ export function CaseTabs() {
         </View>
       )}
     >
-      {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
+      {TABS.map(({ name, component }, index) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ lazy: index >= mountedTabCount }}
+        />
       ))}
     </Tab.Navigator>
   );

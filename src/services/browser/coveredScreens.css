@@ -8,4 +8,10 @@
   display: flex !important;
   content-visibility: hidden;
   opacity: 0;
+  /* A change to this inherited property would restyle every element of the screen. */
+  pointer-events: auto;
+
+  @supports not (content-visibility: hidden) {
+    visibility: hidden;
+  }
 }

@@ -38,9 +38,6 @@ export function enableFocusManagement(): void {
   }
 
   const observer = new MutationObserver((mutations) => {
-    for (const { type, target } of mutations) {
-      if (type === 'attributes' && target instanceof HTMLElement) target.inert = target.ariaHidden === 'true';
-    }
     if (focusHistory.length === 0) return;
     mutations.forEach(focusOpenedPane);
     restoreLostFocus();
