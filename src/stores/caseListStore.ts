@@ -3,6 +3,7 @@ import { readCaseIndex, rebuildCaseIndex, type CaseSummary } from '../services/c
 import { removeIncompleteCases } from '../services/caseStorage/caseLifecycle';
 import type { Device } from '../types/device';
 import { createSerialQueue } from '../utils/serialQueue';
+import { waitForPaint } from '../utils/waitForPaint';
 
 export interface CaseListState {
   status: 'loading' | 'ready' | 'unavailable';
@@ -15,23 +16,34 @@ export interface CaseListState {
 export function createCaseListStore(device: Device) {
   const enqueueOperation = createSerialQueue();
 
-  return createStore<CaseListState>((set, get) => ({
-    status: 'loading',
-    summaries: [],
-
-    runLaunchTasks: async () => {
+  return createStore<CaseListState>((set, get) => {
+    /** Gets the list on screen before the work that grows with the number of cases. */
+    async function showCachedIndex() {
+      if (get().status !== 'loading') return;
       const summaries = await readCaseIndex(device);
-      if (get().status === 'loading' && summaries.length > 0) set({ status: 'ready', summaries });
-      // Whatever fails here is repeated at the next launch.
-      await Promise.allSettled([removeIncompleteCases(device), device.clearCache()]);
-    },
+      if (summaries.length === 0) return;
+      set({ status: 'ready', summaries });
+      await waitForPaint();
+    }
 
-    refreshSummaries: () =>
-      enqueueOperation(() =>
-        rebuildCaseIndex(device).then(
-          (summaries) => set({ status: 'ready', summaries }),
-          () => set({ status: 'unavailable' }),
-        ),
-      ),
-  }));
+    return {
+      status: 'loading',
+      summaries: [],
+
+      runLaunchTasks: async () => {
+        await enqueueOperation(showCachedIndex);
+        // Whatever fails here is repeated at the next launch.
+        await Promise.allSettled([removeIncompleteCases(device), device.clearCache()]);
+      },
+
+      refreshSummaries: () =>
+        enqueueOperation(async () => {
+          await showCachedIndex();
+          await rebuildCaseIndex(device).then(
+            (summaries) => set({ status: 'ready', summaries }),
+            () => set({ status: 'unavailable' }),
+          );
+        }),
+    };
+  });
 }

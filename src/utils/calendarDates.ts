@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 

@@ -1,6 +1,7 @@
 import type { PDFDocumentProxy, PDFPageProxy } from 'unpdf/pdfjs';
 import type { Size } from '../../types/geometry';
 import { getFitScale } from '../../utils/pageGeometry';
+import { waitForPaint } from '../../utils/waitForPaint';
 
 /** The displayed page, the pages on either side of it, and one more. */
 const MAX_CACHED_PAGE_COUNT = 4;
@@ -10,10 +11,6 @@ export interface PageRenderer {
   renderPage: (pageNumber: number, size: Size, signal: AbortSignal) => Promise<HTMLCanvasElement>;
   /** The page's most recent raster, at whatever size it was rendered. */
   getCachedRaster: (pageNumber: number) => HTMLCanvasElement | undefined;
-}
-
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 }
 
 export function createPageRenderer(pdf: PDFDocumentProxy): PageRenderer {
