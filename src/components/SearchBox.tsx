@@ -33,6 +33,7 @@ export function SearchBox({ label, value, onChange, onSubmit, autoFocus }: Searc
         onSubmitEditing={onSubmit}
         autoFocus={autoFocus}
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
