@@ -1,10 +1,9 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '../constants/palette';
 import { RADIUS, SPACE } from '../constants/scales';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { usePalette } from './theme';
+import type { IconName } from './Icon';
+import { LabelBox } from './LabelBox';
+import { useToneFills } from './theme';
 
 interface BadgeProps {
   label: string;
@@ -14,26 +13,21 @@ interface BadgeProps {
   variant?: 'pill' | 'tag';
 }
 
-export const Badge = memo(function Badge({ label, tone = 'neutral', icon, variant = 'pill' }: BadgeProps) {
-  const { fill } = usePalette().tones[tone];
+export function Badge({ label, tone = 'neutral', icon, variant = 'pill' }: BadgeProps) {
+  const toneFills = useToneFills();
   return (
-    <View style={[styles.badge, { backgroundColor: fill, borderRadius: RADIUS[variant] }]}>
-      {icon && <Icon name={icon} size={12} color={tone} />}
-      <AppText variant="smallLabel" color={tone} style={styles.label}>
-        {label}
-      </AppText>
-    </View>
+    <LabelBox
+      label={label}
+      icon={icon}
+      variant="smallLabel"
+      color={tone}
+      style={[styles.badge, styles[variant], toneFills[tone]]}
+    />
   );
-});
+}
 
 const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    maxWidth: '100%',
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: 1,
-  },
-  label: { flexShrink: 1 },
+  badge: { paddingHorizontal: SPACE.sm, paddingVertical: 1 },
+  pill: { borderRadius: RADIUS.pill },
+  tag: { borderRadius: RADIUS.tag },
 });

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/scales';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LabelBox } from './LabelBox';
 import { defineStyles } from './theme';
 import { Touchable } from './Touchable';
 
@@ -28,12 +27,13 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox', variant = 
   const color = CONTENT_COLOR_BY_STATE[state];
   return (
     <Touchable role={role} label={label} aria-checked={isSelected} onPress={onPress} style={styles.target}>
-      <View style={[styles.pill, styles[state]]}>
-        {icon && <Icon name={icon} size={14} color={color} />}
-        <AppText variant="label" color={color} style={styles.label}>
-          {label}
-        </AppText>
-      </View>
+      <LabelBox
+        label={label}
+        icon={icon}
+        variant="label"
+        color={color}
+        style={[styles.pill, styles[state]]}
+      />
     </Touchable>
   );
 }
@@ -46,17 +46,13 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: RADIUS.pill,
   },
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.xs,
+    textAlign: 'center',
     paddingHorizontal: 14,
     paddingVertical: 7,
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: RADIUS.pill,
   },
-  label: { flexShrink: 1 },
   plainOff: { borderColor: palette.inputEdge },
   plainOn: { backgroundColor: palette.tealFill },
   onBandOff: { backgroundColor: palette.bandWell },

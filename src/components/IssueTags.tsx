@@ -10,8 +10,10 @@ interface IssueTagsProps {
 
 /** Renders bare tags, to be placed in an `Inline`. */
 export function IssueTags({ issues, issueIds }: IssueTagsProps) {
-  return issues.map(
-    ({ id, code }, index) =>
-      issueIds.includes(id) && <Badge key={id} variant="tag" label={code} tone={getIssueTone(index)} />,
-  );
+  // Keyed by index, so that a recycled row reuses its tags.
+  return issues
+    .filter(({ id }) => issueIds.includes(id))
+    .map((issue, index) => (
+      <Badge key={index} variant="tag" label={issue.code} tone={getIssueTone(issues.indexOf(issue))} />
+    ));
 }

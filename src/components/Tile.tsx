@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../constants/palette';
 import { RADIUS, SPACE } from '../constants/scales';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { usePalette } from './theme';
+import { useToneFills } from './theme';
 
 interface TileProps {
   icon?: IconName;
@@ -15,18 +14,20 @@ interface TileProps {
 }
 
 /** The tinted square at the start of a row or record card. */
-export const Tile = memo(function Tile({ icon, text, tone = 'teal', variant = 'square' }: TileProps) {
-  const { fill } = usePalette().tones[tone];
+export function Tile({ icon, text, tone = 'teal', variant = 'square' }: TileProps) {
+  const toneFills = useToneFills();
+  const isWide = text !== undefined && variant === 'square';
+  const tileStyle = [styles.tile, styles[variant], isWide && styles.wide, toneFills[tone]];
+  if (!icon) {
+    return (
+      <AppText variant="smallLabel" color={tone} style={[tileStyle, styles.centeredText]}>
+        {text}
+      </AppText>
+    );
+  }
   return (
-    <View
-      style={[
-        styles.tile,
-        styles[variant],
-        text !== undefined && variant === 'square' && styles.wide,
-        { backgroundColor: fill },
-      ]}
-    >
-      {icon && <Icon name={icon} color={tone} size={text === undefined ? 20 : 12} />}
+    <View style={[tileStyle, styles.centeredContent]}>
+      <Icon name={icon} color={tone} size={text === undefined ? 20 : 12} />
       {text !== undefined && (
         <AppText variant="smallLabel" color={tone}>
           {text}
@@ -34,11 +35,13 @@ export const Tile = memo(function Tile({ icon, text, tone = 'teal', variant = 's
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  tile: { minWidth: 40, minHeight: 40, alignItems: 'center', justifyContent: 'center' },
+  tile: { minWidth: 40, minHeight: 40 },
   square: { borderRadius: RADIUS.tile },
   round: { borderRadius: RADIUS.pill },
   wide: { minWidth: 56, paddingHorizontal: SPACE.xs },
+  centeredText: { paddingVertical: SPACE.md, textAlign: 'center' },
+  centeredContent: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -37,13 +37,8 @@ export function EventTags({ event }: EventTagsProps) {
   return (
     <Inline style={styles.tags}>
       <IssueTags issues={issues} issueIds={event.issueIds} />
-      {evidence.slice(0, MAX_EVIDENCE_COUNT).map(({ record, label, icon }) => (
-        <Badge
-          key={record.id}
-          variant="tag"
-          label={label}
-          icon={isConfidential(record) ? 'lock-closed' : icon}
-        />
+      {evidence.slice(0, MAX_EVIDENCE_COUNT).map(({ record, label, icon }, index) => (
+        <Badge key={index} variant="tag" label={label} icon={isConfidential(record) ? 'lock-closed' : icon} />
       ))}
       {evidence.length > MAX_EVIDENCE_COUNT && (
         <Badge variant="tag" label={`${evidence.length - MAX_EVIDENCE_COUNT} more`} />

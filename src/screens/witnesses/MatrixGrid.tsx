@@ -27,6 +27,8 @@ export function MatrixGrid({ witnesses, activeWitnessId, onOpenWitness }: Matrix
     [issues, exhibits, clips, witnesses],
   );
   const columnWindow = useColumnWindow(columns);
+  const openCell = (witnessId: string, issueId: string) =>
+    navigation.navigate('LinkedItems', { issueId, witnessId });
 
   return (
     <View style={styles.grid} onLayout={columnWindow.measureGrid}>
@@ -39,8 +41,8 @@ export function MatrixGrid({ witnesses, activeWitnessId, onOpenWitness }: Matrix
             cells={listMatrixCells({ exhibits, clips }, witness, columnWindow.visibleColumns)}
             witnessColumnWidth={columnWindow.witnessColumnWidth}
             isActive={witness.id === activeWitnessId}
-            onOpenWitness={() => onOpenWitness(witness.id)}
-            onOpenCell={(issueId) => navigation.navigate('LinkedItems', { issueId, witnessId: witness.id })}
+            onOpenWitness={onOpenWitness}
+            onOpenCell={openCell}
           />
         )}
         ListEmptyComponent={

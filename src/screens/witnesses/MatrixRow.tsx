@@ -1,12 +1,10 @@
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { defineStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
 import { getActiveOutline } from '../../constants/palette';
 import { ELEVATION, RADIUS, SPACE } from '../../constants/scales';
 import type { MatrixCell } from '../../rules/witnesses/prepMatrix';
 import type { Witness } from '../../types/witness';
-import { formatCount } from '../../utils/text';
+import { MatrixCellButton } from './MatrixCellButton';
 import { WitnessRow } from './WitnessRow';
 
 interface MatrixRowProps {
@@ -15,15 +13,8 @@ interface MatrixRowProps {
   /** Null puts the name above the cells. */
   witnessColumnWidth: number | null;
   isActive: boolean;
-  onOpenWitness: () => void;
-  onOpenCell: (issueId: string) => void;
-}
-
-function listCountLabels({ exhibitCount, clipCount }: MatrixCell): string[] {
-  return [
-    ...(exhibitCount > 0 ? [formatCount(exhibitCount, 'exhibit')] : []),
-    ...(clipCount > 0 ? [formatCount(clipCount, 'clip')] : []),
-  ];
+  onOpenWitness: (witnessId: string) => void;
+  onOpenCell: (witnessId: string, issueId: string) => void;
 }
 
 export function MatrixRow({
@@ -37,30 +28,17 @@ export function MatrixRow({
   const styles = useStyles();
   const isWide = witnessColumnWidth !== null;
 
-  function renderCell(cell: MatrixCell) {
-    const countLabels = listCountLabels(cell);
-    const isEmpty = countLabels.length === 0;
-    return (
-      <Touchable
-        key={cell.issue.id}
-        label={`${cell.issue.code}, ${witness.name}: ${isEmpty ? 'nothing linked' : countLabels.join(', ')}`}
-        onPress={() => onOpenCell(cell.issue.id)}
-        style={[styles.cell, isEmpty && styles.emptyCell]}
-      >
-        <AppText variant="smallLabel" color={isEmpty ? 'muted' : 'teal'} style={styles.cellText}>
-          {isEmpty ? '0' : countLabels.join('\n')}
-        </AppText>
-      </Touchable>
-    );
-  }
-
   return (
     <View style={[styles.row, isWide && styles.wideRow, isActive && styles.activeRow]}>
       <View style={[styles.witness, { width: witnessColumnWidth }]}>
-        <WitnessRow witness={witness} onPress={onOpenWitness} />
+        <WitnessRow witness={witness} onPress={() => onOpenWitness(witness.id)} />
       </View>
       {cells.length > 0 && (
-        <View style={[styles.cells, isWide && styles.wideCells]}>{cells.map(renderCell)}</View>
+        <View style={[styles.cells, isWide && styles.wideCells]}>
+          {cells.map((cell, index) => (
+            <MatrixCellButton key={index} {...cell} witness={witness} onOpen={onOpenCell} />
+          ))}
+        </View>
       )}
     </View>
   );
@@ -73,13 +51,4 @@ const useStyles = defineStyles((palette) => ({
   witness: { paddingHorizontal: SPACE.md },
   cells: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
   wideCells: { flex: 1, paddingTop: SPACE.sm },
-  cell: {
-    flex: 1,
-    justifyContent: 'center',
-    padding: SPACE.xs,
-    borderRadius: RADIUS.tile,
-    backgroundColor: palette.tones.teal.fill,
-  },
-  emptyCell: { backgroundColor: palette.page },
-  cellText: { textAlign: 'center' },
 }));

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { ListRowFrame } from '../../../components/ListRowFrame';
 import { defineStyles, usePalette } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { PARTY_LABELS } from '../../../constants/labels';
@@ -59,57 +60,64 @@ export const ReaderLine = memo(function ReaderLine({
   const clippedColor = fillTone && (line.role === 'question' ? fillTone : 'text');
 
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isSelected}
-      label={[`${cite} ${line.text}`.trim(), ...describeMarks(marks)].join(', ')}
-      onPress={() => onPress(line)}
-      style={[styles.row, { width: layout.rowWidth, height }]}
-    >
-      <View style={[styles.margin, { width: layout.citeWidth }, isTarget && styles.target]}>
-        <AppText
-          variant={startsPage ? 'smallLabel' : 'caption'}
-          color={isTarget ? 'text' : 'secondary'}
-          isFigure
-        >
-          {cite}
-        </AppText>
-      </View>
-      <View style={styles.stripes}>
-        {stripeTones.map((tone) => (
-          <View key={tone} style={[styles.segment, { backgroundColor: tones[tone].text }]} />
-        ))}
-      </View>
-      <View
-        style={[
-          styles.body,
-          fillTone && { backgroundColor: tones[fillTone].fill },
-          isSelected && styles.selected,
-        ]}
+    <ListRowFrame>
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        label={[`${cite} ${line.text}`.trim(), ...describeMarks(marks)].join(', ')}
+        onPress={() => onPress(line)}
+        style={[styles.row, { width: layout.rowWidth, height }]}
       >
-        <AppText
-          variant="mono"
-          color={isSelected ? 'onBand' : (clippedColor ?? LINE_ROLE_COLORS[line.role])}
-          allowFontScaling={false}
+        <View style={[styles.margin, { width: layout.citeWidth }, isTarget && styles.target]}>
+          <AppText
+            variant={startsPage ? 'smallLabel' : 'caption'}
+            color={isTarget ? 'text' : 'secondary'}
+            isFigure
+          >
+            {cite}
+          </AppText>
+        </View>
+        {fillTone && (
+          <View style={styles.stripes}>
+            {stripeTones.map((tone) => (
+              <View key={tone} style={[styles.segment, { backgroundColor: tones[tone].text }]} />
+            ))}
+          </View>
+        )}
+        <View
           style={[
-            { fontSize: layout.fontSize, lineHeight: layout.lineHeight },
-            marks.isStruck && styles.struck,
+            styles.body,
+            fillTone ? { backgroundColor: tones[fillTone].fill } : styles.stripeGap,
+            marks.parties.length === 0 && styles.partyGap,
+            isSelected && styles.selected,
           ]}
         >
-          {wrapToColumns(line.text, layout.columnCount).join('\n')}
-        </AppText>
-      </View>
-      <View style={styles.parties}>
-        {marks.parties.map((party) => (
-          <View key={party} style={[styles.segment, { backgroundColor: tones[SIDE_TONES[party]].fill }]}>
-            <AppText variant="smallLabel" color={SIDE_TONES[party]} maxFontSizeMultiplier={1.3}>
-              {PARTY_LABELS[party].charAt(0)}
-            </AppText>
+          <AppText
+            variant="mono"
+            color={isSelected ? 'onBand' : (clippedColor ?? LINE_ROLE_COLORS[line.role])}
+            allowFontScaling={false}
+            style={[
+              { fontSize: layout.fontSize, lineHeight: layout.lineHeight },
+              marks.isStruck && styles.struck,
+            ]}
+          >
+            {wrapToColumns(line.text, layout.columnCount).join('\n')}
+          </AppText>
+        </View>
+        {marks.parties.length > 0 && (
+          <View style={styles.parties}>
+            {marks.parties.map((party) => (
+              <View key={party} style={[styles.segment, { backgroundColor: tones[SIDE_TONES[party]].fill }]}>
+                <AppText variant="smallLabel" color={SIDE_TONES[party]} maxFontSizeMultiplier={1.3}>
+                  {PARTY_LABELS[party].charAt(0)}
+                </AppText>
+              </View>
+            ))}
           </View>
-        ))}
-      </View>
-      <View style={[styles.divider, startsPage && styles.pageDivider]} />
-    </Touchable>
+        )}
+        <View style={[styles.divider, startsPage && styles.pageDivider]} />
+      </Touchable>
+    </ListRowFrame>
   );
 });
 
@@ -128,6 +136,8 @@ const useStyles = defineStyles((palette) => ({
   },
   stripes: { width: ISSUE_STRIPE_WIDTH },
   parties: { width: PARTY_MARK_WIDTH },
+  stripeGap: { marginLeft: ISSUE_STRIPE_WIDTH },
+  partyGap: { marginRight: PARTY_MARK_WIDTH },
   segment: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, justifyContent: 'center', paddingLeft: SPACE.sm },
   selected: { backgroundColor: palette.tealFill },

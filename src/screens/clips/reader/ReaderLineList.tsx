@@ -1,16 +1,15 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, type ViewToken } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ListRowFrame } from '../../../components/ListRowFrame';
 import { containsPosition } from '../../../rules/cites/cites';
 import type { MarkSources } from '../../../rules/transcripts/lineMarks';
 import type { CitedLine, CiteRange } from '../../../types/cite';
-import { computeReaderLayout } from './readerLayout';
+import { computeReaderLayout, countRowsInHeight } from './readerLayout';
 import { ReaderLine } from './ReaderLine';
 
 /** The number of screen heights that stay mounted. */
 const WINDOW_SIZE = 5;
-const BATCH_SIZE = 24;
+const BATCH_SIZE = 12;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 /** A new object scrolls the list again, also to the same index. */
@@ -39,7 +38,7 @@ export function ReaderLineList({
   onPressLine,
   onTopLineChange,
 }: ReaderLineListProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const listWidth = width - left - right;
   const layout = useMemo(
@@ -80,25 +79,23 @@ export function ReaderLineList({
       data={lines}
       initialScrollIndex={hasScrolled ? null : initialIndex}
       getItemLayout={(_lines, index) => getRowLayout(index)}
-      initialNumToRender={hasScrolled ? 0 : BATCH_SIZE}
+      initialNumToRender={hasScrolled ? 0 : countRowsInHeight(layout, initialIndex, height)}
       maxToRenderPerBatch={BATCH_SIZE}
       windowSize={WINDOW_SIZE}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onScroll={() => setHasScrolled(true)}
       onViewableItemsChanged={trackTopLine}
       renderItem={({ item, index }) => (
-        <ListRowFrame>
-          <ReaderLine
-            line={item}
-            height={getRowLayout(index).length}
-            layout={layout}
-            markSources={markSources}
-            startsPage={lines[index - 1]?.page !== item.page}
-            isSelected={selection !== null && containsPosition(selection, item)}
-            isTarget={scrollRequest.target !== null && containsPosition(scrollRequest.target, item)}
-            onPress={onPressLine}
-          />
-        </ListRowFrame>
+        <ReaderLine
+          line={item}
+          height={getRowLayout(index).length}
+          layout={layout}
+          markSources={markSources}
+          startsPage={lines[index - 1]?.page !== item.page}
+          isSelected={selection !== null && containsPosition(selection, item)}
+          isTarget={scrollRequest.target !== null && containsPosition(scrollRequest.target, item)}
+          onPress={onPressLine}
+        />
       )}
     />
   );

@@ -53,3 +53,10 @@ export function computeReaderLayout(
   }
   return { rowWidth, citeWidth, fontSize, lineHeight, columnCount, offsets };
 }
+
+/** The number of rows, from `startIndex` on, that fill `height`. */
+export function countRowsInHeight({ offsets }: ReaderLayout, startIndex: number, height: number): number {
+  const endOffset = (offsets[startIndex] ?? 0) + height;
+  const endIndex = offsets.findIndex((offset) => offset >= endOffset);
+  return (endIndex < 0 ? offsets.length - 1 : endIndex) - startIndex;
+}
