@@ -48,4 +48,7 @@ export interface JurySetSettings {
 }
 
 /** Resolves to null when the file is missing or differs from the one that was attached. */
-export type ReadExhibitFile = (file: StoredFile) => Promise<Uint8Array | null>;
+export type ReadExhibitFile = (
+  file: StoredFile,
+  reportProgress: () => Promise<void>,
+) => Promise<Uint8Array | null>;

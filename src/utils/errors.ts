@@ -16,6 +16,12 @@ export class ValidationError extends UserError {
 /** Thrown by `ReportProgress` after the user presses Cancel. Code that catches errors must rethrow it. */
 export class CancelledError extends Error {}
 
+/** A `catch` handler that turns any failure but Cancel into null. */
+export function rethrowIfCancelled(error: unknown): null {
+  if (error instanceof CancelledError) throw error;
+  return null;
+}
+
 export function assertNoFieldErrors(fieldErrors: FieldErrors): void {
   if (Object.keys(fieldErrors).length > 0) throw new ValidationError(fieldErrors);
 }

@@ -19,8 +19,8 @@ import { storeFile } from '../storedFiles';
 
 /** A file with one of these extensions and unrecognized content is damaged, not of another kind. */
 const VERIFIED_EXTENSIONS = ['pdf', 'jpg', 'jpeg', 'png'];
-/** The part of a file's progress that reading it takes. */
-const READ_FRACTION = 0.7;
+/** The fraction of a file's progress at which each stage ends. Storing it takes the rest. */
+const STAGE_ENDS = { reading: 0.7, inspection: 0.8 };
 
 function createDamagedFileError(fileName: string): UserError {
   return new UserError(`${fileName} is damaged and can’t be opened. Get a new copy of it.`);
@@ -84,14 +84,16 @@ export async function storeAttachment(
   file: PickedFile,
   reportProgress: ReportProgress = ignoreProgress,
 ): Promise<Attachment> {
-  const bytes = await readPickedFile(file, scaleProgress(reportProgress, 0, READ_FRACTION));
-  const reportReadFinished = () => reportProgress(READ_FRACTION, 1);
+  const bytes = await readPickedFile(file, scaleProgress(reportProgress, 0, STAGE_ENDS.reading));
   const extension = getExtension(file.name);
   const format = detectFileFormat(bytes, extension);
 
   async function storeOriginal(): Promise<Attachment> {
+    const storedFile = await waitCancellably(storeFile(device, caseId, bytes, format ?? extension), () =>
+      reportProgress(STAGE_ENDS.inspection, 1),
+    );
     return {
-      ...(await waitCancellably(storeFile(device, caseId, bytes, format ?? extension), reportReadFinished)),
+      ...storedFile,
       originalName: file.name,
       mimeType: getMimeType(format ?? extension),
       kind: 'other',
@@ -106,7 +108,7 @@ export async function storeAttachment(
   }
 
   if (format === 'pdf') {
-    const pdfFields = await describePdf(bytes, file.name, reportReadFinished);
+    const pdfFields = await describePdf(bytes, file.name, () => reportProgress(STAGE_ENDS.reading, 1));
     return { ...(await storeOriginal()), ...pdfFields };
   }
 

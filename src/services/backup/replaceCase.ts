@@ -4,7 +4,7 @@ import type { CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
 import type { ReportProgress } from '../../types/progress';
 import type { StoredFile } from '../../types/storedFile';
-import { CancelledError, UserError } from '../../utils/errors';
+import { CancelledError, rethrowIfCancelled, UserError } from '../../utils/errors';
 import { scaleProgress, waitCancellably } from '../../utils/progress';
 import { runWithCaseLock } from '../caseStorage/caseLifecycle';
 import { getDraftKey, parseCaseId } from '../caseStorage/keys';
@@ -15,10 +15,6 @@ import { readVerifiedFile } from '../storedFiles';
 
 /** The fraction of the progress bar at which each stage ends. Saving the records takes the rest. */
 const STAGE_ENDS = { files: 0.8, renaming: 0.85 };
-
-async function hasIdenticalFile(device: Device, caseId: string, file: StoredFile): Promise<boolean> {
-  return (await readVerifiedFile(device, caseId, file).catch(() => null)) !== null;
-}
 
 /**
  * Writes the backup's files beside those of the existing case, and resolves to the records that name them.
@@ -35,7 +31,10 @@ async function addBackupFiles(
 
   async function addFile(file: StoredFile, bytes: Uint8Array, reportFileProgress: () => Promise<void>) {
     if (existingNames.has(file.storedName)) {
-      if (await waitCancellably(hasIdenticalFile(device, caseId, file), reportFileProgress)) return;
+      const identicalBytes = await readVerifiedFile(device, caseId, file, reportFileProgress).catch(
+        rethrowIfCancelled,
+      );
+      if (identicalBytes) return;
       newNames.set(file.storedName, file.storedName.replace(/^[^.]+/, device.createId()));
     }
     await device.files.writeFile(caseId, newNames.get(file.storedName) ?? file.storedName, bytes);

@@ -44,7 +44,8 @@ async function exportBinder(
   const isOnePdf = settings.output === 'binder' && splitIntoVolumes(binder.exhibits).length === 1;
 
   function writeContent(writeChunk: WriteChunk): Promise<void> {
-    const reportAndWriteChunk: WriteChunk = (chunk) => writer.reportProgress().then(() => writeChunk(chunk));
+    const reportAndWriteChunk: WriteChunk = (chunk) =>
+      writer.reportWrittenChunk(chunk).then(() => writeChunk(chunk));
     if (!isOnePdf) return writeZip(reportAndWriteChunk, writer.writeFiles);
     return writer.writeFiles(async (_fileName, parts) => {
       for (const chunk of iterateChunks(parts)) await reportAndWriteChunk(chunk);

@@ -1,4 +1,5 @@
 import type { ExportContext } from '../../types/exportFormat';
+import { rethrowIfCancelled } from '../../utils/errors';
 import { waitCancellably } from '../../utils/progress';
 import type { StampingContext } from '../../writers/binder/exhibitStamper';
 import { loadPdfFontFiles } from '../exports/pdfFontFiles';
@@ -10,7 +11,8 @@ export async function loadStampingContext(
 ): Promise<StampingContext> {
   return {
     fontFiles: await waitCancellably(loadPdfFontFiles(device), () => reportProgress(0, 1)),
-    readFile: (file) => readVerifiedFile(device, caseId, file).catch(() => null),
+    readFile: (file, reportFileProgress) =>
+      readVerifiedFile(device, caseId, file, reportFileProgress).catch(rethrowIfCancelled),
     reportProgress,
   };
 }

@@ -7,12 +7,14 @@ import { writeAndShareFile } from '../sharing';
 export const MANIFEST_FORMAT: ExportFormat = {
   key: 'manifest.csv',
   audience: 'team',
-  async exportFiles({ caseData }, { device }) {
+  async exportFiles({ caseData }, { device, reportProgress }) {
     const { encodeManifest } = await import('../../writers/manifest');
     const legends = listTeamLegends({ exhibits: caseData.exhibits, clips: [] });
+    const bytes = encodeManifest(caseData);
+    await reportProgress(1, 1);
     await writeAndShareFile(device, {
       fileName: formatExportFileName(caseData.details.name, 'Manifest', legends, 'csv'),
-      writeContent: (writeChunk) => writeChunk(encodeManifest(caseData)),
+      writeContent: (writeChunk) => writeChunk(bytes),
     });
   },
 };

@@ -15,8 +15,7 @@ import { setBookmarks, setPageLabels } from './navigation';
 
 interface BinderWriter {
   result: StampingResult;
-  /** Reports the pages stamped so far, for the caller to await while it stores a large file. */
-  reportProgress: () => Promise<void>;
+  reportWrittenChunk: ExhibitStamper['reportWrittenChunk'];
   /** Passes each finished PDF to `writeFile` before the next is started, so that one is in memory at a time. */
   writeFiles: (writeFile: WriteFile) => Promise<void>;
 }
@@ -75,7 +74,7 @@ export function createBinderWriter(
   const writeOutput = output === 'binder' ? writeVolumes : writeSeparateFiles;
   return {
     result: stamper.result,
-    reportProgress: stamper.reportProgress,
+    reportWrittenChunk: stamper.reportWrittenChunk,
     writeFiles: (writeFile) => writeOutput(stamper, binder, writeFile),
   };
 }

@@ -5,8 +5,9 @@ import { countExhibitPages, getPrintableFile } from '../../rules/binder/binderCo
 import type { Binder, ReadExhibitFile } from '../../types/binder';
 import type { CourtExhibit } from '../../types/courtCase';
 import type { ReportProgress } from '../../types/progress';
+import { countBytes } from '../../utils/bytes';
 import { CancelledError } from '../../utils/errors';
-import { scaleProgress, waitCancellably } from '../../utils/progress';
+import { scaleProgress } from '../../utils/progress';
 import { embedPdfFonts, type PdfFontFiles } from '../pdf/pdfFonts';
 import { serializePdf } from '../pdf/serializePdf';
 import { importImagePage } from './sources/imageSource';
@@ -14,8 +15,8 @@ import { importPdfPages } from './sources/pdfSource';
 import type { SourcePage } from './sources/sourcePage';
 import { addSlipSheet, addStampedPage, type OutputDocument } from './stampedPages';
 
-/** The part of each page's progress that saving its document takes. */
-const SAVE_FRACTION = 0.2;
+/** The parts of each page's progress. */
+const FRACTIONS = { stamping: 0.6, saving: 0.2, writing: 0.2 };
 
 export interface StampingContext {
   fontFiles: PdfFontFiles;
@@ -34,6 +35,8 @@ export interface StampingResult {
 export interface ExhibitStamper {
   result: StampingResult;
   reportProgress: () => Promise<void>;
+  /** Advances the progress bar by one chunk of the document that was saved last. */
+  reportWrittenChunk: (chunk: Uint8Array) => Promise<void>;
   createDocument: () => OutputDocument;
   /** Appends the exhibit's pages. `firstPageNumber` is the volume page number to print, or null for none. */
   addExhibit: (
@@ -52,9 +55,13 @@ export function createExhibitStamper(
   const result: StampingResult = { pageCount: 0, unreadableLabels: [], missingCharacters: new Set() };
   const totalPageCount = binder.exhibits.reduce((sum, exhibit) => sum + countExhibitPages(exhibit), 0);
   let savedPageCount = 0;
+  let writtenPageCount = 0;
+  let pagesPerByte = 0;
   const reportProgress = () =>
     context.reportProgress(
-      (1 - SAVE_FRACTION) * result.pageCount + SAVE_FRACTION * savedPageCount,
+      FRACTIONS.stamping * result.pageCount +
+        FRACTIONS.saving * savedPageCount +
+        FRACTIONS.writing * writtenPageCount,
       totalPageCount,
     );
   const importOptions = { fontFile: context.fontFiles.regular, beforePage: reportProgress };
@@ -62,7 +69,7 @@ export function createExhibitStamper(
   async function importPages(pdf: PDF, exhibit: CourtExhibit): Promise<SourcePage[]> {
     const file = getPrintableFile(exhibit);
     if (!file) return [];
-    const bytes = await waitCancellably(context.readFile(file), reportProgress);
+    const bytes = await context.readFile(file, reportProgress);
     try {
       if (bytes && exhibit.file?.kind === 'pdf') return await importPdfPages(pdf, bytes, importOptions);
       if (bytes) return [await importImagePage(pdf, bytes)];
@@ -76,6 +83,11 @@ export function createExhibitStamper(
   return {
     result,
     reportProgress,
+
+    reportWrittenChunk({ length }) {
+      writtenPageCount = Math.min(result.pageCount, writtenPageCount + length * pagesPerByte);
+      return reportProgress();
+    },
 
     createDocument() {
       const pdf = PDF.create();
@@ -106,17 +118,19 @@ export function createExhibitStamper(
       return pages;
     },
 
-    saveDocument({ pdf, fonts }, title) {
+    async saveDocument({ pdf, fonts }, title) {
       for (const character of fonts.missingCharacters) result.missingCharacters.add(character);
       const reportSavedPages = (pageCount: number) => {
         savedPageCount = pageCount;
         return reportProgress();
       };
-      return serializePdf(pdf, {
+      const parts = await serializePdf(pdf, {
         title,
         compressesStreams: false,
         reportProgress: scaleProgress(reportSavedPages, savedPageCount, result.pageCount),
       });
+      pagesPerByte = (result.pageCount - writtenPageCount) / countBytes(parts);
+      return parts;
     },
   };
 }

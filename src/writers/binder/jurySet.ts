@@ -2,8 +2,7 @@ import { getPrintableFile } from '../../rules/binder/binderContents';
 import { getJuryFile, listJurySetEntries } from '../../rules/binder/jurySet';
 import type { CaseCaption, CourtExhibit } from '../../types/courtCase';
 import type { WriteChunk } from '../../types/files';
-import { CancelledError, UserError } from '../../utils/errors';
-import { waitCancellably } from '../../utils/progress';
+import { rethrowIfCancelled, UserError } from '../../utils/errors';
 import { flattenPdf } from '../flattenedPdf';
 import { removeImageMetadata } from '../imageMetadata';
 import { writeZip } from '../zip';
@@ -33,18 +32,13 @@ export function writeJurySet(
   async function removeMetadata({ file }: CourtExhibit, bytes: Uint8Array): Promise<Uint8Array | null> {
     if (file?.kind === 'image') return removeImageMetadata(bytes);
     if (file?.kind !== 'pdf') return bytes;
-    try {
-      return await flattenPdf(bytes, context.fontFiles.regular, reportProgress);
-    } catch (error) {
-      if (error instanceof CancelledError) throw error;
-      return null;
-    }
+    return flattenPdf(bytes, context.fontFiles.regular, reportProgress).catch(rethrowIfCancelled);
   }
 
   async function getExhibitParts(exhibit: CourtExhibit): Promise<Uint8Array[] | null> {
     if (addsStickers && getPrintableFile(exhibit)) return writeStampedExhibit(stamper, exhibit);
     const file = getJuryFile(exhibit);
-    const storedBytes = file && (await waitCancellably(context.readFile(file), reportProgress));
+    const storedBytes = file && (await context.readFile(file, reportProgress));
     const bytes = storedBytes && (await removeMetadata(exhibit, storedBytes));
     return bytes && [bytes];
   }
