@@ -5,7 +5,7 @@ import type { Device } from '../../types/device';
 import type { ReportProgress } from '../../types/progress';
 import type { StoredFile } from '../../types/storedFile';
 import { CancelledError, rethrowIfCancelled, UserError } from '../../utils/errors';
-import { scaleProgress, waitCancellably } from '../../utils/progress';
+import { scaleProgress } from '../../utils/progress';
 import { runWithCaseLock } from '../caseStorage/caseLifecycle';
 import { getDraftKey, parseCaseId } from '../caseStorage/keys';
 import { loadCase } from '../caseStorage/loadCase';
@@ -14,7 +14,7 @@ import { saveCase } from '../caseStorage/saveCase';
 import { readVerifiedFile } from '../storedFiles';
 
 /** The fraction of the progress bar at which each stage ends. Saving the records takes the rest. */
-const STAGE_ENDS = { files: 0.8, renaming: 0.85 };
+const STAGE_ENDS = { loading: 0.05, files: 0.8, renaming: 0.85 };
 
 /**
  * Writes the backup's files beside those of the existing case, and resolves to the records that name them.
@@ -40,7 +40,7 @@ async function addBackupFiles(
     await device.files.writeFile(caseId, newNames.get(file.storedName) ?? file.storedName, bytes);
   }
 
-  await backup.readFiles(addFile, scaleProgress(reportProgress, 0, STAGE_ENDS.files));
+  await backup.readFiles(addFile, scaleProgress(reportProgress, STAGE_ENDS.loading, STAGE_ENDS.files));
   if (newNames.size === 0) return backup.caseData;
   return replaceCaseValues(
     backup.caseData,
@@ -81,7 +81,7 @@ export function replaceCaseFromBackup(
 ): Promise<string> {
   const caseId = backup.caseData.details.id;
   return runWithCaseLock(device, caseId, async () => {
-    const deviceCase = await waitCancellably(loadCase(device, caseId), () => reportProgress(0, 1));
+    const deviceCase = await loadCase(device, caseId, scaleProgress(reportProgress, 0, STAGE_ENDS.loading));
     if (deviceCase.status !== 'ready' && deviceCase.status !== 'damaged') {
       throw new UserError('The case on this device can’t be replaced. Restore the backup as a copy.');
     }

@@ -7,13 +7,13 @@ import type { CaseData } from '../../types/caseData';
 import type { Device } from '../../types/device';
 import type { PickedFile } from '../../types/files';
 import type { ReportProgress } from '../../types/progress';
-import { scaleProgress, waitCancellably } from '../../utils/progress';
+import { getStageProgress, scaleProgress } from '../../utils/progress';
 import { addCase, removeIncompleteCases } from '../caseStorage/caseLifecycle';
 import { loadCase, type LoadResult } from '../caseStorage/loadCase';
 import { createEditContext } from '../editContext';
 
-/** The part of a review's progress bar that verifying takes. Comparing with the device's case takes the rest. */
-const VERIFY_FRACTION = 0.95;
+/** The fraction of a review's progress bar at which each stage ends. The comparison takes the rest. */
+const REVIEW_STAGE_ENDS = { verification: 0.85, loading: 0.95 };
 /** The fraction of a restore's progress bar at which each stage ends. Saving the records takes the rest. */
 const STAGE_ENDS = { copy: 0.05, files: 0.85 };
 
@@ -42,7 +42,7 @@ export async function reviewBackup(
   const { readBackup } = await import('../../readers/backup');
   const backup = await readBackup(file, {
     computeSha256: device.computeSha256,
-    reportProgress: scaleProgress(reportProgress, 0, VERIFY_FRACTION),
+    reportProgress: scaleProgress(reportProgress, 0, REVIEW_STAGE_ENDS.verification),
   });
   const archivedNames = new Set(backup.files.map(({ storedName }) => storedName));
   const missingNames = listCaseFiles(backup.caseData)
@@ -51,11 +51,13 @@ export async function reviewBackup(
 
   // A half-deleted case must not be offered for replacement, because the next launch would remove the result.
   await removeIncompleteCases(device);
-  const deviceCase = await waitCancellably(loadCase(device, backup.caseData.details.id), () =>
-    reportProgress(VERIFY_FRACTION, 1),
+  const deviceCase = await loadCase(
+    device,
+    backup.caseData.details.id,
+    scaleProgress(reportProgress, REVIEW_STAGE_ENDS.verification, REVIEW_STAGE_ENDS.loading),
   );
   const readableCase = getReadableCase(deviceCase);
-  const reportComparisonProgress = scaleProgress(reportProgress, VERIFY_FRACTION, 1);
+  const reportComparisonProgress = scaleProgress(reportProgress, REVIEW_STAGE_ENDS.loading, 1);
   return {
     fileName: file.name,
     backup,
@@ -74,9 +76,14 @@ async function getCaseToAdd(
   caseData: CaseData,
   reportProgress: ReportProgress,
 ): Promise<CaseData> {
-  const { status } = await waitCancellably(loadCase(device, caseData.details.id), () => reportProgress(0, 1));
+  const { status } = await loadCase(device, caseData.details.id, getStageProgress(reportProgress, 0, 2));
   if (status === 'missing') return caseData;
-  return copyCase(caseData, `${caseData.details.name} (restored)`, createEditContext(device), reportProgress);
+  return copyCase(
+    caseData,
+    `${caseData.details.name} (restored)`,
+    createEditContext(device),
+    getStageProgress(reportProgress, 1, 2),
+  );
 }
 
 /** Adds the backup's case, as a copy if it is already on the device. Resolves to the added case's id. */
