@@ -27,7 +27,7 @@ export function Badge({ label, tone = 'neutral', icon, variant = 'pill' }: Badge
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACE.sm, paddingVertical: 1 },
+  badge: { paddingHorizontal: SPACE.sm, paddingVertical: 2 },
   pill: { borderRadius: RADIUS.pill },
   tag: { borderRadius: RADIUS.tag },
 });

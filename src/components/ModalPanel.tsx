@@ -128,7 +128,7 @@ const useStyles = defineStyles((palette) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: palette.card,
   },
-  dialog: { width: 480, maxHeight: 720, paddingTop: SPACE.sm, borderRadius: RADIUS.sheet },
+  dialog: { width: 480, maxHeight: 720, paddingVertical: SPACE.sm, borderRadius: RADIUS.sheet },
   fullHeight: { flexGrow: 1 },
   handle: {
     alignSelf: 'center',

@@ -48,3 +48,9 @@ test('About states the privacy terms', async () => {
   await pressControl('About');
   expect(await screen.findByText(/no account, no server and no tracking/)).toBeOnTheScreen();
 });
+
+test('the Command Center of a case with no exhibits leads to the binder', async () => {
+  await renderCase(buildCase());
+  await pressControl('Start with exhibits');
+  expect(await screen.findByRole('button', { name: 'Import list' })).toBeOnTheScreen();
+});

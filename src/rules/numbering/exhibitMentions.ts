@@ -50,6 +50,13 @@ export function isOtherPaperExhibit(text: string, { start }: ExhibitMention): bo
   return OTHER_PAPER_PATTERN.test(text.slice(Math.max(0, start - OTHER_PAPER_LOOKBEHIND_LENGTH), start));
 }
 
+/** Follows a number that no exhibit had when a renumbering gave it to one, as after a delete. */
+export const OLD_NUMBER_MARK = ' [old number]';
+
+export function isOldNumber(text: string, { end }: ExhibitMention): boolean {
+  return text.startsWith(OLD_NUMBER_MARK, end);
+}
+
 function matchAt(pattern: RegExp, text: string, offset: number): RegExpExecArray | null {
   pattern.lastIndex = offset;
   return pattern.exec(text);

@@ -2,7 +2,13 @@ import type { NumberedExhibit, Numbering } from '../../types/numbering';
 import type { ExhibitNumber } from '../../types/numberSeries';
 import { escapeRegExp } from '../../utils/text';
 import { findRecord } from '../records';
-import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from './exhibitMentions';
+import {
+  createMentionFinder,
+  isOldNumber,
+  isOtherPaperExhibit,
+  OLD_NUMBER_MARK,
+  type ExhibitMention,
+} from './exhibitMentions';
 import { compareExhibitNumbers, getNumberKey } from './exhibitNumbers';
 
 interface RewriteOptions {
@@ -41,14 +47,23 @@ export function createMentionRewriter(
     }),
   );
 
-  /** `listPrefix` is the prefix that a reader of the rewritten text carries over from the previous item. */
-  function formatMention({ form, numberKeys }: ExhibitMention, listPrefix: string | undefined) {
+  const newKeys = new Set(newExhibits.map(getNumberKey));
+
+  /** `listPrefix` is the prefix that a reader carries over from the previous item, or '' if the list breaks there. */
+  function formatMention(
+    typedNumber: string,
+    { form, numberKeys }: ExhibitMention,
+    listPrefix: string | undefined,
+  ) {
     const outcomes = numberKeys.flatMap((key) => outcomesByKey.get(key) ?? []);
     const [first] = outcomes;
     const last = outcomes.at(-1);
-    if (!first || !last) return null;
+    if (!first || !last) {
+      const isTaken = numberKeys.some((key) => newKeys.has(key));
+      return isTaken ? { replacement: typedNumber + OLD_NUMBER_MARK, prefix: '' } : null;
+    }
 
-    const impliedPrefix = (form === 'continued' && listPrefix) || first.oldNumber.prefix;
+    const impliedPrefix = (form === 'continued' ? listPrefix : undefined) ?? first.oldNumber.prefix;
     const isUnchanged = outcomes.every(({ oldNumber, newNumber }) => oldNumber.label === newNumber.label);
     const isContiguous = outcomes.every(({ rank }, index) => rank === first.rank + index);
     if (isUnchanged && isContiguous && impliedPrefix === first.oldNumber.prefix) return null;
@@ -80,7 +95,9 @@ export function createMentionRewriter(
           quotedSpans.some(({ start, end }) => mention.start >= start && mention.end <= end) ||
           (mention.form === 'worded' && (requiresPrefix || isOtherPaperExhibit(text, mention)));
       }
-      const formatted = isListSkipped ? null : formatMention(mention, listPrefix);
+      const typedNumber = text.slice(mention.numberStart, mention.end);
+      const formatted =
+        isListSkipped || isOldNumber(text, mention) ? null : formatMention(typedNumber, mention, listPrefix);
       listPrefix = formatted?.prefix;
       if (!formatted) continue;
       result += text.slice(copiedLength, mention.numberStart) + formatted.replacement;

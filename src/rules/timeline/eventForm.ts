@@ -4,6 +4,7 @@ import { assertNoFieldErrors, type FieldErrors } from '../../utils/errors';
 import { isBlank } from '../../utils/text';
 import { upsertRecord } from '../links';
 import { findRecord } from '../records';
+import { getEventReferences, hasUnknownSource } from '../withholding/sourceReferences';
 
 /** The digits of a date: "2024", "03", "14". A part that the user has not given is "". */
 export interface DateParts {
@@ -49,5 +50,6 @@ export function saveEventForm(caseData: CaseData, id: string, values: EventFormV
   const event = { ...savedEvent, ...values, id, date: `${year}-${month}-${day}`, title: values.title.trim() };
   if (event.title !== savedEvent.title || event.description !== savedEvent.description)
     delete event.hasDeletedConfidentialSource;
+  if (hasUnknownSource(caseData, getEventReferences(event).ids)) event.hasDeletedConfidentialSource = true;
   return upsertRecord(caseData, 'events', event);
 }

@@ -1,5 +1,10 @@
 import type { Exhibit } from '../../types/exhibit';
-import { createMentionFinder, isOtherPaperExhibit, type ExhibitMention } from '../numbering/exhibitMentions';
+import {
+  createMentionFinder,
+  isOldNumber,
+  isOtherPaperExhibit,
+  type ExhibitMention,
+} from '../numbering/exhibitMentions';
 import { getNumberKey } from '../numbering/exhibitNumbers';
 import { listNumberKeys, type NumberedCase } from '../numbering/numberIndex';
 
@@ -16,7 +21,7 @@ function filterTrialMentions(text: string, mentions: readonly ExhibitMention[]):
     if (mention.form === 'prefixed') isTrialList = true;
     if (mention.form === 'worded')
       isTrialList = mention.start >= testimonyEnd && !isOtherPaperExhibit(text, mention);
-    return isTrialList;
+    return isTrialList && !isOldNumber(text, mention);
   });
 }
 

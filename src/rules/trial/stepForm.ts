@@ -4,6 +4,7 @@ import type { EditContext } from '../../types/edit';
 import { TRIAL_STEP_DEFAULTS, type TrialStep } from '../../types/trialStep';
 import { upsertRecord } from '../links';
 import { findRecord, moveRecord } from '../records';
+import { getStepReferences, hasUnknownSource } from '../withholding/sourceReferences';
 import { createIntegerField, parseFields, trialDayField } from './numberFields';
 import { syncTimers } from './stepEdits';
 
@@ -54,6 +55,7 @@ export function saveStep(
   };
   if (step.title !== savedStep.title || step.hotCue !== savedStep.hotCue)
     delete step.hasDeletedConfidentialSource;
+  if (hasUnknownSource(caseData, getStepReferences(step).ids)) step.hasDeletedConfidentialSource = true;
   if (step.witnessId !== savedStep.witnessId) step.outlineProgress = null;
   // Typed minutes are the total so far, so a running stopwatch counts on from them.
   if (step.stopwatchStartedAt && step.actualMin !== savedStep.actualMin)

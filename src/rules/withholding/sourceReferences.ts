@@ -3,7 +3,7 @@ import type { TimelineEvent } from '../../types/timelineEvent';
 import type { TrialStep } from '../../types/trialStep';
 import type { Witness } from '../../types/witness';
 import { isConfidential } from '../confidentiality';
-import { findRecords, updateRecord } from '../records';
+import { findRecord, findRecords, updateRecord } from '../records';
 import { createNamedExhibitFinder } from './namedExhibits';
 
 /** The ids and texts by which a record can draw on an exhibit or a clip. */
@@ -37,6 +37,11 @@ export function getOutlineReferences({
     ids: [...outlineSourceIds, ...(outlineEdited ? [...exhibitIds, ...clipIds] : [])],
     texts: [outline],
   };
+}
+
+/** A source that was deleted while its form was a draft has no known level, so it counts as confidential. */
+export function hasUnknownSource({ exhibits, clips }: CaseData, sourceIds: readonly string[]): boolean {
+  return sourceIds.some((id) => !findRecord(exhibits, id) && !findRecord(clips, id));
 }
 
 /** Text outlives its source, so a record that drew on a removed confidential one is marked to stay withheld. */

@@ -5,6 +5,7 @@ import { isBlank } from '../../utils/text';
 import { upsertRecord } from '../links';
 import { addOutlineSources, EMPTY_OUTLINE, isOutlineEdited, type OutlineDraft } from './outlineEdits';
 import { findRecord } from '../records';
+import { hasUnknownSource } from '../withholding/sourceReferences';
 
 type OutlineField = Extract<keyof Witness, `outline${string}`> | 'generatedOutline';
 
@@ -35,11 +36,9 @@ function resolveOutline(caseData: CaseData, witnessId: string, values: WitnessFo
       ? addOutlineSources(values.outline, values)
       : values.outline;
 
-  // A source that was deleted while the outline was a draft has no known level.
-  const hasUnknownSource = outline.sourceIds.some(
-    (id) => !findRecord(caseData.exhibits, id) && !findRecord(caseData.clips, id),
-  );
-  return hasUnknownSource ? { ...outline, hasDeletedConfidentialSource: true } : outline;
+  return hasUnknownSource(caseData, outline.sourceIds)
+    ? { ...outline, hasDeletedConfidentialSource: true }
+    : outline;
 }
 
 export function saveWitnessForm(caseData: CaseData, witnessId: string, values: WitnessFormValues): CaseData {

@@ -25,6 +25,7 @@ export function CaseHero() {
   // The desktop sidebar already holds All cases and Courtroom Board.
   const hasSidebar = useLayoutSize() === 'desktop';
   const { name, court, trialDate } = useCaseData((caseData) => caseData.details);
+  const hasExhibits = useCaseData((caseData) => caseData.exhibits.length > 0);
   const score = useCaseData((caseData) => getReadiness(caseData).score);
 
   return (
@@ -68,13 +69,23 @@ export function CaseHero() {
           <AppText variant="label" color="onBand">
             {formatTrialCountdown(trialDate, today)}
           </AppText>
-          {!hasSidebar && (
+          {!hasExhibits && (
+            <Button
+              label="Start with exhibits"
+              icon="documents-outline"
+              variant="amber"
+              size="small"
+              style={styles.mainButton}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Exhibits' })}
+            />
+          )}
+          {hasExhibits && !hasSidebar && (
             <Button
               label="Courtroom Board"
               icon="easel-outline"
               variant="amber"
               size="small"
-              style={styles.boardButton}
+              style={styles.mainButton}
               onPress={() => navigation.navigate('BoardSetup')}
             />
           )}
@@ -98,5 +109,5 @@ const styles = StyleSheet.create({
   actions: { flexShrink: 1, marginLeft: 'auto' },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg },
   facts: { flex: 1, gap: SPACE.xs },
-  boardButton: { alignSelf: 'flex-start', marginTop: SPACE.sm },
+  mainButton: { alignSelf: 'flex-start', marginTop: SPACE.sm },
 });

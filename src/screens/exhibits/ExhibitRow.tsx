@@ -74,7 +74,8 @@ export function ExhibitRow({ exhibit, isWide, hasWarning, ...rowProps }: Exhibit
 }
 
 const styles = StyleSheet.create({
-  badges: { gap: SPACE.xs },
+  // The margin lets six rows fit a small phone.
+  badges: { gap: SPACE.xs, marginVertical: -1 },
   // Reversed, so that the statuses form a column at the right edge.
   trailingBadges: { flexDirection: 'row-reverse', maxWidth: '45%' },
 });

@@ -1,5 +1,6 @@
 import { parseExhibitNumber } from '../../../src/rules/numbering/exhibitNumbers';
 import { renumberExhibits } from '../../../src/rules/numbering/renumberExhibits';
+import { createExhibitLinkFinder } from '../../../src/rules/trial/exhibitLinks';
 import {
   buildCase,
   buildClip,
@@ -30,6 +31,8 @@ test.each([
   ['PX-1–3', { 'PX-1': 'PX-21', 'PX-2': 'PX-22', 'PX-3': 'PX-23' }, 'PX-21–23'],
   ['PX-1–3', { 'PX-2': 'PX-20' }, 'PX-1, PX-20, PX-3'],
   ['PX-4–12', { 'PX-1': 'PX-5' }, 'PX-4, PX-12'],
+  ['PX-5, 12', { 'PX-12': 'PX-5' }, 'PX-5 [old number], PX-5'],
+  ['PX-4 [old number]', { 'PX-4': 'PX-5' }, 'PX-4 [old number]'],
   ['Lee Dep. Ex. 1 is PX-1', { 'PX-1': 'PX-9' }, 'Lee Dep. Ex. 1 is PX-9'],
 ])('rewrites the cue "%s" for %j', (hotCue, newLabelsByLabel, expectedCue) => {
   const { steps } = renumberCase({ steps: [buildStep({ hotCue })] }, newLabelsByLabel);
@@ -39,6 +42,11 @@ test.each([
 test('rewrites a number in an exhibit’s source', () => {
   const exhibits = [buildExhibit(), buildExhibit({ number: 2, source: 'Attachment to PX-1' })];
   expect(renumberCase({ exhibits }, { 'PX-1': 'PX-9' }).exhibits[1].source).toBe('Attachment to PX-9');
+});
+
+test('the number of a deleted exhibit does not open the exhibit that takes it', () => {
+  const caseData = renumberCase({ steps: [buildStep({ hotCue: 'Show PX-5' })] }, { 'PX-12': 'PX-5' });
+  expect(createExhibitLinkFinder(caseData)(caseData.steps[0].hotCue)).toEqual([]);
 });
 
 test('keeps the old number as a former label', () => {

@@ -125,6 +125,19 @@ describe.each([
   });
 });
 
+test('an event and a step drafted with a link that has since been deleted are withheld', async () => {
+  const links = { exhibitIds: ['deleted'] };
+  const caseWithEvent = saveEventForm(buildCase(), 'event', toEventFormValues(buildEvent(links)));
+  const caseData = saveStep(
+    caseWithEvent,
+    undefined,
+    toStepFormValues(buildStep(links), 0),
+    buildEditContext(),
+  );
+  const { withheldItems } = await filterCase(caseData, {}, ignoreProgress);
+  expect(withheldItems.map(({ kind }) => kind)).toEqual(['event', 'step']);
+});
+
 test('keeps an edited outline that never drew on a confidential item', async () => {
   const witness = buildWitness({ outline: 'Ask about PX-2', outlineEdited: true });
   expect((await filterRecords({ witnesses: [witness] })).witnesses[0].outline).toBe('Ask about PX-2');

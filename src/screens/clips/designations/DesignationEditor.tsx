@@ -9,6 +9,7 @@ import { useCaseData } from '../../../stores/StoreProvider';
 import { useCaseEdits } from '../../../stores/useCaseEdits';
 import { usePageLoader } from '../../../stores/usePageLoader';
 import type { Designation } from '../../../types/designation';
+import { joinFacts } from '../../../utils/text';
 import { DeleteRecordButton } from '../../forms/DeleteRecordButton';
 import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormField } from '../../forms/FormField';
@@ -54,7 +55,7 @@ export function DesignationEditor({ designation, onClose }: DesignationEditorPro
     <FormScreen
       form={form}
       title={formatCite(transcript?.name ?? '', designation)}
-      subtitle={formatDesignationKind(designation)}
+      subtitle={joinFacts([formatDesignationKind(designation), designation.objection])}
     >
       <Card>
         <FormChoiceField
