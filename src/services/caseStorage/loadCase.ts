@@ -45,7 +45,12 @@ async function loadPage({ storage }: Device, caseId: string, id: string): Promis
   return { ...page, id, records, characterCount: pageText.length, hasInvalidRecords };
 }
 
-async function loadPages(device: Device, caseId: string, pageIds: readonly string[], reportProgress: ReportProgress) {
+async function loadPages(
+  device: Device,
+  caseId: string,
+  pageIds: readonly string[],
+  reportProgress: ReportProgress,
+) {
   const pages: (LoadedPage | null)[] = [];
   while (pages.length < pageIds.length) {
     const batchIds = pageIds.slice(pages.length, pages.length + PAGES_PER_BATCH);
@@ -55,31 +60,38 @@ async function loadPages(device: Device, caseId: string, pageIds: readonly strin
   return pages;
 }
 
-async function loadCaseFromHead(device: Device, head: Head, reportProgress: ReportProgress): Promise<LoadResult> {
+async function loadCaseFromHead(
+  device: Device,
+  head: Head,
+  reportProgress: ReportProgress,
+): Promise<LoadResult> {
   const { details, revision, setAside } = head;
   const caseData = { ...createEmptyCase(details.id, details.createdAt), details };
   const pages: StoredCase['pages'] = {};
 
   const pageIds = COLLECTION_NAMES.flatMap((name) => head.pageIds[name]);
   const remainingPages = await loadPages(device, details.id, pageIds, reportProgress);
-  const intactFlags = (
-    COLLECTION_NAMES.map((name) => {
-      const loadedPages = remainingPages.splice(0, head.pageIds[name].length);
-      const readablePages = loadedPages.filter((page): page is LoadedPage => page?.collection === name);
-      pages[name] = readablePages;
-      Object.assign(caseData, { [name]: readablePages.flatMap((page) => page.records) });
-      return (
-        readablePages.length === loadedPages.length && !readablePages.some((page) => page.hasInvalidRecords)
-      );
-    }),
-  );
+  const intactFlags = COLLECTION_NAMES.map((name) => {
+    const loadedPages = remainingPages.splice(0, head.pageIds[name].length);
+    const readablePages = loadedPages.filter((page): page is LoadedPage => page?.collection === name);
+    pages[name] = readablePages;
+    Object.assign(caseData, { [name]: readablePages.flatMap((page) => page.records) });
+    return (
+      readablePages.length === loadedPages.length && !readablePages.some((page) => page.hasInvalidRecords)
+    );
+  });
 
   if (intactFlags.includes(false)) return { status: 'damaged', caseData: removeDanglingLinks(caseData) };
   return { status: 'ready', storedCase: { caseData, revision, pages, setAside } };
 }
 
 /** With no head to list the current pages, reads all of them and keeps the newest version of each record. */
-async function salvageCase(device: Device, caseId: string, pageIds: string[], reportProgress: ReportProgress): Promise<CaseData> {
+async function salvageCase(
+  device: Device,
+  caseId: string,
+  pageIds: string[],
+  reportProgress: ReportProgress,
+): Promise<CaseData> {
   const loadedPages = await loadPages(device, caseId, pageIds, reportProgress);
   const pages = loadedPages
     .filter((page) => page !== null)
@@ -101,7 +113,11 @@ async function salvageCase(device: Device, caseId: string, pageIds: string[], re
 }
 
 /** Reads a case and writes nothing. */
-export async function loadCase(device: Device, caseId: string, reportProgress: ReportProgress = ignoreProgress): Promise<LoadResult> {
+export async function loadCase(
+  device: Device,
+  caseId: string,
+  reportProgress: ReportProgress = ignoreProgress,
+): Promise<LoadResult> {
   const headJson = parseJson(await readText(device.storage, getHeadKey(caseId)));
   if (newerHeadSchema.safeParse(headJson).success) return { status: 'newerFormat' };
 
