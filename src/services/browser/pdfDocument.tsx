@@ -1,17 +1,9 @@
-import '../../utils/polyfills';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import type { PagedDocument, PageProps } from '../../types/presentation';
 import { createPageRenderer, type PageRenderer } from './pdfPageRenderer';
+import { loadPdfInWorker } from './pdfWorker';
 
-/** scripts/copyPdfFonts.ts fills these directories. */
-const FONT_OPTIONS = { standardFontDataUrl: '/pdfjs/standard_fonts/', cMapUrl: '/pdfjs/cmaps/' };
-
-export async function loadPdfRenderer(): Promise<void> {
-  const { getResolvedPDFJS, registerImageDecoders } = await import('unpdf');
-  // Without the decoders, CCITT, JBIG2 and JPEG 2000 scans render blank and raise no error.
-  registerImageDecoders();
-  await getResolvedPDFJS();
-}
+export { startPdfWorker } from './pdfWorker';
 
 interface PdfPageProps extends PageProps {
   renderer: PageRenderer;
@@ -45,9 +37,7 @@ function PdfPage({ renderer, pageNumber, width, height, onLoad, onError }: PdfPa
 }
 
 export async function openPdf(uri: string): Promise<PagedDocument> {
-  await loadPdfRenderer();
-  const { getDocumentProxy } = await import('unpdf');
-  const pdf = await getDocumentProxy(new URL(uri), FONT_OPTIONS);
+  const pdf = await loadPdfInWorker(uri);
   const renderer = createPageRenderer(pdf);
   return {
     Page: (pageProps) => <PdfPage renderer={renderer} {...pageProps} />,

@@ -27,7 +27,7 @@ export function createPageRenderer(pdf: PDFDocumentProxy): PageRenderer {
   }
 
   async function renderPage(pageNumber: number, size: Size, signal: AbortSignal) {
-    // pdf.js runs on the main thread, so the cached raster must reach the screen first.
+    // pdf.js draws on the main thread, so the cached raster must reach the screen first.
     if (cache.has(pageNumber)) await waitForPaint();
     const page = await pdf.getPage(pageNumber);
     signal.throwIfAborted();

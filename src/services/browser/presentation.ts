@@ -39,7 +39,7 @@ export const browserPresentation: Presentation = {
   suppressTouchFlings,
   // A failure here recurs in openPdf, which reports it.
   preloadPdfRenderer: () =>
-    void Promise.allSettled([import('./pdfDocument').then(({ loadPdfRenderer }) => loadPdfRenderer())]),
+    void Promise.allSettled([import('./pdfDocument').then(({ startPdfWorker }) => startPdfWorker())]),
   openPdf: async (uri) => (await import('./pdfDocument')).openPdf(uri),
   audience: createAudienceChannel(),
 };

@@ -21,6 +21,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import { formatCount } from '../../../utils/text';
 import { EXHIBIT_SOURCE } from '../../forms/pickerSources';
 import { AudienceWindowButton } from '../audience/AudienceWindowButton';
+import { PagePreloader } from '../stage/PagePreloader';
 import { BoardItemMenu } from './BoardItemMenu';
 import { BoardItemRow } from './BoardItemRow';
 
@@ -117,6 +118,7 @@ export function BoardSetupScreen({ navigation }: ScreenProps<'BoardSetup'>) {
           }
         />
       </View>
+      {exhibitIds[0] !== undefined && <PagePreloader exhibitId={exhibitIds[0]} pageNumber={1} delayMs={0} />}
       <ActionBar>
         <Inline>
           <Button
