@@ -65,6 +65,6 @@ export async function saveCase(
   }
 
   // The edit is committed. A page that cannot be removed now is removed when the case is next opened.
-  await Promise.allSettled(replacedPageIds.map((id) => device.storage.removeItem(getPageKey(caseId, id))));
+  void Promise.allSettled(replacedPageIds.map((id) => device.storage.removeItem(getPageKey(caseId, id))));
   return next;
 }
