@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
-import { LIGHT_PALETTE, type Palette } from '../constants/palette';
+import { Appearance, StyleSheet } from 'react-native';
+import { getPalette, LIGHT_PALETTE, type Palette } from '../constants/palette';
 import { memoizeByReference } from '../utils/memoize';
 
 export const PaletteContext = createContext(LIGHT_PALETTE);
@@ -17,6 +17,8 @@ export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (palette: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
   const getStyleSheet = memoizeByReference((palette: Palette) => StyleSheet.create(buildStyles(palette)));
+  // A browser restyles the whole page for each sheet that is added later.
+  getStyleSheet(getPalette(Appearance.getColorScheme()));
   return function useStyles() {
     return getStyleSheet(usePalette());
   };

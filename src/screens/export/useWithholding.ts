@@ -6,7 +6,7 @@ import { useCaseStore } from '../../stores/StoreProvider';
 import type { CaseData } from '../../types/caseData';
 import type { Withholding } from '../../types/filteredCase';
 import { createBackgroundProgress } from '../../utils/progress';
-import { yieldToUi } from '../../utils/yieldToUi';
+import { waitForPaint } from '../../utils/waitForPaint';
 
 /**
  * Filters the open case in the background while the screen has focus, for previews only. Returns null
@@ -25,8 +25,7 @@ export function useWithholding(includesConfidential: boolean): Withholding | nul
         currentCase = caseData;
         const isCancelled = () => currentCase !== caseData;
         // The screen paints before the rule builds its indexes.
-        await new Promise(requestAnimationFrame);
-        await yieldToUi();
+        await waitForPaint();
         try {
           const withholding = await loadWithholding(
             caseData,
