@@ -6,9 +6,13 @@ import { restoreCase } from './support/backup';
 import { expectPagePainted, getExhibitPage } from './support/board';
 import { expect, test } from './support/fixtures';
 
+function getViewerUrl({ details, exhibits }) {
+  return `/?/cases/${details.id}/exhibit-viewer?exhibitId=${exhibits[0].id}`;
+}
+
 async function openViewer(page, { caseData, files } = buildBoardCase()) {
   await restoreCase(page, caseData, files);
-  await page.goto(`/?/cases/${caseData.details.id}/exhibit-viewer?exhibitId=${caseData.exhibits[0].id}`);
+  await page.goto(getViewerUrl(caseData));
   await expectPagePainted(page, 'PX-1');
   return getExhibitPage(page, 'PX-1').locator('canvas');
 }
@@ -42,6 +46,16 @@ test('shares the original bytes', async ({ page }) => {
   expect(buffer).toEqual(Buffer.from(boardCase.files[boardCase.caseData.exhibits[0].attachment.storedName]));
 });
 
+test('a PDF worker that fails to start shows an error, not a spinner', async ({ page }) => {
+  await page.route('**/pdf.worker.min.js', (route) =>
+    route.fulfill({ contentType: 'text/javascript', body: '(' }),
+  );
+  const { caseData, files } = buildBoardCase();
+  await restoreCase(page, caseData, files);
+  await page.goto(getViewerUrl(caseData));
+  await expect(page.getByText('This page can’t be displayed.')).toBeVisible();
+});
+
 test.describe('offline', () => {
   test.use({ serviceWorkers: 'allow' });
 
@@ -55,6 +69,16 @@ test.describe('offline', () => {
     const fontResponse = page.waitForResponse(/FoxitDingbats/, { timeout: 0 });
     const canvas = await openViewer(page, buildCaseWithFiles([{ content }]));
     expect((await fontResponse).ok()).toBe(true);
+    expect(await canvas.evaluate(countDarkPixels)).toBeGreaterThan(10_000);
+  });
+
+  test('decodes a fax-compressed scan', async ({ page }) => {
+    // In CCITT group 4, each 1 bit is a blank row, which the inverted /D array makes black.
+    const image =
+      'BI /W 8 /H 8 /BPC 1 /CS /G /D [1 0] /F [/AHx /CCF] /DP [null <</K -1 /Columns 8>>] ID FF> EI';
+    const content = buildExhibitPdf({ contents: [`q 300 0 0 300 100 300 cm ${image} Q`] });
+    await loadAndGoOffline(page);
+    const canvas = await openViewer(page, buildCaseWithFiles([{ content }]));
     expect(await canvas.evaluate(countDarkPixels)).toBeGreaterThan(10_000);
   });
 });
