@@ -2,7 +2,7 @@ import '../../utils/polyfills';
 import { ensureString } from 'ensure-string';
 import type { ReportProgress } from '../../types/progress';
 import { UserError } from '../../utils/errors';
-import { waitCancellably } from '../../utils/progress';
+import { getStageProgress, scaleProgress, waitCancellably } from '../../utils/progress';
 import { readZipEntries } from '../zip';
 import { assertColumnLimit, type SourceRow, type SourceTable } from './sourceTable';
 import { createParagraphNumberer } from './wordNumbering';
@@ -22,6 +22,8 @@ type ReadParagraph = (paragraph: XmlNode) => string;
 
 const PART_NAMES = ['word/document.xml', 'word/numbering.xml', 'word/styles.xml'] as const;
 const MAX_PART_BYTES = 80 * 1024 * 1024;
+/** The part of the progress bar that parsing the XML takes. */
+const PARSE_FRACTION = 0.8;
 
 /** Elements that stand for a character, and those whose content is not in the visible text. */
 const FIXED_TEXT_BY_TAG = new Map([
@@ -103,9 +105,15 @@ function listBlocks(node: XmlNode): XmlNode[] {
   });
 }
 
-function readTableRows(table: XmlNode, readParagraph: ReadParagraph): SourceRow[] {
+async function readTableRows(
+  table: XmlNode,
+  readParagraph: ReadParagraph,
+  reportProgress: ReportProgress,
+): Promise<SourceRow[]> {
   const rows: SourceRow[] = [];
-  for (const row of findElements(table, 'w:tr')) {
+  const rowElements = findElements(table, 'w:tr');
+  for (const row of rowElements) {
+    await reportProgress(rows.length, rowElements.length);
     const isDeleted = findChild(findChild(row, 'w:trPr'), 'w:del') !== undefined;
     if (!isDeleted) rows.push(readRow(row, rows.at(-1), readParagraph));
   }
@@ -130,15 +138,24 @@ export async function readWordTables(
   const readParagraph: ReadParagraph = (paragraph) =>
     `${getParagraphNumber(paragraph)} ${readText(paragraph)}`.trim();
 
-  const document = await parseDocumentXml(ensureString(parts['word/document.xml']), reportProgress);
+  const document = await parseDocumentXml(
+    ensureString(parts['word/document.xml']),
+    scaleProgress(reportProgress, 0, PARSE_FRACTION),
+  );
   const tables: SourceTable[] = [];
   let heading = '';
-  for (const block of listBlocks(document)) {
+  const blocks = listBlocks(document);
+  const reportBlockProgress = scaleProgress(reportProgress, PARSE_FRACTION, 1);
+  for (const [index, block] of blocks.entries()) {
     if ('w:p' in block) {
       heading = readParagraph(block) || heading;
       continue;
     }
-    const rows = readTableRows(block, readParagraph);
+    const rows = await readTableRows(
+      block,
+      readParagraph,
+      getStageProgress(reportBlockProgress, index, blocks.length),
+    );
     const previousRows = tables.at(-1)?.rows;
     if (previousRows && previousRows.at(-1)?.cells.length === rows[0]?.cells.length) {
       for (const row of heading ? [{ cells: [heading] }, ...rows] : rows) {

@@ -11,7 +11,6 @@ import { useLongTask } from '../../components/LongTaskProvider';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { showErrorToast } from '../../components/toast';
-import { matchFiles } from '../../rules/attaching/matchFiles';
 import { expandZips } from '../../services/attachments/bulkAttachments';
 import { useCaseStore } from '../../stores/StoreProvider';
 import type { PickedFile } from '../../types/files';
@@ -21,7 +20,7 @@ import { scaleProgress } from '../../utils/progress';
 import { formatCount } from '../../utils/text';
 import { useDroppedFiles } from '../importing/droppedFiles';
 import { AttachPreview } from './AttachPreview';
-import type { FileMatches } from './useAttachmentPlan';
+import { matchWithDefaults, type FileMatches } from './useAttachmentPlan';
 
 const EXAMPLE_FILE_NAMES = ['PX-12 Lease.pdf', 'Exhibit 12.pdf', '012.jpg', 'ABC000100.pdf'];
 /** The part of the progress bar that listing the zips takes. Matching the names takes the rest. */
@@ -38,25 +37,23 @@ export function AttachFilesScreen({ navigation }: ScreenProps<'AttachFiles'>) {
   const runLongTask = useLongTask();
   const caseStore = useCaseStore();
   const [selection, setSelection] = useState<FileSelection | null>(null);
-  const fileCount = selection?.matches.plan.length ?? 0;
+  const fileCount = selection?.matches.settings.files.length ?? 0;
 
   async function selectFiles(
     pickedFiles: PickedFile[],
     reportProgress: ReportProgress,
   ): Promise<FileSelection> {
     const { caseData } = caseStore.getState();
-    const barePrefix = caseData.details.defaultPrefix;
     const { files, failures } = await expandZips(
       pickedFiles,
       scaleProgress(reportProgress, 0, LISTING_FRACTION),
     );
-    const plan = await matchFiles(
+    const matches = await matchWithDefaults(
       caseData,
       files,
-      barePrefix,
       scaleProgress(reportProgress, LISTING_FRACTION, 1),
     );
-    return { id: device.createId(), matches: { caseData, settings: { files, barePrefix }, plan }, failures };
+    return { id: device.createId(), matches, failures };
   }
 
   async function loadFiles(source: PickedFile[] | Promise<PickedFile[]>) {

@@ -18,20 +18,23 @@ export interface PlanResult<Settings, Plan> {
 export function useLatestPlan<Settings, Plan>(
   initialResult: PlanResult<Settings, Plan>,
   caseData: CaseData,
-  createPlan: (settings: Settings, reportProgress: ReportProgress) => Promise<Plan>,
+  createPlan: (
+    settings: Settings,
+    reportProgress: ReportProgress,
+    previous: PlanResult<Settings, Plan>,
+  ) => Promise<Plan>,
 ) {
   const [settings, setSettings] = useState(initialResult.settings);
   const [result, setResult] = useState(initialResult);
   const isCurrent = result.caseData === caseData && result.settings === settings;
-  const createCurrentPlan = useEffectEvent(createPlan);
+  const createCurrentPlan = useEffectEvent((reportProgress: ReportProgress) =>
+    createPlan(settings, reportProgress, result),
+  );
 
   useEffect(() => {
     if (isCurrent) return;
     let isCancelled = false;
-    createCurrentPlan(
-      settings,
-      createBackgroundProgress(() => isCancelled),
-    ).then(
+    createCurrentPlan(createBackgroundProgress(() => isCancelled)).then(
       (plan) => {
         if (!isCancelled) setResult({ caseData, settings, plan });
       },
