@@ -1,5 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { AppText } from '../../src/components/AppText';
+import { FixedBar } from '../../src/components/FixedBar';
 import { FontScaleContext } from '../../src/components/theme';
 
 test.each([
@@ -20,3 +22,12 @@ test.each([
     expect(screen.getByText('Contract')).toHaveProp('numberOfLines', expectedLineCount);
   },
 );
+
+test.each([
+  [360, 740, undefined],
+  [740, 360, 1.2],
+])('at %i by %i, the font scale limit in a fixed bar is %s', (width, height, expectedLimit) => {
+  Dimensions.set({ window: { width, height, scale: 2, fontScale: 2 } });
+  render(<AppText>Save</AppText>, { wrapper: FixedBar });
+  expect(screen.getByText('Save').props.maxFontSizeMultiplier).toBe(expectedLimit);
+});

@@ -18,11 +18,15 @@ export interface RestChecklist {
 /** Exhibits that we linked to one of our steps or witnesses, or that our side expects to offer. */
 function collectPlannedExhibitIds(caseData: CaseData): Set<string> {
   const { steps, witnesses, exhibits } = caseData;
+  // A defendant can have kept the default prefix, PX, and a missed exhibit costs more than an extra one.
+  const canBeOurs = (exhibit: Exhibit) =>
+    !isOpposingExhibit(caseData, exhibit) ||
+    (exhibit.offeringParty === null && exhibit.prefix === caseData.details.defaultPrefix);
   return new Set([
     ...steps.flatMap((step) => (step.chargedSide === 'them' ? [] : step.exhibitIds)),
     ...witnesses.flatMap(({ exhibitIds }) => exhibitIds),
     ...exhibits
-      .filter((exhibit) => exhibit.plannedUse === 'expect' && !isOpposingExhibit(caseData, exhibit))
+      .filter((exhibit) => exhibit.plannedUse === 'expect' && canBeOurs(exhibit))
       .map(({ id }) => id),
   ]);
 }

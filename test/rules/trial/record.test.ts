@@ -164,6 +164,13 @@ describe('before you rest', () => {
     expect(buildRestChecklist(caseData).plannedUnused).toHaveLength(expectedCount);
   });
 
+  test('for the defendant, an expected exhibit with the default prefix is planned', () => {
+    const exhibits = [buildExhibit({ plannedUse: 'expect' })];
+    expect(
+      buildRestChecklist(buildCase({ details: { ourSide: 'defendant' }, exhibits })).plannedUnused,
+    ).toHaveLength(1);
+  });
+
   test.each([
     ['ours', { done: false }, 1],
     ['ours', { done: true }, 0],
