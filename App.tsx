@@ -13,7 +13,7 @@ import { LongTaskProvider } from './src/components/LongTaskProvider';
 import { FontScaleContext, PaletteContext } from './src/components/theme';
 import { ToastHost } from './src/components/ToastHost';
 import { FONT_ASSETS } from './src/constants/fonts';
-import { getPalette } from './src/constants/palette';
+import { DARK_PALETTE, LIGHT_PALETTE } from './src/constants/palette';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AudienceWindowGate } from './src/screens/board/audience/AudienceWindowGate';
 import { MirrorProvider } from './src/screens/board/MirrorProvider';
@@ -27,7 +27,7 @@ interface AppProps {
 }
 
 export function App({ device }: AppProps) {
-  const palette = getPalette(useColorScheme());
+  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
   const { fontScale } = useWindowDimensions();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   // A font that fails to load must not lock the user out of their cases.

@@ -1,7 +1,6 @@
 import { createContext, use } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
-import { getPalette, LIGHT_PALETTE, type Palette } from '../constants/palette';
-import { memoizeByReference } from '../utils/memoize';
+import { StyleSheet } from 'react-native';
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../constants/palette';
 
 export const PaletteContext = createContext(LIGHT_PALETTE);
 
@@ -16,11 +15,13 @@ export function usePalette(): Palette {
 export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (palette: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const getStyleSheet = memoizeByReference((palette: Palette) => StyleSheet.create(buildStyles(palette)));
-  // A browser restyles the whole page for each sheet that is added later.
-  getStyleSheet(getPalette(Appearance.getColorScheme()));
+  // Created at once, because a browser restyles the whole page for each sheet that is added later.
+  const styleSheets = {
+    light: StyleSheet.create(buildStyles(LIGHT_PALETTE)),
+    dark: StyleSheet.create(buildStyles(DARK_PALETTE)),
+  };
   return function useStyles() {
-    return getStyleSheet(usePalette());
+    return styleSheets[usePalette().scheme];
   };
 }
 

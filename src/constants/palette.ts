@@ -75,10 +75,6 @@ export const DARK_PALETTE: Palette = {
   toast: '#3A3A4C',
 };
 
-export function getPalette(colorScheme: string | null | undefined): Palette {
-  return colorScheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
-}
-
 export function resolveColor(palette: Palette, color: ColorRole | Tone): string {
   return color in palette.tones ? palette.tones[color as Tone].text : palette[color as ColorRole];
 }
