@@ -5,7 +5,7 @@ import { listStrings } from '../../utils/json';
 import { isConfidential } from '../confidentiality';
 import { getNumberKey } from '../numbering/exhibitNumbers';
 import { listNumberKeys } from '../numbering/numberIndex';
-import { createNamedExhibitFinder } from './namedExhibits';
+import { createDocumentFinder, createNumberFinder } from './namedExhibits';
 
 /** `id` is the one under which withholding reports a note: that of its record, or of the record's parent. */
 function listNotesByRecord(caseData: CaseData): { id: string; notes: unknown }[] {
@@ -24,25 +24,24 @@ function listNotesByRecord(caseData: CaseData): { id: string; notes: unknown }[]
   ];
 }
 
-function createDeletedExhibitFinder(caseData: CaseData, deletedExhibits: readonly ExhibitNames[]) {
+function createDeletedNumberFinder(caseData: CaseData, deletedExhibits: readonly ExhibitNames[]) {
   const exhibits = [...caseData.exhibits, ...deletedExhibits];
-  return createNamedExhibitFinder({ ...caseData, exhibits }, deletedExhibits);
+  return createNumberFinder({ ...caseData, exhibits }, deletedExhibits);
 }
 
 /**
- * A note outlives the exhibit that it names, as when a document is clawed back. If any text names one of
- * `exhibits`, which are confidential and no longer in `caseData`, the case keeps their names.
+ * A note outlives the exhibit that it names, as when a document is clawed back. So the case keeps the names of
+ * `exhibits`, which are confidential and no longer in `caseData`, and the ids of the records that hold their numbers.
  */
 export function rememberDeletedExhibits(caseData: CaseData, exhibits: readonly ExhibitNames[]): CaseData {
   if (exhibits.length === 0) return caseData;
-  const findDeletedExhibit = createDeletedExhibitFinder(caseData, exhibits);
+  const findDeletedExhibit = createDeletedNumberFinder(caseData, exhibits);
   const recordIdsByExhibit = new Map<ExhibitNames, Set<string>>();
   for (const { id, notes } of listNotesByRecord(caseData)) {
-    const exhibit = listStrings(notes).map(findDeletedExhibit).find(Boolean);
+    const exhibit = findDeletedExhibit(listStrings(notes).join('\n'));
     if (exhibit)
       recordIdsByExhibit.set(exhibit, (recordIdsByExhibit.get(exhibit) ?? new Set<string>()).add(id));
   }
-  if (recordIdsByExhibit.size === 0) return caseData;
 
   const deletedExhibits = exhibits.map((exhibit) => ({
     ...exhibitNamesSchema.parse(exhibit),
@@ -68,8 +67,8 @@ export function renumberDeletedExhibits(
 const getDocumentKey = ({ title, batesStart }: ExhibitNames) => `${title}\n${batesStart}`;
 
 /**
- * Returns a function that finds the deleted exhibit that a text names. It checks only the records that named
- * one when it was deleted, because in any other the number means the exhibit that has it now.
+ * Returns a function that finds the deleted exhibit that a text names. A number counts only in the records that
+ * held it at the delete, because in any other it means the exhibit that has it now.
  */
 export function createDeletedNameFinder(caseData: CaseData) {
   const publicKeys = new Set(
@@ -79,7 +78,9 @@ export function createDeletedNameFinder(caseData: CaseData) {
   const protectedExhibits = caseData.deletedExhibits.filter(
     (exhibit) => !publicKeys.has(getDocumentKey(exhibit)),
   );
-  const findDeletedExhibit = createDeletedExhibitFinder(caseData, protectedExhibits);
+  const findByNumber = createDeletedNumberFinder(caseData, protectedExhibits);
+  const findByDocument = createDocumentFinder(protectedExhibits);
   const recordIds = new Set(caseData.deletedExhibits.flatMap(({ namingRecordIds }) => namingRecordIds));
-  return (text: string, recordId: string) => (recordIds.has(recordId) ? findDeletedExhibit(text) : undefined);
+  return (text: string, recordId: string) =>
+    (recordIds.has(recordId) && findByNumber(text)) || findByDocument(text);
 }

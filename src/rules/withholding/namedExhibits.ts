@@ -6,6 +6,35 @@ import { appendBatesRangeEnds, createBatesMatcher } from './batesMatcher';
 import { createTitleMatcher } from './titleMatcher';
 import { listFoldedWords } from './words';
 
+type FindExhibit = (text: string) => ExhibitNames | undefined;
+
+/** Matches a current or former number. */
+export function createNumberFinder(numbering: Numbering, exhibits: readonly ExhibitNames[]): FindExhibit {
+  if (exhibits.length === 0) return () => undefined;
+  const findMentions = createMentionFinder(numbering);
+  const exhibitsByNumberKey = new Map(
+    exhibits.flatMap((exhibit) =>
+      listNumberKeys(exhibit, numbering.numberSeries).map((key) => [key, exhibit] as const),
+    ),
+  );
+  return (text) =>
+    findMentions(text)
+      .flatMap(({ numberKeys, alternativeKeys }) => [...numberKeys, ...alternativeKeys])
+      .map((key) => exhibitsByNumberKey.get(key))
+      .find(Boolean);
+}
+
+/** Matches a Bates number or a title. */
+export function createDocumentFinder(exhibits: readonly ExhibitNames[]): FindExhibit {
+  if (exhibits.length === 0) return () => undefined;
+  const findExhibitByBatesNumber = createBatesMatcher(exhibits);
+  const findExhibitByTitle = createTitleMatcher(exhibits);
+  return (text) => {
+    const words = listFoldedWords(appendBatesRangeEnds(text));
+    return findExhibitByBatesNumber(words) ?? findExhibitByTitle(words);
+  };
+}
+
 /**
  * Returns a function that finds the one of `exhibits` which a text names by its number, a former number,
  * one of its Bates numbers or its title. A call takes time linear in the text, whatever the size of the case.
@@ -13,25 +42,8 @@ import { listFoldedWords } from './words';
 export function createNamedExhibitFinder(
   numbering: Numbering,
   exhibits: readonly ExhibitNames[],
-): (text: string) => ExhibitNames | undefined {
-  if (exhibits.length === 0) return () => undefined;
-
-  const findMentions = createMentionFinder(numbering);
-  const findExhibitByBatesNumber = createBatesMatcher(exhibits);
-  const findExhibitByTitle = createTitleMatcher(exhibits);
-  const exhibitsByNumberKey = new Map(
-    exhibits.flatMap((exhibit) =>
-      listNumberKeys(exhibit, numbering.numberSeries).map((key) => [key, exhibit] as const),
-    ),
-  );
-
-  return function findNamedExhibit(text) {
-    if (text === '') return undefined;
-    const numberKey = findMentions(text)
-      .flatMap(({ numberKeys, alternativeKeys }) => [...numberKeys, ...alternativeKeys])
-      .find((key) => exhibitsByNumberKey.has(key));
-    if (numberKey) return exhibitsByNumberKey.get(numberKey);
-    const words = listFoldedWords(appendBatesRangeEnds(text));
-    return findExhibitByBatesNumber(words) ?? findExhibitByTitle(words);
-  };
+): FindExhibit {
+  const findByNumber = createNumberFinder(numbering, exhibits);
+  const findByDocument = createDocumentFinder(exhibits);
+  return (text) => (text === '' ? undefined : (findByNumber(text) ?? findByDocument(text)));
 }

@@ -4,7 +4,6 @@ import type { TrialStep } from '../../types/trialStep';
 import type { Witness } from '../../types/witness';
 import { isConfidential } from '../confidentiality';
 import { findRecord, findRecords, updateRecord } from '../records';
-import { createNamedExhibitFinder } from './namedExhibits';
 
 /** The ids and texts by which a record can draw on an exhibit or a clip. */
 export interface SourceReferences {
@@ -67,10 +66,5 @@ export function markDeletedSources(caseData: CaseData, deletedIds: readonly stri
   const clips = findRecords(caseData.clips, deletedIds).filter(isConfidential);
   const sourceIds = new Set([...exhibits, ...clips].map(({ id }) => id));
   if (sourceIds.size === 0) return caseData;
-
-  const findNamedExhibit = createNamedExhibitFinder(caseData, exhibits);
-  return markRemovedSources(
-    caseData,
-    ({ ids, texts }) => ids.some((id) => sourceIds.has(id)) || texts.some(findNamedExhibit),
-  );
+  return markRemovedSources(caseData, ({ ids }) => ids.some((id) => sourceIds.has(id)));
 }

@@ -98,7 +98,7 @@ describe.each([
   ['links', { exhibitIds: [confidentialExhibit.id] }, 'Margin of 40%'],
   ['names', {}, 'Margin of 40% in PX-1'],
 ])('text that %s a confidential exhibit', (_, links, text) => {
-  const { events, steps, witnesses } = deleteRecords(
+  const { events, steps, witnesses, deletedExhibits } = deleteRecords(
     buildCase({
       exhibits: [confidentialExhibit],
       events: [buildEvent({ ...links, description: text })],
@@ -109,7 +109,11 @@ describe.each([
   );
 
   test('stays withheld after the exhibit is deleted', async () => {
-    const { filteredCase } = await filterCase(buildCase({ events, steps, witnesses }), {}, ignoreProgress);
+    const { filteredCase } = await filterCase(
+      buildCase({ events, steps, witnesses, deletedExhibits }),
+      {},
+      ignoreProgress,
+    );
     expect(JSON.stringify(filteredCase.caseData)).not.toContain('Margin');
   });
 
@@ -119,7 +123,11 @@ describe.each([
   ])('saved as %j after the deletion leaves %i records withheld', async (savedText, expectedCount) => {
     const eventValues = { ...toEventFormValues(events[0]), description: savedText };
     const stepValues = { ...toStepFormValues(steps[0], 0), hotCue: savedText };
-    const caseWithEvent = saveEventForm(buildCase({ events, steps }), events[0].id, eventValues);
+    const caseWithEvent = saveEventForm(
+      buildCase({ events, steps, deletedExhibits }),
+      events[0].id,
+      eventValues,
+    );
     const caseData = saveStep(caseWithEvent, steps[0].id, stepValues, buildEditContext());
     expect((await filterCase(caseData, {}, ignoreProgress)).withheldItems).toHaveLength(expectedCount);
   });
