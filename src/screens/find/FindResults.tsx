@@ -30,6 +30,8 @@ const COLLAPSED_RESULT_COUNT = 4;
 interface FindResultsProps {
   query: string;
   scope: FindScope;
+  /** True while the results of a newer query are being rendered. */
+  isOutdated: boolean;
 }
 
 function formatMatchCount(sections: readonly ResultSection[]): string {
@@ -38,7 +40,7 @@ function formatMatchCount(sections: readonly ResultSection[]): string {
   return prefix + formatCount(matchCount, 'match', 'matches');
 }
 
-export const FindResults = memo(function FindResults({ query, scope }: FindResultsProps) {
+export const FindResults = memo(function FindResults({ query, scope, isOutdated }: FindResultsProps) {
   const caseData = useWholeCase();
   useSearchWarmup(caseData.exhibits, RECORD_SEARCHES.exhibits.indexRecords);
   useSearchWarmup(caseData.witnesses, RECORD_SEARCHES.witnesses.indexRecords);
@@ -60,6 +62,7 @@ export const FindResults = memo(function FindResults({ query, scope }: FindResul
   const { results, remainingCount } = useTestimonySearch(
     searchesTestimony ? findPhrase : null,
     getResultLimit,
+    { isPaused: isOutdated },
   );
   const recordSections = useMemo(
     () => [

@@ -59,7 +59,7 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>) {
         </SearchWithChips>
       </ListHeader>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <FindResults query={deferredQuery} scope={scope} />
+        <FindResults query={deferredQuery} scope={scope} isOutdated={deferredQuery !== query.trim()} />
       </KeyboardAvoidingView>
     </Screen>
   );

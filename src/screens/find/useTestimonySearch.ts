@@ -6,6 +6,7 @@ import { sortTranscripts } from '../../rules/transcripts/transcriptLookup';
 import { createTestimonyIndexLoader } from '../../services/transcripts/testimonyIndexes';
 import { useCaseData } from '../../stores/StoreProvider';
 import type { Transcript } from '../../types/transcript';
+import { waitForPaint } from '../../utils/waitForPaint';
 import { yieldToUi } from '../../utils/yieldToUi';
 
 /** How long the search may hold the UI thread, and how often it shows what it has found so far. */
@@ -33,6 +34,7 @@ const NO_RESULTS: TranscriptResult[] = [];
 export function useTestimonySearch(
   findPhrase: FindPhrase | null,
   getHitLimit: (transcriptId: string) => number,
+  { isPaused }: { isPaused: boolean },
 ) {
   const device = useDevice();
   const caseId = useCaseData((caseData) => caseData.details.id);
@@ -41,6 +43,7 @@ export function useTestimonySearch(
   const [state, setState] = useState<SearchState>({ findPhrase: null, results: NO_RESULTS });
 
   useEffect(() => {
+    if (isPaused) return;
     let isCurrent = true;
 
     /** After "Show all", the earlier results for the same phrase stay on screen until they are replaced. */
@@ -55,6 +58,9 @@ export function useTestimonySearch(
     }
 
     async function runSearch() {
+      // The matching records are painted first.
+      await waitForPaint();
+      if (!isCurrent) return;
       const results: TranscriptResult[] = [];
       let sliceEndTime = Date.now() + TIME_SLICE_MS;
       let nextPublishTime = 0;
@@ -81,7 +87,7 @@ export function useTestimonySearch(
     return () => {
       isCurrent = false;
     };
-  }, [findPhrase, getHitLimit, loadIndex, transcripts]);
+  }, [findPhrase, getHitLimit, isPaused, loadIndex, transcripts]);
 
   const results = state.findPhrase === findPhrase ? state.results : NO_RESULTS;
   return { results, remainingCount: findPhrase ? Math.max(0, transcripts.length - results.length) : 0 };
