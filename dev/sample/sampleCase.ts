@@ -141,8 +141,9 @@ export async function addSampleCase(device: Device): Promise<void> {
   const exhibits = await Promise.all(
     SAMPLE_EXHIBITS.map((exhibit) => buildExhibit(device, emptyCase, exhibit)),
   );
-  caseData = upsertExhibits(caseData, exhibits, context);
+  // The clips come first, because linking a sponsor drops that witness's links to missing records.
   for (const deposition of SAMPLE_DEPOSITIONS) caseData = await addDeposition(device, caseData, deposition);
+  caseData = upsertExhibits(caseData, exhibits, context);
   caseData = addBoardItems(caseData, ['px-1', 'px-3', 'px-4', 'px-5', 'px-7'], context);
   caseData = runFirstCourtDay(caseData, trialStart, device.createId);
   await addCase(device, {
