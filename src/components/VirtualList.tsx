@@ -51,7 +51,8 @@ export function VirtualList<Item extends { id: string }>({
   ...listProps
 }: VirtualListProps<Item>) {
   const paddingBottom = ADD_BUTTON_CLEARANCE + useTabBottomInset();
-  const hasOverscan = useHasOverscan(listProps.data?.length ?? 0);
+  // Rows above `initialScrollIndex` would shift the visible rows if they were measured after the first paint.
+  const hasOverscan = useHasOverscan(listProps.data?.length ?? 0) || !!listProps.initialScrollIndex;
   // FlashList records row indexes while rendering, so an interrupted deferred render can leave one past `data`.
   const renderExistingItem: ListRenderItem<Item> = (row) => (row.item === undefined ? null : renderItem(row));
   return (

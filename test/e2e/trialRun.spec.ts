@@ -1,4 +1,5 @@
-import { buildCase, buildStep } from '../builders/caseRecords';
+import { parseOutlineLines } from '../../src/rules/trial/outlineLines';
+import { buildCase, buildStep, buildWitness } from '../builders/caseRecords';
 import { buildTrialCase } from '../builders/trialCase';
 import { getButton, getText, openTab } from './support/actions';
 import { restoreCase } from './support/backup';
@@ -52,6 +53,19 @@ test('the outline reopens where it was scrolled to', async ({ page }) => {
 
   await page.reload();
   await expect(getText(page, /Privileged question \d+/.exec(lineText)[0])).toBeInViewport();
+});
+
+test('the reopened outline stays on its line when the lines above it are measured', async ({ page }) => {
+  const questions = Array.from({ length: 40 }, (_, index) => `Question ${index + 1}?`);
+  questions[18] = 'A long question. '.repeat(40);
+  const witness = buildWitness({ outline: questions.join('\n'), outlineEdited: true });
+  const outlineProgress = { tickKeys: [], positionKeys: parseOutlineLines(witness.outline, [])[20].keys };
+  const steps = [buildStep({ witnessId: witness.id, outlineProgress })];
+  await restoreCase(page, buildCase({ witnesses: [witness], steps }));
+  await openTab(page, 'Trial Run');
+  await getButton(page, 'Run mode').click();
+  await expect(page.getByText(/^A long question/)).toBeAttached();
+  await expect(getText(page, 'Question 21?')).toBeInViewport();
 });
 
 test('a witness’s next step opens on its title and leads back to the last tick', async ({ page }) => {
