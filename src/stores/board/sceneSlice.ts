@@ -15,7 +15,8 @@ import type { MarkupSlice } from './markupSlice';
 export interface SceneSlice extends SceneState {
   /** The last board item that was opened. The sequence resumes from it after another exhibit is called up. */
   lastBoardExhibitId: string | null;
-  findAdjacentExhibit: (offset: 1 | -1) => Exhibit | undefined;
+  /** Takes `caseData`, because a selector of this store does not run again when the case changes. */
+  findAdjacentExhibit: (caseData: CaseData, offset: 1 | -1) => Exhibit | undefined;
   /** Replaces the active pane and deselects the tool, so that the next drag swipes. Blank stays as it is. */
   openExhibit: (exhibit: Exhibit, pageNumber: number) => void;
   /** Also ends Blank, unless the exhibit waits in the preview. */
@@ -69,8 +70,7 @@ export function createSceneSlice(
     isBlank: false,
     lastBoardExhibitId: null,
 
-    findAdjacentExhibit: (offset) => {
-      const caseData = getCaseData();
+    findAdjacentExhibit: (caseData, offset) => {
       const { lastBoardExhibitId } = getState();
       const pane = scenes.getActivePane(getState());
       if (pane && isOnBoard(caseData, pane.exhibitId))
@@ -93,7 +93,7 @@ export function createSceneSlice(
     },
 
     openAdjacentExhibit: (offset) => {
-      const exhibit = getState().findAdjacentExhibit(offset);
+      const exhibit = getState().findAdjacentExhibit(getCaseData(), offset);
       if (exhibit) getState().openExhibit(exhibit, 1);
     },
 

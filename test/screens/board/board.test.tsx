@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildBoardCase, CONFIDENTIAL_MARKER, OPEN_COURT_DAY } from '../../builders/boardCase';
+import { buildBoardItem } from '../../builders/caseRecords';
 import { fillField, pressControl } from '../renderApp';
 import { fireGesture, layOutStage, renderBoard, renderBoardSetup } from './renderBoard';
 
@@ -28,7 +29,8 @@ test('adds an exhibit to the board', async () => {
 
 test('tells the PDF renderer that a file has annotations', async () => {
   const boardCase = buildBoardCase();
-  boardCase.caseData.exhibits[0].attachment.hasAnnotations = true;
+  // The setup screen opens the first exhibit's file before the spy is installed.
+  boardCase.caseData.exhibits[2].attachment.hasAnnotations = true;
   const { device } = await renderBoardSetup(boardCase);
   const openPdf = jest.spyOn(device.presentation, 'openPdf');
   await pressControl('Present');
@@ -48,10 +50,12 @@ test('keeps the screen awake only while the board is open', async () => {
   expect(device.presentation.keepAwakeCount).toBe(0);
 });
 
-test('closes every file on leaving', async () => {
+test('closes every file on leaving the board and its setup screen', async () => {
   const { device } = await renderBoard();
   expect(device.presentation.openPdfUris.size).toBe(2);
   await pressControl('Leave the board');
+  await pressControl('Continue in private');
+  await pressControl('Back');
   expect(device.presentation.openPdfUris.size).toBe(0);
 });
 
@@ -102,6 +106,19 @@ test('saves a highlight in page coordinates', async () => {
     { x: 0.25, y: 0.25 },
     { x: 0.5, y: 0.5 },
   ]);
+});
+
+test('Next exhibit is disabled once saved mark-up has made the open exhibit the last board item', async () => {
+  const boardItems = ['px-4', 'px-3'].map((exhibitId) => buildBoardItem({ exhibitId }));
+  await renderBoard(buildBoardCase({ boardItems }));
+  await pressControl('Call up');
+  await fillField('Exhibit or Bates number', '1');
+  await pressControl(/PX-1/);
+  await highlightPage();
+  await pressControl('Board actions');
+  await pressControl('Save mark-up');
+  await screen.findByText('Mark-up saved.');
+  expect(screen.getByRole('button', { name: 'Next exhibit' })).toBeDisabled();
 });
 
 test('a failed save on leaving keeps the board and its mark-up', async () => {

@@ -3,6 +3,7 @@ import type { IconName } from '../../../components/Icon';
 import { defineStyles } from '../../../components/theme';
 import { RADIUS, SPACE } from '../../../constants/scales';
 import { useBoardState, useBoardStore } from '../../../stores/board/boardStore';
+import { useWholeCase } from '../../../stores/StoreProvider';
 import type { BoardTool } from '../../../types/board';
 import { useActivePaneSummary } from '../hooks/useActivePaneSummary';
 import { ToolButton } from './ToolButton';
@@ -27,8 +28,9 @@ export function BoardToolbar({ variant, onCallUp, onSideBySide }: BoardToolbarPr
   const selectedTool = useBoardState((state) => state.tool);
   const isBlank = useBoardState((state) => state.isBlank);
   const pane = useActivePaneSummary();
-  const previousExhibit = useBoardState((state) => state.findAdjacentExhibit(-1));
-  const nextExhibit = useBoardState((state) => state.findAdjacentExhibit(1));
+  const caseData = useWholeCase();
+  const previousExhibit = useBoardState((state) => state.findAdjacentExhibit(caseData, -1));
+  const nextExhibit = useBoardState((state) => state.findAdjacentExhibit(caseData, 1));
 
   return (
     <View style={[styles.toolbar, styles[variant]]}>

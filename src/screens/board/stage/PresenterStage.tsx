@@ -1,6 +1,7 @@
 import { getWorkingScene } from '../../../rules/presenting/scenes';
 import { useBoardState } from '../../../stores/board/boardStore';
 import { useMirroring } from '../../../stores/mirrorStore';
+import { useWholeCase } from '../../../stores/StoreProvider';
 import { NeutralCover } from '../cover/NeutralCover';
 import { PagePreloader } from './PagePreloader';
 import { PaneLayout } from './PaneLayout';
@@ -14,7 +15,8 @@ export function PresenterStage() {
   const { isMirrored } = useMirroring();
   // With an audience window, Blank applies to that window, and the presenter can keep working.
   const isBlank = useBoardState((state) => state.isBlank && (isMirrored || !state.hasAudienceWindow));
-  const nextExhibit = useBoardState((state) => state.findAdjacentExhibit(1));
+  const caseData = useWholeCase();
+  const nextExhibit = useBoardState((state) => state.findAdjacentExhibit(caseData, 1));
 
   return (
     <>
