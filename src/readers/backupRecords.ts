@@ -1,12 +1,14 @@
-import { z } from 'zod';
-import { caseDataSchema, COLLECTION_NAMES, type CaseData } from '../types/caseData';
+import {
+  caseDataSchema,
+  COLLECTION_NAMES,
+  optionalCollectionsSchema,
+  type CaseData,
+} from '../types/caseData';
 import type { ReportProgress } from '../types/progress';
 import { parseJson } from '../utils/json';
 import { getStageProgress, mapWithProgress, scaleProgress } from '../utils/progress';
 
 const LINE_FEED = 0x0a;
-const COMMA = 0x2c;
-const OPENING_BRACE = 0x7b;
 /** The part of the progress bar that parsing takes. Validation takes the rest. */
 const PARSE_FRACTION = 0.6;
 
@@ -22,12 +24,13 @@ async function parseLines(bytes: Uint8Array, reportProgress: ReportProgress) {
     await reportProgress(start, bytes.length);
     const lineFeedOffset = bytes.indexOf(LINE_FEED, start);
     const end = lineFeedOffset < 0 ? bytes.length : lineFeedOffset;
-    if (start > 0 && bytes[start] === OPENING_BRACE) {
-      const separator = bytes[end - 1] === COMMA ? ',' : '';
+    const line = decoder.decode(bytes.subarray(start, end));
+    const separator = line.endsWith(',') ? ',' : '';
+    if (start > 0 && line.startsWith('{') && line.endsWith(`}${separator}`)) {
       textParts.push(`${lineRecords.length}${separator}`);
-      lineRecords.push(parseJson(decoder.decode(bytes.subarray(start, end - separator.length))));
+      lineRecords.push(parseJson(line.slice(0, line.length - separator.length)));
     } else {
-      textParts.push(decoder.decode(bytes.subarray(start, end)));
+      textParts.push(line);
     }
     start = end + 1;
   }
@@ -41,14 +44,14 @@ export async function decodeCase(
   reportProgress: ReportProgress,
 ): Promise<CaseData | null> {
   const { json, lineRecords } = await parseLines(bytes, scaleProgress(reportProgress, 0, PARSE_FRACTION));
-  const fields = z.record(z.string(), z.unknown()).safeParse(json).data ?? {};
+  const fields: Record<string, unknown> = optionalCollectionsSchema.safeParse(json).data ?? {};
   const emptyCollections = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, []]));
   const caseData = caseDataSchema.safeParse({ ...fields, ...emptyCollections }).data;
   if (!caseData) return null;
 
   const reportValidationProgress = scaleProgress(reportProgress, PARSE_FRACTION, 1);
   for (const [nameIndex, name] of COLLECTION_NAMES.entries()) {
-    const values = fields[name] ?? [];
+    const values = fields[name];
     if (!Array.isArray(values)) return null;
     const recordSchema = caseDataSchema.shape[name].element;
     const records = await mapWithProgress(

@@ -56,6 +56,9 @@ export const caseCollectionsSchema = z.object({
 });
 type CaseCollections = z.infer<typeof caseCollectionsSchema>;
 
+/** Fills in the collections that a stored head or a backup may omit. The absence of any other is damage. */
+export const optionalCollectionsSchema = z.looseObject({ deletedExhibits: z.unknown().default([]) });
+
 export const collectionNameSchema = caseCollectionsSchema.keyof();
 export const COLLECTION_NAMES = collectionNameSchema.options;
 export type CollectionName = keyof CaseCollections;

@@ -17,6 +17,9 @@ test('the written records are standard JSON', async () => {
 test.each([
   ['one record on each line', encodeText],
   ['a single line', () => JSON.stringify(CASE)],
+  ['lines that end in CRLF', async () => (await encodeText()).replaceAll('\n', '\r\n')],
+  ['unindented lines', () => JSON.stringify(CASE, null, 1).replace(/^ +/gm, '')],
+  ['JSON with no deletedExhibits', () => JSON.stringify({ ...CASE, deletedExhibits: undefined })],
   ['indented lines', () => JSON.stringify(CASE, null, 2)],
 ])('reads a case written as %s', async (_description, createText) => {
   expect(await decodeText(await createText())).toEqual(CASE);
@@ -25,6 +28,7 @@ test.each([
 test.each([
   ['a record that is not JSON', '"Dana Lee"', '"Dana Lee'],
   ['a record with an invalid field', '"Dana Lee"', '7'],
+  ['a missing collection', '"witnesses"', '"people"'],
   ['no comma between two records', '},\n{', '}\n{'],
 ])('refuses %s', async (_description, originalText, damagedText) => {
   expect(await decodeText((await encodeText()).replace(originalText, damagedText))).toBeNull();

@@ -3,6 +3,7 @@ import {
   caseDetailsSchema,
   collectionNameSchema,
   FORMAT_VERSION,
+  optionalCollectionsSchema,
   type CaseData,
   type CaseRecord,
   type CollectionName,
@@ -17,7 +18,10 @@ export const headSchema = z.object({
   revision: z.number(),
   details: caseDetailsSchema,
   readiness: z.number().nullable(),
-  pageIds: z.record(collectionNameSchema, z.array(z.string()).default([])),
+  pageIds: z.preprocess(
+    (pageIds) => optionalCollectionsSchema.safeParse(pageIds).data,
+    z.record(collectionNameSchema, z.array(z.string())),
+  ),
   setAside: setAsideSchema,
 });
 export type Head = z.infer<typeof headSchema>;

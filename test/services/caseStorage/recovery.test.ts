@@ -36,6 +36,18 @@ describe.each([
   });
 });
 
+test.each([
+  ['exhibits', 'damaged'],
+  ['deletedExhibits', 'ready'],
+])('a head with no page list for %s loads as %s', async (collectionName, expectedStatus) => {
+  const { store } = await openStoredCase({}, ({ entries, headKey }) => {
+    const head = JSON.parse(entries.get(headKey));
+    delete head.pageIds[collectionName];
+    entries.set(headKey, JSON.stringify(head));
+  });
+  expect(store.getState().status).toBe(expectedStatus);
+});
+
 test('records on other pages are read, without their links to lost records', async () => {
   const exhibit = buildExhibitWithFile();
   const witness = buildWitness({ exhibitIds: [exhibit.id] });
