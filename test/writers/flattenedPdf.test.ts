@@ -56,3 +56,15 @@ test.each([
   });
   expect(BOX_OPERATORS.test(Buffer.from(bytes).toString('latin1'))).toBe(isFilled);
 });
+
+test('an uncompressed image whose first pixel reads as the JPEG signature keeps its pixels', async () => {
+  const pixels = '\xff\xd8\xff'.repeat(3);
+  const bytes = await flattenPage({
+    objects: [
+      buildPdfStream(pixels, '/Subtype/Image/Width 3/Height 1/ColorSpace/DeviceRGB/BitsPerComponent 8'),
+    ],
+    resourceEntries: '/XObject<</Im1 3 0 R>>',
+    contents: ['/Im1 Do'],
+  });
+  expect(Buffer.from(bytes).toString('latin1')).toContain(pixels);
+});

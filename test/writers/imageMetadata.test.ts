@@ -15,6 +15,7 @@ async function cleanImage(bytes) {
 test.each([
   ['an XMP segment', buildJpegWithSegment(0xe1, 'Location')],
   ['an IPTC segment', buildJpegWithSegment(0xed, 'Location')],
+  ['truncated EXIF data', buildJpegWithSegment(0xe1, EXIF_CONTENT.subarray(0, 7))],
   ['a comment', buildJpegWithSegment(0xfe, 'Location')],
   ['a thumbnail', buildJpegWithSegment(0xe2, JPEG_BYTES)],
   ['an image after its end marker', Buffer.concat([JPEG_BYTES, JPEG_BYTES])],

@@ -20,7 +20,9 @@ export interface ObjectImporter {
 
 /** A photo that was saved as a PDF still holds its EXIF data. */
 function getStreamData(stream: PdfStream): Uint8Array {
-  const isJpeg = stream.getName('Subtype')?.value === 'Image' && detectFileFormat(stream.data, '') === 'jpg';
+  // The data of an image with no filter is its pixels, which can start with any signature.
+  const isEncodedImage = stream.getName('Subtype')?.value === 'Image' && stream.has('Filter');
+  const isJpeg = isEncodedImage && detectFileFormat(stream.data, '') === 'jpg';
   return isJpeg ? removeJpegMetadata(stream.data) : stream.data;
 }
 
