@@ -22,14 +22,16 @@ export function createLinkResolver({ issues, witnesses }: CaseData, createId: ()
   }
 
   function findOrAddWitness(name: string): string | null {
-    const namesakes = witnessesBySurname.get(getSurnameKey(name)) ?? [];
+    const surnameMatches = witnessesBySurname.get(getSurnameKey(name)) ?? [];
     // Otherwise "Dana Lee" and "Omar Lee" would both become a witness who is known only as "Lee".
-    const candidates = namesakes.filter((witness) => !isMoreSpecificName(name, witness.name));
+    const candidates = surnameMatches.filter((witness) => !isMoreSpecificName(name, witness.name));
     const [match, otherMatch] = listWitnessesNamed(candidates, name);
     if (match) return otherMatch ? null : match.id;
     const witness = { ...WITNESS_DEFAULTS, id: createId(), name };
     newWitnesses.push(witness);
-    witnessesBySurname.set(getSurnameKey(name), [...namesakes, witness]);
+    witnessesBySurname.set(getSurnameKey(name), [...surnameMatches, witness]);
+    // A short name that meant one witness can now mean two.
+    if (surnameMatches.length > 0) witnessIdsByName.clear();
     return witness.id;
   }
 

@@ -22,8 +22,8 @@ interface NumberListItem {
 }
 
 const ITEM_SEPARATOR_PATTERN = /[,;&\r\n\t]|\band\b/i;
-// "Day 2", "Admitted:", "Exhibits", "Ex. No.", "#"
-const FILLER_PATTERN = /\b(?:day \d+|admitted|received|exhibits?|exhs?|exs|nos?)\b\.?|\bex\.|[:#•]|\.$/g;
+// "Day 2", "Admitted:", "Exhibits", "Ex. No.", "#", but not the prefix of "EXH-12"
+const FILLER_PATTERN = /\b(?:day \d+|admitted|received|exhibits?|exhs?(?!-)|exs|nos?)\b\.?|\bex\.|[:#•]|\.$/g;
 // The space in "PX-1 PX-2" or "1 2", but not the one in "PX 1" or "12 A"
 const NUMBER_GAP_PATTERN = /(?<=\d[a-z]{0,2}) (?=[a-z]*[ .-]?\d)/;
 

@@ -19,11 +19,16 @@ export function getSurname(name: string): string {
   return listNameWords(name).at(-1) ?? name;
 }
 
-function getGeneration(name: string): string | undefined {
+function findWord(name: string, pattern: RegExp): string | undefined {
   return name
     .split(/[\s,]+/)
     .map(toKey)
-    .find((word) => GENERATION.test(word));
+    .find((word) => pattern.test(word));
+}
+
+/** "Mr. Lee" is not "Mrs. Lee". */
+function haveConflictingTitles(...names: string[]): boolean {
+  return [/^mr$/, /^mr?s$/].every((pattern) => names.some((name) => findWord(name, pattern)));
 }
 
 /** A given name agrees with itself, with its initial, and with one that is left out. */
@@ -37,7 +42,8 @@ function canBeSamePerson(name: string, otherName: string): boolean {
   const otherGivenNames = otherWords.slice(0, -1);
   return (
     words.at(-1) === otherWords.at(-1) &&
-    getGeneration(name) === getGeneration(otherName) &&
+    findWord(name, GENERATION) === findWord(otherName, GENERATION) &&
+    !haveConflictingTitles(name, otherName) &&
     words.slice(0, -1).every((word, index) => agreesWith(word, otherGivenNames[index]))
   );
 }

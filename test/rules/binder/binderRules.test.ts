@@ -45,6 +45,11 @@ describe('typed exhibit ranges', () => {
     ).toBe(expectedLabels);
   });
 
+  test('EXH before a hyphen is a prefix', () => {
+    const exhibits = [buildExhibit({ prefix: 'EXH' })];
+    expect(parseExhibitRanges('EXH-1', buildCase({ exhibits }))).toEqual(exhibits);
+  });
+
   test.each(['PX-3', '10-2', 'DX-1 to PX-5', 'contract'])('%j is refused by name', (text) => {
     expect(() => parseExhibitRanges(`1, ${text}`, caseData)).toThrow(`No exhibit matches “${text}”.`);
   });

@@ -86,6 +86,13 @@ describe('a first import', () => {
     expect(resolveWitness(typedName) === witness.id).toBe(expected);
   });
 
+  test('a surname becomes ambiguous once the list adds a second witness with it', () => {
+    const { resolveWitness } = createLinkResolver(buildCase({ witnesses: [buildWitness()] }), () => 'new');
+    resolveWitness('Lee');
+    resolveWitness('Omar Lee');
+    expect(resolveWitness('Lee')).toBeNull();
+  });
+
   test('adds the issues and witnesses of accepted rows only', async () => {
     const { nextCase } = await importList(
       'Ex.,Title,Issues,Witness\n1,Lease,breach; Notice,Dana Lee\n2,,Fraud,Sam Ortiz',

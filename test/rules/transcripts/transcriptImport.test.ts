@@ -73,3 +73,7 @@ test('a typed clip that names the transcript is raised to its level', () => {
   const { clips } = addTranscripts(caseData, [buildImport()], buildEditContext());
   expect(clips.map(({ confidentiality }) => confidentiality)).toEqual(['confidential', 'none']);
 });
+
+test('Mrs. Lee is not the witness Mr. Lee', () => {
+  expect(matchWitness([{ name: 'Mr. Lee' }, { name: 'Mrs. Lee' }], 'MRS. LEE').name).toBe('Mrs. Lee');
+});
