@@ -1,7 +1,6 @@
 import { COLLECTION_NAMES, type CaseData, type CaseRecord, type CollectionName } from '../types/caseData';
-import { isConfidential } from './confidentiality';
 import { findRecords, indexById } from './records';
-import { rememberDeletedExhibits } from './withholding/deletedExhibits';
+import { addDeletedExhibits } from './withholding/deletedExhibits';
 import { markDeletedSources, markRemovedSources } from './withholding/sourceReferences';
 
 const LIST_LINK_FIELDS = ['issueIds', 'exhibitIds', 'clipIds', 'outlineSourceIds'] as const;
@@ -60,7 +59,7 @@ export function deleteRecords(caseData: CaseData, ids: readonly string[]): CaseD
   const deletedIds = new Set(ids);
   const isKept = (id: string) => !deletedIds.has(id);
   const prunedCase = pruneCase(markDeletedSources(caseData, ids), isKept, isKept);
-  return rememberDeletedExhibits(prunedCase, findRecords(caseData.exhibits, ids).filter(isConfidential));
+  return addDeletedExhibits(prunedCase, findRecords(caseData.exhibits, ids));
 }
 
 /** Returns `caseData` itself when every link has a target. A lost source is assumed to be confidential. */

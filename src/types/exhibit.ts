@@ -53,7 +53,10 @@ export const exhibitNamesSchema = numberedExhibitSchema.extend({
 /** The fields by which a text can name an exhibit. */
 export type ExhibitNames = z.infer<typeof exhibitNamesSchema>;
 
-export const deletedExhibitSchema = exhibitNamesSchema.extend({ namingRecordIds: idListSchema });
+export const deletedExhibitSchema = exhibitNamesSchema.extend({
+  /** For the key of each number that another exhibit has taken, the records whose notes held it until then. */
+  recordIdsByReusedKey: z.record(z.string(), idListSchema).default({}),
+});
 
 /** What a case keeps of a deleted confidential exhibit, so that the notes that name it stay withheld. */
 export type DeletedExhibit = z.infer<typeof deletedExhibitSchema>;

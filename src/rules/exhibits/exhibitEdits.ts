@@ -10,6 +10,7 @@ import { isOpposingExhibit } from './exhibitParty';
 import { findExhibitByNumber, getNumberKey } from '../numbering/exhibitNumbers';
 import { upsertRecords } from '../links';
 import { createRecordEntry, getStatusChangeKind } from '../trial/recordEntries';
+import { recordReusedNumbers, releaseRestoredExhibits } from '../withholding/deletedExhibits';
 import { findRecord } from '../records';
 
 /** The checks that the Exhibit Form and the list import share. */
@@ -53,8 +54,9 @@ export function upsertExhibits(
     const entry = createRecordEntry(caseData, { exhibitId: id, kind }, context);
     return { ...entry, isUndated: entry.trialDay === null };
   });
-  let next = upsertRecords(
-    caseData,
+  let next = recordReusedNumbers(releaseRestoredExhibits(caseData, exhibits), exhibits);
+  next = upsertRecords(
+    next,
     'exhibits',
     exhibits.map((exhibit) => ({ ...exhibit, updatedAt: context.now })),
   );

@@ -6,7 +6,7 @@ import { UserError } from '../../utils/errors';
 import { upsertExhibits } from '../exhibits/exhibitEdits';
 import { getNumberKey } from './exhibitNumbers';
 import { findRecord } from '../records';
-import { renumberDeletedExhibits } from '../withholding/deletedExhibits';
+import { recordReusedNumbers, renumberDeletedExhibits } from '../withholding/deletedExhibits';
 import { toWitnessFormValues } from '../witnesses/witnessEdits';
 import {
   rewriteDesignationText,
@@ -56,7 +56,8 @@ function createCaseRewriter(caseData: CaseData, newNumbersById: ReadonlyMap<stri
     ...newNumbersById.get(exhibit.id),
     id: exhibit.id,
   }));
-  return createMentionRewriter(caseData, newExhibits);
+  const oldExhibits = [...caseData.exhibits, ...caseData.deletedExhibits];
+  return createMentionRewriter({ ...caseData, exhibits: oldExhibits }, newExhibits);
 }
 
 function assertUniqueNumbers({ exhibits }: CaseData, newNumbersById: ReadonlyMap<string, ExhibitNumber>) {
@@ -107,7 +108,8 @@ export function renumberExhibits(
   if (newNumbersById.size === 0) return caseData;
   assertUniqueNumbers(caseData, newNumbersById);
 
-  const rewrittenCase = rewriteCaseText(caseData, createCaseRewriter(caseData, newNumbersById));
+  const recordedCase = recordReusedNumbers(caseData, [...newNumbersById.values()]);
+  const rewrittenCase = rewriteCaseText(recordedCase, createCaseRewriter(caseData, newNumbersById));
   const renumberedExhibits = rewrittenCase.exhibits.flatMap((exhibit) => {
     const newNumber = newNumbersById.get(exhibit.id);
     if (!newNumber) return [];
@@ -117,6 +119,6 @@ export function renumberExhibits(
     );
     return { ...exhibit, prefix, number, suffix, label, formerLabels };
   });
-  const deletedExhibits = renumberDeletedExhibits(caseData, newNumbersById);
+  const deletedExhibits = renumberDeletedExhibits(recordedCase, newNumbersById);
   return upsertExhibits({ ...rewrittenCase, deletedExhibits }, renumberedExhibits, context);
 }

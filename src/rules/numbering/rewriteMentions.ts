@@ -34,7 +34,10 @@ function formatWithoutPrefix({ label, prefix }: ExhibitNumber): string {
   return label.slice(prefix.length + 1);
 }
 
-/** `newExhibits` are all the exhibits of the case, with their numbers after the change. */
+/**
+ * `newExhibits` are all the exhibits of the case, with their numbers after the change. Any other exhibit of
+ * `oldNumbering` has been deleted.
+ */
 export function createMentionRewriter(
   oldNumbering: Numbering,
   newExhibits: readonly NumberedExhibit[],
@@ -48,6 +51,11 @@ export function createMentionRewriter(
   );
 
   const newKeys = new Set(newExhibits.map(getNumberKey));
+  const deletedLabelsByKey = new Map(
+    oldNumbering.exhibits
+      .filter((exhibit) => !outcomesByKey.has(getNumberKey(exhibit)))
+      .map((exhibit) => [getNumberKey(exhibit), exhibit.label + OLD_NUMBER_MARK]),
+  );
 
   /** `listPrefix` is the prefix that a reader carries over from the previous item, or '' if the list breaks there. */
   function formatMention(
@@ -58,7 +66,12 @@ export function createMentionRewriter(
     const outcomes = numberKeys.flatMap((key) => outcomesByKey.get(key) ?? []);
     const [first] = outcomes;
     const last = outcomes.at(-1);
+    // Text is withheld by the deleted exhibits that it names, so a rewritten list or range must keep them.
+    const deletedLabels = numberKeys.flatMap((key) => deletedLabelsByKey.get(key) ?? []);
     if (!first || !last) {
+      const isInRewrittenList = form === 'continued' && listPrefix !== undefined;
+      if (isInRewrittenList && deletedLabels.length > 0)
+        return { replacement: deletedLabels.join(', '), prefix: '' };
       const isTaken = numberKeys.some((key) => newKeys.has(key));
       return isTaken ? { replacement: typedNumber + OLD_NUMBER_MARK, prefix: '' } : null;
     }
@@ -74,7 +87,8 @@ export function createMentionRewriter(
     const replacement = isStillRange
       ? `${firstText}–${formatWithoutPrefix(last.newNumber)}`
       : [firstText, ...outcomes.slice(1).map(({ newNumber }) => newNumber.label)].join(', ');
-    return { replacement, prefix: last.newNumber.prefix };
+    const prefix = deletedLabels.length > 0 ? '' : last.newNumber.prefix;
+    return { replacement: [replacement, ...deletedLabels].join(', '), prefix };
   }
 
   return function rewriteText(text, { requiresPrefix = false, quotations = [] } = {}) {

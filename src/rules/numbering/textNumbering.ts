@@ -1,18 +1,25 @@
 import type { CaseData } from '../../types/caseData';
-import type { Numbering } from '../../types/numbering';
+import type { NumberedExhibit, Numbering } from '../../types/numbering';
 import { memoizeByReference } from '../../utils/memoize';
 import { findRecord } from '../records';
 import { createMentionFinder } from './exhibitMentions';
-import { indexExhibitsByNumber } from './exhibitNumbers';
+import { getNumberKey, indexExhibitsByNumber } from './exhibitNumbers';
 import { createMentionRewriter, type RewriteText } from './rewriteMentions';
 
 const getMentionFinder = memoizeByReference(createMentionFinder);
+
+function findNumberHolder({ exhibits, deletedExhibits }: CaseData, key: string): NumberedExhibit | undefined {
+  return (
+    indexExhibitsByNumber(exhibits).get(key) ??
+    deletedExhibits.find((exhibit) => getNumberKey(exhibit) === key)
+  );
+}
 
 /** Records which exhibits the numbers in `texts` mean now. Returns undefined when they name none. */
 export function captureNumbering(caseData: CaseData, texts: readonly string[]): Numbering | undefined {
   const numberKeys = texts.flatMap(getMentionFinder(caseData)).flatMap((mention) => mention.numberKeys);
   const exhibits = [...new Set(numberKeys)]
-    .flatMap((key) => indexExhibitsByNumber(caseData.exhibits).get(key) ?? [])
+    .flatMap((key) => findNumberHolder(caseData, key) ?? [])
     .map(({ id, prefix, number, suffix, label, formerLabels }) => ({
       id,
       prefix,
@@ -28,8 +35,6 @@ export function captureNumbering(caseData: CaseData, texts: readonly string[]): 
 
 /** Rewrites text typed under `numbering` to the current numbers. Returns null when none of them has changed. */
 export function createNumberingUpdater(numbering: Numbering, { exhibits }: CaseData): RewriteText | null {
-  const isCurrent = numbering.exhibits.every(
-    ({ id, label }) => (findRecord(exhibits, id)?.label ?? label) === label,
-  );
+  const isCurrent = numbering.exhibits.every(({ id, label }) => findRecord(exhibits, id)?.label === label);
   return isCurrent ? null : createMentionRewriter(numbering, exhibits);
 }

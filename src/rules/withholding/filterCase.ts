@@ -12,7 +12,7 @@ import { findClipTranscript, getMinimumClipLevel } from '../transcripts/transcri
 import { findConfidentialCopy } from './confidentialFiles';
 import { isUnofferedImpeachment, toWithheldCourtExhibit } from './courtExhibits';
 import { toCourtTranscripts } from './courtTranscripts';
-import { createDeletedNameFinder } from './deletedExhibits';
+import { createDeletedNameFinder } from './deletedNames';
 import { filterRecords } from './filterRecords';
 import { createNamedExhibitFinder } from './namedExhibits';
 import type { WithholdingContext } from './notes';

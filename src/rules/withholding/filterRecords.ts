@@ -5,14 +5,13 @@ import type { Exhibit } from '../../types/exhibit';
 import type { Issue } from '../../types/issue';
 import type { ReportProgress } from '../../types/progress';
 import type { RecordEntry } from '../../types/trialRecord';
+import { mapWithProgress } from '../../utils/progress';
 import { formatCite } from '../cites/cites';
 import { isConfidential } from '../confidentiality';
 import { findRecord } from '../records';
 import { findConfidentialCopy } from './confidentialFiles';
 import { filterEvent, filterStep, filterWitness } from './linkedRecords';
 import { createNoteFilter, filterExhibitNotes, type WithholdingContext } from './notes';
-
-const PROGRESS_INTERVAL_RECORDS = 20;
 
 /** Filters every collection of the case in one pass. */
 export async function filterRecords(
@@ -28,14 +27,13 @@ export async function filterRecords(
     records: readonly Item[],
     filterRecord: (record: Item, context: WithholdingContext) => Item | null,
   ): Promise<Item[]> {
-    const keptRecords: Item[] = [];
-    for (const record of records) {
-      if (completedCount % PROGRESS_INTERVAL_RECORDS === 0) await reportProgress(completedCount, totalCount);
-      completedCount += 1;
-      const keptRecord = filterRecord(record, context);
-      if (keptRecord) keptRecords.push(keptRecord);
-    }
-    return keptRecords;
+    const results = await mapWithProgress(
+      records,
+      (record) => filterRecord(record, context),
+      (recordCount) => reportProgress(completedCount + recordCount, totalCount),
+    );
+    completedCount += records.length;
+    return results.filter((record) => record !== null);
   }
 
   function filterIssue({ id, code, label }: Issue): Issue {

@@ -2,6 +2,7 @@ import type { CaseData } from '../../types/caseData';
 import type { TimelineEvent } from '../../types/timelineEvent';
 import { TRIAL_STEP_DEFAULTS, type TrialStep } from '../../types/trialStep';
 import type { Witness } from '../../types/witness';
+import { findRecords } from '../records';
 import { generateOutline } from '../witnesses/outline';
 import { createNoteFilter, WITHHELD_TEXT, type WithholdingContext } from './notes';
 import {
@@ -41,10 +42,21 @@ export function filterStep(step: TrialStep, context: WithholdingContext): TrialS
   return { ...TRIAL_STEP_DEFAULTS, id, type, plannedMin, actualMin, done, trialDay, title: WITHHELD_TEXT };
 }
 
-function findOutlineReason(witness: Witness, context: WithholdingContext): string | null {
+function findOutlineReason(
+  witness: Witness,
+  filteredExhibits: CaseData['exhibits'],
+  context: WithholdingContext,
+): string | null {
   if (!witness.outlineEdited) return null;
   if (witness.outlineHasDeletedConfidentialSource) return DELETED_SOURCE_REASON;
-  return findLinkReason(witness.id, getOutlineReferences(witness), context);
+  // An outline copies foundation notes, so a reused number that counts in those counts in the outline too.
+  const noteSources = findRecords(filteredExhibits, witness.outlineSourceIds).filter(
+    ({ foundationNotes }) => foundationNotes === WITHHELD_TEXT,
+  );
+  const references = getOutlineReferences(witness);
+  return (
+    [witness, ...noteSources].map(({ id }) => findLinkReason(id, references, context)).find(Boolean) ?? null
+  );
 }
 
 /** `sources` are the filtered issues, exhibits and clips, from which a replacement outline is generated. */
@@ -57,7 +69,7 @@ export function filterWitness(
   const filterIds = (ids: readonly string[]) => ids.filter((id) => !context.withheldLabels.has(id));
   const links = { exhibitIds: filterIds(witness.exhibitIds), clipIds: filterIds(witness.clipIds) };
 
-  const reason = findOutlineReason(witness, context);
+  const reason = findOutlineReason(witness, sources.exhibits, context);
   if (reason) context.reportItem({ kind: 'outline', recordId: witness.id, title: witness.name, reason });
   const keepsOutline = witness.outlineEdited && !reason;
   const generatedOutline = generateOutline(sources, links);

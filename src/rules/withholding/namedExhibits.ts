@@ -1,6 +1,6 @@
 import type { ExhibitNames } from '../../types/exhibit';
 import type { Numbering } from '../../types/numbering';
-import { createMentionFinder } from '../numbering/exhibitMentions';
+import { createMentionFinder, type ExhibitMention } from '../numbering/exhibitMentions';
 import { listNumberKeys } from '../numbering/numberIndex';
 import { appendBatesRangeEnds, createBatesMatcher } from './batesMatcher';
 import { createTitleMatcher } from './titleMatcher';
@@ -8,8 +8,13 @@ import { listFoldedWords } from './words';
 
 type FindExhibit = (text: string) => ExhibitNames | undefined;
 
+/** The key of every number that a mention can mean. */
+export function listMentionKeys({ numberKeys, alternativeKeys }: ExhibitMention): string[] {
+  return [...numberKeys, ...alternativeKeys];
+}
+
 /** Matches a current or former number. */
-export function createNumberFinder(numbering: Numbering, exhibits: readonly ExhibitNames[]): FindExhibit {
+function createNumberFinder(numbering: Numbering, exhibits: readonly ExhibitNames[]): FindExhibit {
   if (exhibits.length === 0) return () => undefined;
   const findMentions = createMentionFinder(numbering);
   const exhibitsByNumberKey = new Map(
@@ -19,7 +24,7 @@ export function createNumberFinder(numbering: Numbering, exhibits: readonly Exhi
   );
   return (text) =>
     findMentions(text)
-      .flatMap(({ numberKeys, alternativeKeys }) => [...numberKeys, ...alternativeKeys])
+      .flatMap(listMentionKeys)
       .map((key) => exhibitsByNumberKey.get(key))
       .find(Boolean);
 }

@@ -20,6 +20,8 @@ function createArbitrary(schema) {
   if (schema.prefixItems) return fc.tuple(...schema.prefixItems.map(createArbitrary));
   switch (schema.type) {
     case 'object': {
+      if (!schema.properties)
+        return fc.record({ key: createArbitrary(schema.additionalProperties) }, { noNullPrototype: true });
       const fields = Object.entries(schema.properties).map(([name, field]) => [name, createArbitrary(field)]);
       return fc.record(Object.fromEntries(fields), { noNullPrototype: true });
     }
