@@ -146,6 +146,23 @@ test('leaves out text that a tracked change deletes', async () => {
   expect((await importList(document)).lines).toEqual(['PX-1 Lease']);
 });
 
+test('decodes the XML entities of a Word cell once', async () => {
+  const table = buildTable([
+    ['No.', 'Description'],
+    ['1', '<R&D> &amp; notes'],
+  ]);
+  expect((await importList(await buildDocument([table]))).lines).toEqual(['PX-1 <R&D> &amp; notes']);
+});
+
+test('a table inside a Word cell does not end its row', async () => {
+  const table = buildTable([['Description', 'No.']]);
+  const cells = [buildTable([['Lease']]), new Paragraph('7')].map(
+    (child) => new TableCell({ children: [child] }),
+  );
+  table.addChildElement(new TableRow({ children: cells }));
+  expect((await importList(await buildDocument([table]))).lines).toEqual(['PX-7 Lease']);
+});
+
 test('refuses a Word document with no table', async () => {
   await expect(importList(await buildDocument([new Paragraph('Dear counsel')]))).rejects.toThrow(
     'has no table',
