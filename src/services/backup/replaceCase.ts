@@ -65,9 +65,8 @@ async function prepareRollback({ storage, files }: Device, caseId: string): Prom
   };
 }
 
-async function removeDrafts({ storage }: Device, caseId: string): Promise<void> {
-  const draftKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(getDraftKey(caseId, '')));
-  await Promise.all(draftKeys.map((key) => storage.removeItem(key)));
+async function listDraftKeys({ storage }: Device, caseId: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(getDraftKey(caseId, '')));
 }
 
 /**
@@ -86,6 +85,8 @@ export function replaceCaseFromBackup(
       throw new UserError('The case on this device can’t be replaced. Restore the backup as a copy.');
     }
     const rollBack = await prepareRollback(device, caseId);
+    // After the save, a listing would wait for the removal of every old page.
+    const draftKeys = await listDraftKeys(device, caseId);
     let isSaving = false;
     try {
       const caseData = await addBackupFiles(device, backup, reportProgress);
@@ -100,7 +101,7 @@ export function replaceCaseFromBackup(
     }
 
     // A draft typed against the old version would overwrite restored text when its form is saved.
-    await Promise.allSettled([removeDrafts(device, caseId)]);
+    await Promise.allSettled(draftKeys.map((key) => device.storage.removeItem(key)));
     return caseId;
   });
 }

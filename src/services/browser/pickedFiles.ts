@@ -1,18 +1,28 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import type { Device } from '../../types/device';
 import type { PickedFile } from '../../types/files';
 
 export function toPickedFile(file: File): PickedFile {
   return {
     name: file.name,
-    byteSize: file.size,
+    // The first read of `size` blocks on the disk, which for hundreds of files would freeze the page.
+    get byteSize() {
+      return file.size;
+    },
     readBytes: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
   };
 }
 
+/** expo-document-picker reads the size of every file and gives it an object URL, two blocking calls each. */
 export const pickFiles: Device['pickFiles'] = async ({ multiple }) => {
-  const { assets } = await getDocumentAsync({ multiple, base64: false });
-  return assets?.flatMap(({ file }) => (file ? toPickedFile(file) : [])) ?? [];
+  const input = Object.assign(document.createElement('input'), { type: 'file', multiple, hidden: true });
+  document.body.append(input);
+  await new Promise((resolve) => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
+    input.dispatchEvent(new MouseEvent('click'));
+  });
+  input.remove();
+  return Array.from(input.files ?? [], toPickedFile);
 };
 
 const dropListeners: ((files: PickedFile[]) => void)[] = [];
