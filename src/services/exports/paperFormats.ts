@@ -53,6 +53,8 @@ export function createPaperFormat(
     const encodePaper = PAPER_ENCODERS[fileType];
     await reportProgress(0, 1);
     const paper = await preparePaper(sourceDefinition, source, { device, caseId, subjectId }).buildPaper();
+    // Building the paper and loading its library are each one long step.
+    await reportProgress(0, 1);
     const bytes = await encodePaper(paper, context);
     // The libraries' last step cannot be interrupted, so this delivers a Cancel pressed during it.
     await reportProgress(1, 1);
