@@ -53,6 +53,11 @@ export function isOtherPaperExhibit(text: string, { start }: ExhibitMention): bo
 /** Follows a number that no exhibit had when a renumbering gave it to one, as after a delete. */
 export const OLD_NUMBER_MARK = ' [old number]';
 
+/** The key of every number that a mention can mean. */
+export function listMentionKeys({ numberKeys, alternativeKeys }: ExhibitMention): string[] {
+  return [...numberKeys, ...alternativeKeys];
+}
+
 export function isOldNumber(text: string, { end }: ExhibitMention): boolean {
   return text.startsWith(OLD_NUMBER_MARK, end);
 }

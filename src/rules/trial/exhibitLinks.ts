@@ -3,6 +3,7 @@ import {
   createMentionFinder,
   isOldNumber,
   isOtherPaperExhibit,
+  listMentionKeys,
   type ExhibitMention,
 } from '../numbering/exhibitMentions';
 import { getNumberKey } from '../numbering/exhibitNumbers';
@@ -37,10 +38,7 @@ export function createExhibitLinkFinder(numberedCase: NumberedCase): (text: stri
   for (const exhibit of exhibits) exhibitsByKey.set(getNumberKey(exhibit), exhibit);
 
   return function findExhibitLinks(text) {
-    const keys = filterTrialMentions(text, findMentions(text)).flatMap(({ numberKeys, alternativeKeys }) => [
-      ...numberKeys,
-      ...alternativeKeys,
-    ]);
+    const keys = filterTrialMentions(text, findMentions(text)).flatMap(listMentionKeys);
     return [...new Set(keys.flatMap((key) => exhibitsByKey.get(key) ?? []))].slice(0, MAX_LINKS_PER_LINE);
   };
 }

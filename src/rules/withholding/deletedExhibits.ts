@@ -5,10 +5,10 @@ import { exhibitNamesSchema, type DeletedExhibit, type Exhibit } from '../../typ
 import type { ExhibitNumber } from '../../types/numberSeries';
 import { listStrings } from '../../utils/json';
 import { isConfidential } from '../confidentiality';
+import { listMentionKeys } from '../numbering/exhibitMentions';
 import { findExhibitByNumber, getNumberKey } from '../numbering/exhibitNumbers';
 import { listNumberKeys } from '../numbering/numberIndex';
 import { createDeletedMentionFinder, getDocumentKey } from './deletedNames';
-import { listMentionKeys } from './namedExhibits';
 import { markRemovedSources } from './sourceReferences';
 
 /** `id` is the one under which withholding reports a note: that of its record, or of the record's parent. */

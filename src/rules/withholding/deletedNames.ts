@@ -2,9 +2,9 @@ import type { CaseData } from '../../types/caseData';
 import type { ExhibitNames } from '../../types/exhibit';
 import { groupItems } from '../../utils/groupItems';
 import { isConfidential } from '../confidentiality';
-import { createMentionFinder, isOldNumber } from '../numbering/exhibitMentions';
+import { createMentionFinder, isOldNumber, listMentionKeys } from '../numbering/exhibitMentions';
 import { listNumberKeys } from '../numbering/numberIndex';
-import { createDocumentFinder, listMentionKeys } from './namedExhibits';
+import { createDocumentFinder } from './namedExhibits';
 
 type FindDeletedExhibit = (text: string, recordId: string) => ExhibitNames | undefined;
 

@@ -1,17 +1,12 @@
 import type { ExhibitNames } from '../../types/exhibit';
 import type { Numbering } from '../../types/numbering';
-import { createMentionFinder, type ExhibitMention } from '../numbering/exhibitMentions';
+import { createMentionFinder, listMentionKeys } from '../numbering/exhibitMentions';
 import { listNumberKeys } from '../numbering/numberIndex';
 import { appendBatesRangeEnds, createBatesMatcher } from './batesMatcher';
 import { createTitleMatcher } from './titleMatcher';
 import { listFoldedWords } from './words';
 
 type FindExhibit = (text: string) => ExhibitNames | undefined;
-
-/** The key of every number that a mention can mean. */
-export function listMentionKeys({ numberKeys, alternativeKeys }: ExhibitMention): string[] {
-  return [...numberKeys, ...alternativeKeys];
-}
 
 /** Matches a current or former number. */
 function createNumberFinder(numbering: Numbering, exhibits: readonly ExhibitNames[]): FindExhibit {
